@@ -1,0 +1,24 @@
+import {object} from 'yup';
+import {ACTIVITY_PARENT_TYPES, ACTIVITY_TYPES} from './enums.js';
+import {
+  createDateTimeField,
+  createEnumField,
+  createIdField,
+  createTextField,
+  requireValue,
+} from './schemaFields.js';
+import {createCrossFieldTest} from './validation.js';
+
+export const MAX_ACTIVITY_TEXT_LENGTH = 5000;
+
+function getActivityRuleErrors({type, text}) {
+  return type === 'note' && !text ? {text: 'Write a note'} : {};
+}
+
+export const activitySchema = object({
+  parentType: requireValue(createEnumField(ACTIVITY_PARENT_TYPES), 'Choose a lead or a deal'),
+  parentId: requireValue(createIdField(), 'Choose a lead or a deal'),
+  type: requireValue(createEnumField(ACTIVITY_TYPES), 'Choose a type'),
+  text: createTextField(MAX_ACTIVITY_TEXT_LENGTH),
+  at: createDateTimeField(),
+}).test('rules', createCrossFieldTest(getActivityRuleErrors));

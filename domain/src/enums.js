@@ -1,0 +1,13 @@
+export const ROLES = ['rep', 'partner', 'manager'];
+export const LEAD_SOURCES = ['manual', 'card_scan', 'enquiry', 'quote', 'import'];
+export const LEAD_STATUSES = ['new', 'contacted', 'qualified', 'unqualified', 'converted'];
+export const OPEN_DEAL_STAGES = ['prospect', 'site_survey', 'proposal', 'negotiation'];
+export const CLOSED_DEAL_STAGES = ['won', 'lost'];
+export const DEAL_STAGES = [...OPEN_DEAL_STAGES, ...CLOSED_DEAL_STAGES];
+export const ACTIVITY_TYPES = ['call', 'email', 'meeting', 'note'];
+export const ACTIVITY_PARENT_TYPES = ['lead', 'deal'];
+export const ENQUIRY_KINDS = ['enquiry', 'quote'];
+export const ENQUIRY_STATUSES = ['open', 'converted', 'closed'];
+export const RESOURCE_GROUPS = ['products', 'projects'];
+export const RESOURCE_KINDS = ['pdf', 'link', 'video'];
+export const NOTIFICATION_KINDS = ['new_lead', 'deal_update', 'new_enquiry'];

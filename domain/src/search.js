@@ -1,0 +1,44 @@
+import {removeInvisibleCharacters} from './text.js';
+
+const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
+const PHONE_QUERY_PATTERN = /^[\s+().-]*\d[\d\s().-]*$/;
+// Letters that Unicode decomposition leaves whole.
+const LETTER_REPLACEMENTS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
+
+/** Returns `text` in lower case, without accents and apostrophes. */
+export function normalizeSearchText(text) {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase().replace(/['`]/g, '');
+  return removeInvisibleCharacters(text)
+    .replace(/['`´‘’ʼ]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[ßæœøđłı]/g, letter => LETTER_REPLACEMENTS[letter]);
+}
+
+/**
+ * Returns the terms that must all occur in a record's search text. A phone number is one term
+ * without its trunk prefix, so that "0491 570" occurs in "+61491570156".
+ */
+export function parseSearchTerms(query) {
+  const text = normalizeSearchText(query);
+  if (PHONE_QUERY_PATTERN.test(text)) {
+    return [
+      text
+        .replace('(0)', '')
+        .replace(/\D/g, '')
+        .replace(/^0+(?=\d)/, ''),
+    ];
+  }
+  return text.split(/\s+/).filter(Boolean);
+}
+
+export function matchesSearchTerms(searchText, terms) {
+  return terms.every(term => searchText.includes(term));
+}
+
+export function buildLeadSearchText({firstName, lastName, company, phone, email}) {
+  return normalizeSearchText(
+    `${firstName} ${lastName} ${company ?? ''} ${phone ?? ''} ${email ?? ''}`,
+  );
+}
