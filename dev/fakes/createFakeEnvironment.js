@@ -1,0 +1,3 @@
+export function createFakeEnvironment({apiUrl, platform = 'ios'} = {}) {
+  return {apiUrl, appVersion: '1.0.0', platform};
+}
