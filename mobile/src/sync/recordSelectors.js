@@ -1,0 +1,68 @@
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {getOperation} from './operations';
+import {selectOutboxEntries} from './outboxSlice';
+import {applyChanges, diffTables, EMPTY_TABLE, findRecord, listRecords} from './recordTable';
+import {mapRecordTypes} from './recordTypes';
+
+const getLocalChanges = weakMapMemoize(entry => getOperation(entry).getLocalChanges(entry));
+
+/** Returns the selector of one type's cached table with the outbox applied on top. */
+function createTableSelector(type) {
+  const getChangesOfType = lruMemoize(
+    entries =>
+      entries.flatMap(entry => getLocalChanges(entry)).filter(change => change.type === type),
+    {resultEqualityCheck: shallowEqual},
+  );
+  const getTable = lruMemoize(applyChanges);
+  return state =>
+    getTable(state.serverRecords.tables[type], getChangesOfType(selectOutboxEntries(state)));
+}
+
+const TABLE_SELECTORS = mapRecordTypes(createTableSelector);
+const LIST_SELECTORS = mapRecordTypes(type => createSelector([TABLE_SELECTORS[type]], listRecords));
+
+/** Returns the table of `type`, for repeated `findRecord` calls inside another selector. */
+export function selectTable(state, type) {
+  return TABLE_SELECTORS[type](state);
+}
+
+/** Returns every record of `type`, unsent changes included, in no particular order. */
+export function selectRecords(state, type) {
+  return LIST_SELECTORS[type](state);
+}
+
+/** Returns one record, unsent changes included, or undefined. */
+export function selectRecord(state, type, id) {
+  return id ? findRecord(selectTable(state, type), id) : undefined;
+}
+
+/**
+ * Returns a selector of every record of `type` in the order of `compareRecords`. It starts from
+ * its previous result, so after one save the sort meets an almost sorted array.
+ */
+export function createSortedRecordsSelector(type, compareRecords) {
+  let previousTable = EMPTY_TABLE;
+  let sortedRecords = [];
+  return state => {
+    const table = selectTable(state, type);
+    if (table !== previousTable) {
+      const {removedRecords, addedRecords} = diffTables(previousTable, table);
+      sortedRecords = sortedRecords
+        .filter(record => !removedRecords.has(record))
+        .concat(addedRecords)
+        .sort(compareRecords);
+      previousTable = table;
+    }
+    return sortedRecords;
+  };
+}
+
+export function selectLastSyncedAt(state) {
+  return state.serverRecords.lastSyncedAt;
+}
+
+/** False until a first pull has completed, while an empty list means "not loaded yet". */
+export function selectHasSynced(state) {
+  return selectLastSyncedAt(state) !== null;
+}
