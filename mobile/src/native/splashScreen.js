@@ -1,0 +1,5 @@
+import {hide} from 'react-native-bootsplash';
+
+export const splashScreen = {
+  hide: () => hide({fade: true}),
+};
