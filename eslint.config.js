@@ -85,7 +85,7 @@ export default [
       'import-x/resolver-next': [createNodeResolver({extensions: ['.js', '.jsx', '.json']})],
     },
     rules: {
-      curly: ['error', 'multi-line'],
+      curly: 'off',
       eqeqeq: 'error',
       'no-shadow': 'error',
       'no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
