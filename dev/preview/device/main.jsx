@@ -1,0 +1,23 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../../mobile/src/app/App.jsx';
+import {getRuntime} from '../../../mobile/src/app/runtime.js';
+import {createFakeAdapters} from '../../fakes/createFakeAdapters.js';
+import {openIndexedDatabase} from '../../fakes/storage/openIndexedDatabase.js';
+import {DEVICE_PROFILES} from '../deviceProfiles.js';
+import {parseDeviceSettings} from '../deviceSettings.js';
+import {drawSystemBars} from './drawSystemBars.js';
+import {simulateTextScale} from './simulateTextScale.js';
+
+const {device, textScale, ...adapterOptions} = parseDeviceSettings(window.location.search);
+const adapters = createFakeAdapters({...adapterOptions, openBackingDatabase: openIndexedDatabase});
+
+drawSystemBars(DEVICE_PROFILES[device]);
+if (textScale !== 1) simulateTextScale(textScale);
+
+// The panel and the end-to-end harness reach the fakes and the store through this object.
+window.sunward = {adapters, getStore: () => getRuntime(adapters).store};
+
+// A phone has its fonts before the first layout.
+Promise.all([...document.fonts].map(font => font.load())).then(() => {
+  createRoot(document.getElementById('root')).render(<App adapters={adapters} />);
+});
