@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B0F1E</color>
+    <color name="primary">#93A7FF</color>
+</resources>
