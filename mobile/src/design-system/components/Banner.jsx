@@ -1,0 +1,72 @@
+import {StyleSheet, View} from 'react-native';
+import {CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon} from '../icons';
+import {Row} from '../layout/Row';
+import {useTheme} from '../theme/useTheme';
+import {tones} from '../tokens/colors';
+import {radius} from '../tokens/radius';
+import {spacing} from '../tokens/spacing';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const ICON_BY_TONE = {error: CircleAlertIcon, warning: TriangleAlertIcon, success: CircleCheckIcon};
+
+/** `isCompact` puts the title and message on one line. `actions` takes small buttons. */
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  isCompact = false,
+  actionLabel,
+  onAction,
+  actions,
+  onPress,
+}) {
+  const {colors} = useTheme();
+  const {foreground, background} = tones[tone];
+  const Summary = onPress ? Touchable : View;
+  const summaryProps = onPress
+    ? {onPress, hitSlop: spacing.md}
+    : {accessible: true, role: tone === 'error' ? 'alert' : 'status'};
+
+  return (
+    <Row
+      wrap
+      justify="flex-end"
+      style={[styles.banner, isCompact && styles.compact, {backgroundColor: colors[background]}]}>
+      <Summary aria-live="polite" style={styles.summary} {...summaryProps}>
+        <Icon
+          icon={icon ?? ICON_BY_TONE[tone] ?? InfoIcon}
+          size={isCompact ? 16 : 20}
+          color={foreground}
+        />
+        <View style={[styles.text, isCompact && styles.inlineText]}>
+          {title ? (
+            <Text variant={message && !isCompact ? 'bodyBold' : 'label'} color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="secondary" color={foreground}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </Summary>
+      {actionLabel ? (
+        <Button variant="surface" size="small" label={actionLabel} onPress={onAction} />
+      ) : null}
+      {actions ? <Row wrap>{actions}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {padding: spacing.md, borderRadius: radius.control},
+  compact: {paddingVertical: spacing.sm, borderRadius: spacing.md},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1, flexBasis: 165},
+  text: {flex: 1},
+  inlineText: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});

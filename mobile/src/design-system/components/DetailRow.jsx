@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '../tokens/spacing';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** The value moves below the label when both do not fit on one line. `children` replace `value`. */
+export function DetailRow({label, value, valueColor, onPress, children}) {
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container onPress={onPress} style={styles.row}>
+      <Text variant="secondary">{label}</Text>
+      {children ?? (
+        <Text color={valueColor ?? (onPress ? 'primary' : 'textPrimary')} selectable={!onPress}>
+          {value}
+        </Text>
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.xxs,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+  },
+});

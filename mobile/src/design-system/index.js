@@ -1,0 +1,85 @@
+export {DesignSystemProvider} from './DesignSystemProvider';
+export {hideToast, showToast} from './toast/toast';
+
+export {tones} from './tokens/colors';
+export {radius} from './tokens/radius';
+export {sizes, spacing} from './tokens/spacing';
+export {fonts, typography} from './tokens/typography';
+
+export {createThemedStyles} from './theme/createThemedStyles';
+export {useLayout} from './theme/useLayout';
+export {useTheme} from './theme/useTheme';
+
+export {FormScreen} from './layout/FormScreen';
+export {Grid} from './layout/Grid';
+export {List} from './layout/List';
+export {Row} from './layout/Row';
+export {Screen} from './layout/Screen';
+export {ScreenHeader} from './layout/ScreenHeader';
+export {SplitView} from './layout/SplitView';
+export {Stack} from './layout/Stack';
+export {TabBar} from './layout/TabBar';
+export {useScreenInsets} from './layout/useScreenInsets';
+
+export {ActionTile} from './components/ActionTile';
+export {Avatar} from './components/Avatar';
+export {Badge} from './components/Badge';
+export {Banner} from './components/Banner';
+export {Button} from './components/Button';
+export {Card} from './components/Card';
+export {Chip} from './components/Chip';
+export {ChipRow} from './components/ChipRow';
+export {CountTabs} from './components/CountTabs';
+export {DetailRow} from './components/DetailRow';
+export {Divider} from './components/Divider';
+export {EmptyState} from './components/EmptyState';
+export {ErrorBoundary} from './components/ErrorBoundary';
+export {ErrorState} from './components/ErrorState';
+export {FloatingActionButton} from './components/FloatingActionButton';
+export {HeroCard} from './components/HeroCard';
+export {HeroGradient} from './components/HeroGradient';
+export {Icon} from './components/Icon';
+export {IconButton} from './components/IconButton';
+export {IconTile} from './components/IconTile';
+export {ListSkeleton} from './components/ListSkeleton';
+export {MenuRow} from './components/MenuRow';
+export {MetricTile} from './components/MetricTile';
+export {OptionRow} from './components/OptionRow';
+export {ProgressBar} from './components/ProgressBar';
+export {RowGroup} from './components/RowGroup';
+export {Section} from './components/Section';
+export {SegmentedControl} from './components/SegmentedControl';
+export {SelectionMark} from './components/SelectionMark';
+export {Skeleton} from './components/Skeleton';
+export {SkeletonGroup} from './components/SkeletonGroup';
+export {Spinner} from './components/Spinner';
+export {SunMark} from './components/SunMark';
+export {SwipeAction} from './components/SwipeAction';
+export {SwitchRow} from './components/SwitchRow';
+export {Text} from './components/Text';
+export {TimelineItem} from './components/TimelineItem';
+export {Touchable} from './components/Touchable';
+
+export {ChoiceField} from './fields/ChoiceField';
+export {DateField} from './fields/DateField';
+export {Field} from './fields/Field';
+export {FormChoiceField} from './fields/FormChoiceField';
+export {FormDateField} from './fields/FormDateField';
+export {FormSelectField} from './fields/FormSelectField';
+export {FormSwitchRow} from './fields/FormSwitchRow';
+export {FormTextField} from './fields/FormTextField';
+export {PickerField} from './fields/PickerField';
+export {SearchField} from './fields/SearchField';
+export {SelectField} from './fields/SelectField';
+export {TextField} from './fields/TextField';
+
+export {ActionMenuSheet} from './sheets/ActionMenuSheet';
+export {ConfirmationSheet} from './sheets/ConfirmationSheet';
+export {OptionPickerSheet} from './sheets/OptionPickerSheet';
+export {Sheet} from './sheets/Sheet';
+export {useActionAfterClose} from './sheets/useActionAfterClose';
+
+export {BarChart} from './charts/BarChart';
+export {DonutChart} from './charts/DonutChart';
+export {LineChart} from './charts/LineChart';
+export {RatioBar} from './charts/RatioBar';
