@@ -1,0 +1,5 @@
+import * as organizationService from '../services/organizationService.js';
+
+export async function getOrganization(_request, response) {
+  response.json(await organizationService.getOrganization());
+}

@@ -1,0 +1,6 @@
+import {Router} from 'express';
+import * as healthController from '../controllers/healthController.js';
+
+export const healthRoutes = Router();
+
+healthRoutes.get('/health', healthController.getHealth);

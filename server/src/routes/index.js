@@ -1,0 +1,10 @@
+// The app mounts these routers in the alphabetical order of their names, so a fixed path such as
+// /leads/export needs a router whose name sorts before the one with /leads/:id.
+export {activityRoutes} from './activityRoutes.js';
+export {authRoutes} from './authRoutes.js';
+export {dealRoutes} from './dealRoutes.js';
+export {healthRoutes} from './healthRoutes.js';
+export {leadRoutes} from './leadRoutes.js';
+export {organizationRoutes} from './organizationRoutes.js';
+export {productRoutes} from './productRoutes.js';
+export {syncRoutes} from './syncRoutes.js';

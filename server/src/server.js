@@ -1,0 +1,55 @@
+import {once} from 'node:events';
+import {mkdir} from 'node:fs/promises';
+import {createServer} from 'node:http';
+import {createApp} from './app.js';
+import {openDatabase} from './database/connection.js';
+import {assertDatabaseIsMigrated} from './database/migrator.js';
+import {startScheduler} from './jobs/scheduler.js';
+import {startSocketServer} from './realtime/socketServer.js';
+
+export {loadConfiguration} from './config/configuration.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+// Longer than the 60 s of common proxies, so that the proxy is the side that closes a connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Stops accepting connections and waits for the requests in flight, up to the timeout. */
+async function drainConnections(httpServer, socketServer) {
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // socket.io closes the HTTP server to which it is attached.
+  await socketServer.close();
+  clearInterval(idleTimer);
+  clearTimeout(shutdownTimer);
+}
+
+function formatUrl({address, family, port}) {
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+/** Starts the API, the socket server and the jobs in this process. Returns `{url, close}`. */
+export async function startServer(configuration) {
+  const cleanupSteps = [];
+  async function close() {
+    while (cleanupSteps.length > 0) await cleanupSteps.pop()();
+  }
+
+  try {
+    await mkdir(configuration.mediaDirectory, {recursive: true});
+    cleanupSteps.push(openDatabase(configuration.databaseUrl).close);
+    await assertDatabaseIsMigrated();
+
+    const app = createApp(configuration);
+    const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
+    const socketServer = await startSocketServer(httpServer, configuration);
+    cleanupSteps.push(() => drainConnections(httpServer, socketServer));
+    cleanupSteps.push(startScheduler(configuration).stop);
+
+    await once(httpServer.listen(configuration.port, configuration.host), 'listening');
+    return {url: formatUrl(httpServer.address()), close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,53 @@
+import {createTextField, validateFields} from '@sunward/domain';
+import {object} from 'yup';
+import {MAX_CURSOR_LENGTH} from '../cursors.js';
+import {
+  buildScopeKey,
+  createInitialCursor,
+  decodeSyncCursor,
+  encodeSyncCursor,
+} from './syncCursor.js';
+import {SYNCED_TYPES} from './syncedTypes.js';
+import {querySyncPage} from './syncPageQuery.js';
+
+const syncQuerySchema = object({cursor: createTextField(MAX_CURSOR_LENGTH)});
+
+function formatPage(context, cursor, page, {shouldResetCache}) {
+  const position = page.lastPosition ?? null;
+  const baseVersion = position ? cursor.baseVersion : page.changeVersion;
+  return {
+    changes: Object.fromEntries(Object.keys(SYNCED_TYPES).map(type => [type, page[type] ?? []])),
+    removals: page.removals ?? [],
+    cursor: encodeSyncCursor({scopeKey: cursor.scopeKey, baseVersion, position}),
+    hasMore: position !== null,
+    shouldResetCache,
+    currentUser: context.user,
+  };
+}
+
+async function pullFirstPage(context, {shouldResetCache}) {
+  const cursor = createInitialCursor(context);
+  return formatPage(context, cursor, await querySyncPage(context.user, cursor), {shouldResetCache});
+}
+
+/** Returns the next page of what changed in the caller's scope since `query.cursor`. */
+export async function pullChanges(context, query) {
+  const cursorText = validateFields(syncQuerySchema, query).cursor;
+  if (!cursorText) return pullFirstPage(context, {shouldResetCache: false});
+
+  const cursor = decodeSyncCursor(cursorText);
+  const {changeVersion} = context.syncState;
+  if (cursor.scopeKey !== buildScopeKey(context) || cursor.baseVersion > changeVersion) {
+    return pullFirstPage(context, {shouldResetCache: true});
+  }
+
+  // Authentication already read the team's version, so an idle team costs no further query.
+  if (cursor.position === null && cursor.baseVersion === changeVersion) {
+    return formatPage(context, cursor, {changeVersion}, {shouldResetCache: false});
+  }
+
+  const page = await querySyncPage(context.user, cursor);
+  return cursor.baseVersion < page.purgedVersion
+    ? pullFirstPage(context, {shouldResetCache: true})
+    : formatPage(context, cursor, page, {shouldResetCache: false});
+}

@@ -1,0 +1,3 @@
+export * from './client.js';
+export * from './factories.js';
+export * from './testServer.js';
