@@ -9,7 +9,8 @@ export function measureBox({points: [topLeft, topRight, , bottomLeft]}) {
 
 /** Returns `box` with the corner order that it has after `degrees` of clockwise image rotation. */
 export function rotateBoxCorners(box, degrees) {
-  const firstIndex = (4 - degrees / 90) % 4;
+  if (degrees === 0) return box;
+  const firstIndex = 4 - degrees / 90;
   return {...box, points: [...box.points.slice(firstIndex), ...box.points.slice(0, firstIndex)]};
 }
 

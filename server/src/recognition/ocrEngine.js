@@ -32,12 +32,16 @@ export async function createOcrEngine() {
     return detectionService.run(image);
   }
 
+  // The boxes that determine the orientation are not recognised a second time.
+  const resultsByBox = new WeakMap();
+
   /** Returns `{text, confidence, box}` for each of `boxes`. */
   async function recognizeBoxes(image, boxes) {
-    const results = [];
     // One call per box: a call pads its boxes to the widest, which costs CPU and drops spaces.
-    for (const box of boxes) results.push(...(await recognitionService.run(image, [box])));
-    return results;
+    for (const box of boxes) {
+      if (!resultsByBox.has(box)) resultsByBox.set(box, await recognitionService.run(image, [box]));
+    }
+    return boxes.flatMap(box => resultsByBox.get(box));
   }
 
   return {detectBoxes, recognizeBoxes};

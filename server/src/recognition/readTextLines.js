@@ -1,5 +1,6 @@
 import {Image} from 'paddleocr';
 import sharp from 'sharp';
+import {IMAGE_DECODE_OPTIONS} from '../services/imageValidation.js';
 import {getTiltAngle, getUprightRectangle} from './boxGeometry.js';
 import {detectRotation} from './orientation.js';
 
@@ -9,7 +10,7 @@ const MAX_LINE_COUNT = 60;
 const MIN_LINE_CONFIDENCE = 0.5;
 
 async function decodeImage(imageBytes, degrees) {
-  const {data, info} = await sharp(imageBytes, {autoOrient: true})
+  const {data, info} = await sharp(imageBytes, {...IMAGE_DECODE_OPTIONS, autoOrient: true})
     .rotate(degrees)
     .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})

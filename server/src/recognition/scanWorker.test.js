@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {afterAll, expect, test} from 'vitest';
 import {SAMPLE_CARDS} from '../../../dev/demo/cards/sampleCards.js';
+import {createBlankImage} from '../../test/recognition/createBlankImage.js';
 import {readSampleCard} from '../../test/recognition/readSampleCard.js';
 import {createScanPool} from './scanPool.js';
 
@@ -55,9 +56,7 @@ test.each([
   [1, 1],
   [1600, 2],
 ])('finds no text in an image of %i by %i pixels', async (width, height) => {
-  const photo = await sharp({create: {width, height, channels: 3, background: 'white'}})
-    .jpeg()
-    .toBuffer();
+  const photo = await createBlankImage({width, height});
 
   expect((await pool.scanCard(photo, ['AU'])).rawText).toBe('');
 });
