@@ -3,7 +3,8 @@ import {createFakeKeyValueStorage} from '../../../dev/fakes/createFakeKeyValueSt
 import {createSecureStorage} from './createSecureStorage';
 
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
+  ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
+  STORAGE_TYPE: {AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth'},
   getAllGenericPasswordServices: jest.fn(async () => ['oldTokens']),
   getGenericPassword: jest.fn(async () => false),
   resetGenericPassword: jest.fn(async () => true),
