@@ -1,10 +1,12 @@
 import {createFakeCoreAdapters} from './createFakeCoreAdapters.js';
+import {createFakeMediaAdapters} from './createFakeMediaAdapters.js';
 import {FakeDateTimePicker} from './dateTimePicker/FakeDateTimePicker.jsx';
 
-/** Returns one fake for each adapter of `App`. `options` are those of `createFakeCoreAdapters`. */
+/** Returns one fake for each adapter of `App`. Both groups of fakes receive `options`. */
 export function createFakeAdapters(options) {
   return {
     ...createFakeCoreAdapters(options),
+    ...createFakeMediaAdapters(options),
     DateTimePicker: FakeDateTimePicker,
   };
 }

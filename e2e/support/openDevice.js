@@ -57,6 +57,20 @@ export async function openDevice({
     await withAdapters(({network}, value) => network.setConnected(value), isConnected);
   }
 
+  /** Waits until the first pull has finished and the outbox is empty. */
+  async function waitForSync() {
+    await page.waitForFunction(() => {
+      const {serverRecords, outbox} = window.sunward.getStore().getState();
+      return serverRecords.lastSyncedAt && outbox.entries.length + outbox.uploads.length === 0;
+    });
+  }
+
+  /** Signs in without the form, and waits for the user's records. */
+  async function startSession({email, password}) {
+    await page.evaluate(credentials => window.sunward.signIn(credentials), {email, password});
+    await waitForSync();
+  }
+
   async function close() {
     await context.close();
     await proxy.close();
@@ -78,6 +92,8 @@ export async function openDevice({
     ...locators,
     ...createUserActions(locators),
     restart,
+    startSession,
+    waitForSync,
     withAdapters,
     setOffline,
     setActive: isActive => withAdapters(({appState}, value) => appState.setActive(value), isActive),

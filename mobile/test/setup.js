@@ -1,7 +1,18 @@
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
+import {runCleanups} from './cleanups';
+import {setWindowSize} from './setWindowSize';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 setUpTests();
+configure({asyncUtilTimeout: 10_000});
+
+beforeEach(() => setWindowSize('phone'));
+afterEach(runCleanups);

@@ -110,3 +110,22 @@ button[aria-pressed='true'] {
 .segmented-control button {
   flex: 1;
 }
+
+select,
+input[type='file'] {
+  width: 180px;
+  font: inherit;
+}
+
+.notification {
+  margin-top: 6px;
+}
+
+.notification button:first-child {
+  flex: 1;
+  text-align: left;
+}
+
+.notification strong {
+  display: block;
+}

@@ -1,35 +1,27 @@
-import {useEffect, useState} from 'react';
 import {PermissionControl} from '../PermissionControl.jsx';
-import {SegmentedControl} from '../SegmentedControl.jsx';
-import {Toggle} from '../Toggle.jsx';
 
 export function CameraSection({adapters: {camera}}) {
-  const [image, setImage] = useState(camera.sampleImages[0].uri);
-  const [hasCamera, setHasCamera] = useState(true);
-  const sampleOptions = camera.sampleImages.map(({name, uri}) => ({
-    value: uri,
-    label: name.split(' ')[0],
-  }));
-
-  useEffect(() => camera.selectImage(image), [camera, image]);
-  useEffect(() => camera.setHasCamera(hasCamera), [camera, hasCamera]);
+  function handleFileChange({target}) {
+    if (target.files.length > 0) camera.selectImage(target.files[0]);
+  }
 
   return (
     <>
       <PermissionControl label="Camera permission" adapter={camera} />
-      <SegmentedControl
-        label="Sample card"
-        options={sampleOptions}
-        value={image}
-        onChange={setImage}
-      />
-      <input
-        type="file"
-        accept="image/*"
-        aria-label="Point the camera at a file"
-        onChange={event => setImage(event.target.files[0] ?? image)}
-      />
-      <Toggle label="Device has a camera" isOn={hasCamera} onChange={setHasCamera} />
+      <label className="row">
+        Sample card
+        <select onChange={event => camera.selectImage(event.target.value)}>
+          {camera.sampleImages.map(({name, uri}) => (
+            <option key={uri} value={uri}>
+              {name}
+            </option>
+          ))}
+        </select>
+      </label>
+      <label className="row">
+        Your own photo
+        <input type="file" accept="image/*" onChange={handleFileChange} />
+      </label>
     </>
   );
 }

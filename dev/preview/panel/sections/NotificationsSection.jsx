@@ -1,11 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {PermissionControl} from '../PermissionControl.jsx';
-import {SegmentedControl} from '../SegmentedControl.jsx';
 
-const OPEN_OPTION = {value: 'open', label: 'Open'};
-const CALL_OPTION = {value: 'call', label: 'Call'};
-
-/** Stands in for the system's notification tray. */
+/** Stands for the system's notification shade. */
 export function NotificationsSection({adapters: {localNotifications}}) {
   const {subscribe, listDisplayed, press} = localNotifications;
   const notifications = useSyncExternalStore(subscribe, listDisplayed);
@@ -14,14 +10,16 @@ export function NotificationsSection({adapters: {localNotifications}}) {
     <>
       <PermissionControl label="Notification permission" adapter={localNotifications} />
       {notifications.map(({id, title, body, hasCallAction}) => (
-        <div key={id}>
-          <strong>{title}</strong>
-          <p>{body}</p>
-          <SegmentedControl
-            label={title}
-            options={hasCallAction ? [OPEN_OPTION, CALL_OPTION] : [OPEN_OPTION]}
-            onChange={action => press(id, action)}
-          />
+        <div key={id} className="row notification">
+          <button type="button" onClick={() => press(id, 'open')}>
+            <strong>{title}</strong>
+            {body}
+          </button>
+          {hasCallAction ? (
+            <button type="button" onClick={() => press(id, 'call')}>
+              Call
+            </button>
+          ) : null}
         </div>
       ))}
     </>

@@ -1,0 +1,10 @@
+const cleanups = [];
+
+/** Runs `cleanup` after the current test. Cleanups run in reverse order. */
+export function addCleanup(cleanup) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  while (cleanups.length > 0) await cleanups.pop()();
+}
