@@ -8,6 +8,7 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 
 const AVATAR_TONES = ['primary', 'info', 'success', 'warning'];
+const HASH_MODULUS = 1009;
 
 function getInitials(name) {
   const words = name.split(/\s+/).filter(Boolean);
@@ -16,11 +17,11 @@ function getInitials(name) {
 }
 
 function getToneForName(name) {
-  const codePointSum = Array.from(name).reduce(
-    (sum, character) => sum + character.codePointAt(0),
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * 31 + character.codePointAt(0)) % HASH_MODULUS,
     0,
   );
-  return AVATAR_TONES[codePointSum % AVATAR_TONES.length];
+  return AVATAR_TONES[hash % AVATAR_TONES.length];
 }
 
 export function Avatar({name, size = 44, tone}) {

@@ -2,12 +2,12 @@ import {useContext} from 'react';
 import {PlusIcon} from '../icons';
 import {useScreenInsets} from '../layout/useScreenInsets';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {ToastVisibilityContext} from '../toast/ToastVisibilityContext';
+import {ToastVisibilityContext} from '../toast/toastContexts';
 import {sizes} from '../tokens/spacing';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-const TOAST_CLEARANCE = 80;
+const TOAST_CLEARANCE = 76;
 
 /** Moves up while a toast is visible, so that the toast's action never covers it. */
 export function FloatingActionButton({icon = PlusIcon, label, ...touchableProps}) {

@@ -27,4 +27,4 @@ export function Text({variant = 'body', color, align, flex, style, ...textProps}
   );
 }
 
-const styles = StyleSheet.create({...typography, text: {flexShrink: 1}});
+const styles = StyleSheet.create({...typography, text: {flexShrink: 1, minWidth: 0}});

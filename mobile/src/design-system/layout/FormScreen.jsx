@@ -31,9 +31,7 @@ export function FormScreen({footer, children, ...frameProps}) {
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>
-          <ScreenFooter
-            maxWidth={sizes.formWidth}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ScreenFooter maxWidth={sizes.formWidth} onHeightChange={setFooterHeight}>
             {footer}
           </ScreenFooter>
         </KeyboardStickyView>

@@ -1,15 +1,29 @@
+import {useContext, useEffect, useState} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {spacing} from '../tokens/spacing';
+import {ReserveHeightContext} from '../toast/toastContexts';
+import {sizes, spacing} from '../tokens/spacing';
 import {Stack} from './Stack';
-import {useScreenInsets} from './useScreenInsets';
+import {useIsAboveTabBar, useScreenInsets} from './useScreenInsets';
 
-export function ScreenFooter({maxWidth, onLayout, children}) {
+export function ScreenFooter({maxWidth, onHeightChange, children}) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const windowInsets = useSafeAreaInsets();
+  const tabBarHeight = useIsAboveTabBar() ? windowInsets.bottom + sizes.tabBar : 0;
+  const reserveHeight = useContext(ReserveHeightContext);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => reserveHeight(height + tabBarHeight), [height, reserveHeight, tabBarHeight]);
+
+  function handleLayout({nativeEvent: {layout}}) {
+    setHeight(layout.height);
+    onHeightChange?.(layout.height);
+  }
 
   return (
-    <View onLayout={onLayout} style={[styles.bar, {paddingBottom: insets.bottom + spacing.md}]}>
+    <View onLayout={handleLayout} style={[styles.bar, {paddingBottom: insets.bottom + spacing.md}]}>
       <Stack gap="sm" style={[styles.content, {maxWidth}]}>
         {children}
       </Stack>
@@ -17,7 +31,7 @@ export function ScreenFooter({maxWidth, onLayout, children}) {
   );
 }
 
-const useStyles = createThemedStyles(({colors, sizes}) => ({
+const useStyles = createThemedStyles(({colors}) => ({
   bar: {
     paddingTop: spacing.md,
     borderTopWidth: 1,

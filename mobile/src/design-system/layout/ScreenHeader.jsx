@@ -18,13 +18,13 @@ export function ScreenHeader({
   backLabel = 'Back',
   actions,
 }) {
-  const {isTablet, isCompact} = useLayout();
+  const {isTablet, isCompact, isLargeText} = useLayout();
   const isTitleSmall = isCompact || (!isTablet && title?.length > LONG_TITLE_LENGTH);
 
   return (
-    <Row gap="md" style={styles.header}>
+    <Row wrap gap="md" justify="flex-end" style={styles.header}>
       {onBack ? <IconButton icon={backIcon} label={backLabel} onPress={() => onBack()} /> : null}
-      <Stack gap="none" flex={1}>
+      <Stack gap="none" style={[styles.titles, isLargeText && title ? styles.largeTitles : null]}>
         {eyebrow ? (
           <Text variant="secondary" maxFontSizeMultiplier={1.5}>
             {eyebrow}
@@ -50,4 +50,9 @@ export function ScreenHeader({
   );
 }
 
-const styles = StyleSheet.create({header: {minHeight: sizes.touchTarget}});
+const styles = StyleSheet.create({
+  header: {minHeight: sizes.touchTarget},
+  titles: {flexGrow: 1, flexBasis: 0},
+  // Below this width the actions move to their own line, so that no word of the title breaks.
+  largeTitles: {flexBasis: 120},
+});

@@ -5,11 +5,13 @@ import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {createThemedStyles} from '../theme/createThemedStyles';
+import {useLayout} from '../theme/useLayout';
 import {spacing} from '../tokens/spacing';
 
 export function TabBar({items, selectedKey, onSelect, isRail = false}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {isCompact} = useLayout();
   const insetStyle = {
     paddingTop: isRail ? insets.top + spacing.md : 0,
     paddingBottom: insets.bottom,
@@ -41,7 +43,7 @@ export function TabBar({items, selectedKey, onSelect, isRail = false}) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={isCompact ? 1 : 1.2}
               style={isSelected ? styles.selectedLabel : null}>
               {label}
             </Text>

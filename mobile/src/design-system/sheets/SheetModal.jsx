@@ -56,6 +56,8 @@ export function SheetModal({
       ref={modalRef}
       // An accessible container would merge all of the content into one element on iOS.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}

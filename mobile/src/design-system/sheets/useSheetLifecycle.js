@@ -29,10 +29,16 @@ export function useSheetLifecycle({isOpen, isDismissible, onClose, onClosed}) {
   }, []);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
     setSheetCount(count => count + 1);
-    return () => setSheetCount(count => count - 1);
+
+    return () => {
+      // Without a dismissal, the library leaves a sheet that has not yet animated in its portal.
+      if (statusRef.current === 'opening') modal.dismiss();
+      setSheetCount(count => count - 1);
+    };
   }, [setSheetCount]);
 
   useEffect(() => {

@@ -8,7 +8,7 @@ import {hideToast} from './toast';
 
 const ICON_BY_TONE = {success: CircleCheckIcon, warning: TriangleAlertIcon, error: CircleAlertIcon};
 
-export function Snackbar({message, tone, actionLabel, onAction}) {
+export function Snackbar({message, tone, actionLabel, onAction, marginBottom}) {
   const styles = useStyles();
   const icon = ICON_BY_TONE[tone];
 
@@ -18,7 +18,7 @@ export function Snackbar({message, tone, actionLabel, onAction}) {
   }
 
   return (
-    <View role="status" style={styles.snackbar}>
+    <View role="status" style={[styles.snackbar, {marginBottom}]}>
       {icon ? (
         <Icon icon={icon} color={tone === 'success' ? 'onInverseSurface' : 'accent'} />
       ) : null}

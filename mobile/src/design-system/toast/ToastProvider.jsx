@@ -1,32 +1,52 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {sizes, spacing} from '../tokens/spacing';
 import {Snackbar} from './Snackbar';
-import {ToastVisibilityContext} from './ToastVisibilityContext';
+import {ReserveHeightContext, ToastVisibilityContext} from './toastContexts';
 
-// Taller than the tab bar and than a footer with one row of buttons.
-const BOTTOM_BAR_CLEARANCE = 84;
-
-// The library only moves a hidden toast off screen, where a screen reader could still press it.
-const TOAST_CONFIG = {
-  snackbar: ({isVisible, props}) => (isVisible ? <Snackbar {...props} /> : null),
-};
+const ANIMATION_DURATION_MS = 180;
 
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [isVisible, setIsVisible] = useState(false);
+  const [reservations, setReservations] = useState([]);
+
+  const reserveHeight = useCallback(height => {
+    const reservation = {height};
+    setReservations(current => [...current, reservation]);
+    return () => setReservations(current => current.filter(other => other !== reservation));
+  }, []);
+
+  const barHeight = Math.max(
+    insets.bottom + sizes.tabBar,
+    ...reservations.map(({height}) => height),
+  );
+
+  // The library only moves a hidden toast off screen, where a screen reader could still press it.
+  // It also fixes its own offset when a toast appears, so a margin follows later screen changes.
+  function renderSnackbar(toast) {
+    return toast.isVisible ? (
+      <Snackbar {...toast.props} marginBottom={barHeight + spacing.md} />
+    ) : null;
+  }
 
   return (
-    <ToastVisibilityContext.Provider value={isVisible}>
-      {children}
+    <ReserveHeightContext.Provider value={reserveHeight}>
+      <ToastVisibilityContext.Provider value={isVisible}>
+        {children}
+      </ToastVisibilityContext.Provider>
       <Toast
-        config={TOAST_CONFIG}
+        config={{snackbar: renderSnackbar}}
         type="snackbar"
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+        bottomOffset={0}
+        animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS}}
         onShow={() => setIsVisible(true)}
         onHide={() => setIsVisible(false)}
       />
-    </ToastVisibilityContext.Provider>
+    </ReserveHeightContext.Provider>
   );
 }

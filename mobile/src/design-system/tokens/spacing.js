@@ -6,6 +6,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   floatingButton: 56,
+  tabBar: 64,
   formWidth: 640,
   contentWidth: 960,
   tabletBreakpoint: 768,
