@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {FILL_STYLE} from './fillStyle.js';
 
-// A blurred copy fills the margins, so a landscape photo reads as a scene in a portrait frame.
+// The photo's top edge, stretched, continues the desk into the margins of a portrait frame.
 const BACKDROP_STYLE = {
   ...FILL_STYLE,
-  objectFit: 'cover',
-  filter: 'blur(40px) brightness(0.45)',
-  transform: 'scale(1.3)',
+  backgroundSize: '100% 1500%',
+  filter: 'blur(6px) brightness(0.85)',
+  transform: 'scale(1.1)',
 };
 const SUBJECT_STYLE = {
   position: 'absolute',
@@ -23,7 +23,7 @@ export function Viewfinder({uri, isTorchOn, style}) {
     <View testID="camera-view" style={[styles.container, style]}>
       {uri ? (
         <>
-          <img alt="" src={uri} style={BACKDROP_STYLE} />
+          <div style={{...BACKDROP_STYLE, backgroundImage: `url("${uri}")`}} />
           <img alt="" src={uri} style={SUBJECT_STYLE} />
           {isTorchOn ? <div style={TORCH_STYLE} /> : null}
         </>

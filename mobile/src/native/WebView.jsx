@@ -18,7 +18,7 @@ export function WebView({ref, uri, shouldLoadUrl, onNavigationChange, onProgress
     [],
   );
 
-  // An embedded frame never reaches shouldLoadUrl, which may open the dialer or the mail app.
+  // shouldLoadUrl may open the dialer, so embedded frames bypass it. Only iOS identifies them.
   function shouldStartLoad({url, isTopFrame}) {
     return isTopFrame === false ? SUBFRAME_URL_PATTERN.test(url) : shouldLoadUrl(url);
   }
