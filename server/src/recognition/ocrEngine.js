@@ -6,6 +6,8 @@ import {DetectionService, RecognitionService} from 'paddleocr';
 // One thread per process, so the pool size bounds the CPU that scans take from other requests.
 const SESSION_OPTIONS = {intraOpNumThreads: 1, interOpNumThreads: 1};
 const CHANNEL_ORDER = 'bgr';
+// The default of 320 pads short lines for no gain in accuracy.
+const MIN_LINE_WIDTH_PIXELS = 48;
 
 async function readDictionary() {
   const text = await readFile(models.dictionaryPath, 'utf8');
@@ -24,7 +26,11 @@ export async function createOcrEngine() {
   const recognitionService = new RecognitionService(
     onnxRuntime,
     await InferenceSession.create(models.recognitionPath, SESSION_OPTIONS),
-    {channelOrder: CHANNEL_ORDER, charactersDictionary: await readDictionary()},
+    {
+      channelOrder: CHANNEL_ORDER,
+      imageWidth: MIN_LINE_WIDTH_PIXELS,
+      charactersDictionary: await readDictionary(),
+    },
   );
 
   /** Returns a box per text line, with `points` clockwise from the top left corner. */

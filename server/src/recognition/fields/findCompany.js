@@ -97,7 +97,11 @@ export function findCompany(lines, {email, nameLine}) {
     const heightScore = RELATIVE_HEIGHT_WEIGHT * getRelativeHeight(lines, line);
     // Stylised logos are often misread, so a legible repetition of the name ranks higher.
     const score = (evidenceScore + heightScore) * line.confidence;
-    return {value: restoreSpaces(line.text), confidence: Math.min(score, line.confidence), score};
+    return {
+      value: restoreSpaces(line.text).replace(/[,;:]$/, ''),
+      confidence: Math.min(score, line.confidence),
+      score,
+    };
   });
   return selectBestCandidate(candidates.filter(candidate => candidate.score >= MIN_SCORE));
 }

@@ -18,7 +18,9 @@ const EVIDENCE_WEIGHTS = {
   hasParticle: -0.05,
   matchesDomain: -0.15,
   repeatsLogo: -0.15,
+  isUnspaced: -0.2,
   resemblesAddress: -0.3,
+  isSingleWord: -0.35,
 };
 // The shape alone is below this, so that the slogan on a shop's card does not become a name.
 const MIN_SCORE = 0.33;

@@ -31,3 +31,13 @@ test('gives full confidence to a name that a job title and the mailbox support',
 
   expect(findName(lines, 'ivy@example.com').confidence).toBe(1);
 });
+
+test.each(['Ironbark', 'IronBark'])('returns null for the logo %s', text => {
+  expect(findName(createLines([text, '02 5550 4120']))).toBeNull();
+});
+
+test('accepts a single word that a job title and the mailbox support', () => {
+  const lines = createLines(['Ivy', 'General Manager']);
+
+  expect(findName(lines, 'ivy@example.com').value).toBe('Ivy');
+});

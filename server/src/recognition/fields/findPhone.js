@@ -3,7 +3,7 @@ import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 import {selectBestCandidate, sumEvidence} from './candidates.js';
 import {groupIntoRows} from './layout.js';
 
-const DIGIT_SEQUENCE_PATTERN = /(?:\+ ?)?\(?\d(?:[ ().-]{0,3}\d){6,}/g;
+const DIGIT_SEQUENCE_PATTERN = /(?:\+ ?)?\(?\d(?:[ ().-]{0,3}\d){6,}(?<!\(\d+)/g;
 const MOBILE_LABEL_PATTERN = /\b(?:mob|cel|m[oó]vil|handy|whats)[^\d]*$|\b[mc]\W*$/i;
 const PHONE_LABEL_PATTERN = /\b(?:tel|ph|fone|call|direct|office|voice)[^\d]*$|\b[tpod]\W*$/i;
 const FAX_LABEL_PATTERN = /(?:fax|facsimile|\bf)(?: no)?\W*$/i;

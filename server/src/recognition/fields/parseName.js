@@ -7,8 +7,7 @@ const NAME_WORD_PATTERN = /^\p{L}[\p{L}'’-]*\.?$/u;
 const TITLE_CASE_PATTERN = /^[\p{Lu}cosvwz][\p{Ll}'’]/u;
 const INITIAL_PATTERN = /^\p{Lu}\.?$/u;
 const QUALIFICATION_PATTERN = /(?: (?:[BM]\. ?[A-Z][a-z]{0,3}\.?|Ph\.? ?D\.?|MBA|CPA|MD))+$/;
-// Three lower-case letters, so that McLean and MacLean stay whole.
-const JOINED_WORDS_PATTERN = /(?<=\p{Ll}{3})(?<!Fitz)(?=\p{Lu})/gu;
+const JOINED_WORDS_PATTERN = /(?<=\p{Ll}{2})(?<!Mac|Fitz)(?=\p{Lu})/gu;
 const SEPARATOR_PATTERN = /[,|(]| [-–] /;
 const MAX_WORD_COUNT = 5;
 
@@ -20,10 +19,12 @@ function capitalizeWord(word) {
   return word.toLowerCase().replace(/(?<=^|['’-])\p{L}/gu, letter => letter.toUpperCase());
 }
 
-/** Restores the spaces that recognition drops. A single word such as a logo stays whole. */
-function restoreSpaces(text) {
-  const spacedText = text.replace(/\.(?=\p{L})/gu, '. ');
-  return spacedText.includes(' ') ? spacedText.replace(JOINED_WORDS_PATTERN, ' ') : spacedText;
+/** Restores the spaces that recognition drops, and an "o" that it reads as a zero. */
+function repairText(text) {
+  return text
+    .replace(/\.(?=\p{L})/gu, '. ')
+    .replace(JOINED_WORDS_PATTERN, ' ')
+    .replace(/(?<=\p{Ll})0(?!\d)/gu, 'o');
 }
 
 function isOtherKindOfText(text) {
@@ -38,7 +39,6 @@ function isOtherKindOfText(text) {
 
 function hasNameShape(words) {
   return (
-    words.length >= 2 &&
     words.length <= MAX_WORD_COUNT &&
     words.every(word => NAME_WORD_PATTERN.test(word)) &&
     words.some(word => word.length > 2) &&
@@ -54,7 +54,7 @@ function hasNameShape(words) {
 export function parseName(text) {
   const [firstSegment, ...otherSegments] = text.split(SEPARATOR_PATTERN);
   const nameText = firstSegment.trim().replace(QUALIFICATION_PATTERN, '');
-  const allWords = restoreSpaces(nameText).split(' ');
+  const allWords = repairText(nameText).split(' ');
   const hasHonorific = HONORIFICS.has(joinWords(allWords[0]));
   const words = hasHonorific ? allWords.slice(1) : allWords;
   if (!hasNameShape(words) || isOtherKindOfText(words.join(' '))) return null;
@@ -63,6 +63,9 @@ export function parseName(text) {
   return {
     value: words.map(capitalizeWord).join(' '),
     hasHonorific,
+    isSingleWord: words.length === 1,
+    // A logo such as "SunPeak" has the form of a name whose space was dropped.
+    isUnspaced: !/[ .]/.test(nameText),
     hasInitial: INITIAL_PATTERN.test(words[0]) || words.some(word => /^\p{Lu}\.$/u.test(word)),
     hasInlineJobTitle: isJobTitle(remainder),
     isTitleCase: words.every(word => NAME_PARTICLES.has(word) || TITLE_CASE_PATTERN.test(word)),

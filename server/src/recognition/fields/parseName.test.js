@@ -12,13 +12,14 @@ test.each([
   ['Ivy van der Berg', 'Ivy van der Berg'],
   ['Ivy MacLean', 'Ivy MacLean'],
   ['HelenRose Marsh', 'Helen Rose Marsh'],
+  ['IvyMarsh', 'Ivy Marsh'],
+  ['Ivy Russ0', 'Ivy Russo'],
   ['Zoë Müller', 'Zoë Müller'],
 ])('parses %s as %s', (text, expected) => {
   expect(parseName(text).value).toBe(expected);
 });
 
 test.each([
-  'Ironbark',
   'Sales Manager',
   'Ironbark Pty Ltd',
   'Ironbark Motors',

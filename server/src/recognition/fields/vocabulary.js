@@ -5,7 +5,7 @@ function createWordSet(text) {
 }
 
 export const JOB_TITLE_WORDS = createWordSet(`
-  accountant administrator adviser advisor agent analyst architect assistant associate attorney
+  accountant administrator adviser advisor advocate agent analyst architect assistant associate attorney
   broker builder buyer ceo cfo chair chairman chef chief consultant contractor controller coo
   coordinator cto dentist designer developer director electrician engineer estimator executive
   expert founder head inspector installer lawyer lead lecturer manager officer operator owner
@@ -21,12 +21,12 @@ export const LEGAL_FORM_WORDS = createWordSet(`
   ag bv eireli gmbh kg ltda ohg sarl srl`);
 
 export const BUSINESS_WORDS = createWordSet(`
-  academy agency associates auto automotive bakery bank brewery builders cafe caterers catering
+  academy agency associates association authority auto automotive bakery bank brewery builders cafe caterers catering
   center centre church clinic club college company construction consultants consulting council
   dairy dental design distributors electric electrical electronics energy engineering enterprises
   estate farm farms finance fitness foods foundation freight garage group hardware holdings homes
   hospital hotel industries institute insurance international laboratories labs law logistics
-  manufacturing market marketing media medical motors orchards partners pharmacy plumbing press
+  manufacturing market marketing media medical ministry motors orchards organisation organization partners pharmacy plumbing press
   products properties publishers publishing realty resort restaurant roofing school security
   services shop software solar solutions sons storage store studio supplies supply systems
   technologies technology trading transport trust university ventures winery wines works
