@@ -1,5 +1,5 @@
 import {configure} from '@testing-library/react-native';
-import {setUpTests} from 'react-native-reanimated';
+import {configureReanimatedLogger, ReanimatedLogLevel, setUpTests} from 'react-native-reanimated';
 import {runCleanups} from './cleanups';
 import {setWindowSize} from './setWindowSize';
 
@@ -12,6 +12,8 @@ jest.mock(
 );
 
 setUpTests();
+// The bottom sheet passes dependency arrays to Reanimated's hooks, and each one logs a warning.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 configure({asyncUtilTimeout: 10_000});
 
 beforeEach(() => setWindowSize('phone'));

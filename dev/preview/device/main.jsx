@@ -7,6 +7,7 @@ import {openIndexedDatabase} from '../../fakes/storage/openIndexedDatabase.js';
 import {DEVICE_PROFILES} from '../deviceProfiles.js';
 import {parseDeviceSettings} from '../deviceSettings.js';
 import {drawSystemBars} from './drawSystemBars.js';
+import {emulatePhoneInput} from './emulatePhoneInput.js';
 import {SAMPLE_IMAGES} from './sampleImages.js';
 import {simulateTextScale} from './simulateTextScale.js';
 
@@ -18,6 +19,7 @@ const adapters = createFakeAdapters({
 });
 
 drawSystemBars(DEVICE_PROFILES[device]);
+emulatePhoneInput();
 if (textScale !== 1) simulateTextScale(textScale);
 
 // The panel and the end-to-end harness reach the fakes and the store through this object.

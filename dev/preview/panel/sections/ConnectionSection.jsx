@@ -6,7 +6,7 @@ const MODE_OPTIONS = [
   {value: 'online', label: 'Online'},
   {value: 'offline', label: 'Offline'},
   {value: 'slow', label: 'Slow'},
-  {value: 'serverError', label: '5xx'},
+  {value: 'serverError', label: 'Error 503'},
 ];
 
 export function ConnectionSection({adapters, settings}) {
