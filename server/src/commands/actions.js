@@ -1,3 +1,4 @@
+import {createServer} from 'node:http';
 import {Server} from 'socket.io';
 import {loadDatabaseUrl} from '../config/configuration.js';
 import {openDatabase} from '../database/connection.js';
@@ -20,7 +21,9 @@ export function createDatabaseAction(action) {
 export function createAdminAction(action) {
   return createDatabaseAction(async options => {
     await assertDatabaseIsMigrated();
-    const publisher = await attachPublisher(new Server(), loadDatabaseUrl(process.env));
+    // This socket server never listens; it only publishes through the adapter.
+    const socketServer = new Server(createServer());
+    const publisher = await attachPublisher(socketServer, loadDatabaseUrl(process.env));
     try {
       await action(options);
     } finally {

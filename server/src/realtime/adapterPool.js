@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {setImmediate} from 'node:timers/promises';
 import pg from 'pg';
 import {logError} from '../logger.js';
 
@@ -25,4 +27,14 @@ export function createAdapterPool(databaseUrl) {
     });
   });
   return pool;
+}
+
+/**
+ * Resolves when a new adapter on `pool` is ready, for which it has no event: its first connection
+ * has run LISTEN, and it has had a turn to store that connection, which its `close` releases.
+ */
+export async function waitUntilListening(pool) {
+  const [listeningClient] = await once(pool, 'acquire');
+  await once(listeningClient, 'drain');
+  await setImmediate();
 }

@@ -1,7 +1,6 @@
-import {once} from 'node:events';
 import {setImmediate} from 'node:timers/promises';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import {createAdapterPool, logAdapterError} from './adapterPool.js';
+import {createAdapterPool, logAdapterError, waitUntilListening} from './adapterPool.js';
 import {getSessionRoom, getUserRoom} from './rooms.js';
 
 // The adapter relays to every process, so any one attached server reaches all sockets.
@@ -17,9 +16,7 @@ function selectRooms(rooms) {
 export async function attachPublisher(socketServer, databaseUrl) {
   const pool = createAdapterPool(databaseUrl);
   socketServer.adapter(createAdapter(pool, {errorHandler: logAdapterError}));
-  // The adapter has no ready event. It is listening once its first connection has run LISTEN.
-  const [listeningClient] = await once(pool, 'acquire');
-  await once(listeningClient, 'drain');
+  await waitUntilListening(pool);
   socketServers.add(socketServer);
 
   async function close() {

@@ -59,10 +59,12 @@ export function querySyncPage(user, {baseVersion, position}) {
        ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE + 1}
      ), page AS (
        SELECT * FROM candidates ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE}
+     ), last_row AS (
+       SELECT * FROM page ORDER BY version DESC, type DESC, id DESC LIMIT 1
      )
      SELECT change_version AS "changeVersion", purged_version AS "purgedVersion",
-       (SELECT to_json(page) FROM page WHERE (SELECT count(*) FROM candidates) > ${SYNC_PAGE_SIZE}
-        ORDER BY version DESC, type DESC, page.id DESC LIMIT 1) AS "lastPosition",
+       (SELECT to_json(last_row) FROM last_row
+        WHERE (SELECT count(*) FROM candidates) > ${SYNC_PAGE_SIZE}) AS "lastPosition",
        ${sources.map(buildRecordsSql).join(', ')}
      FROM teams WHERE id = $teamId`,
     {
