@@ -15,10 +15,14 @@ function getActivityRuleErrors({type, text}) {
   return type === 'note' && !text ? {text: 'Write a note'} : {};
 }
 
-export const activitySchema = object({
-  parentType: requireValue(createEnumField(ACTIVITY_PARENT_TYPES), 'Choose a lead or a deal'),
-  parentId: requireValue(createIdField(), 'Choose a lead or a deal'),
+/** What a user enters for an activity. */
+export const activityContentSchema = object({
   type: requireValue(createEnumField(ACTIVITY_TYPES), 'Choose a type'),
   text: createTextField(MAX_ACTIVITY_TEXT_LENGTH),
-  at: createDateTimeField(),
 }).test('rules', createCrossFieldTest(getActivityRuleErrors));
+
+export const activitySchema = activityContentSchema.shape({
+  parentType: requireValue(createEnumField(ACTIVITY_PARENT_TYPES), 'Choose a lead or a deal'),
+  parentId: requireValue(createIdField(), 'Choose a lead or a deal'),
+  at: createDateTimeField(),
+});

@@ -6,6 +6,7 @@ import {openDatabase} from './database/connection.js';
 import {assertDatabaseIsMigrated} from './database/migrator.js';
 import {startScheduler} from './jobs/scheduler.js';
 import {startSocketServer} from './realtime/socketServer.js';
+import {createScanPool} from './recognition/scanPool.js';
 
 export {loadConfiguration} from './config/configuration.js';
 
@@ -41,6 +42,8 @@ export async function startServer(configuration) {
     await assertDatabaseIsMigrated();
 
     const app = createApp(configuration);
+    app.locals.scanPool = createScanPool();
+    cleanupSteps.push(app.locals.scanPool.close);
     const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
     const socketServer = await startSocketServer(httpServer, configuration);
     cleanupSteps.push(() => drainConnections(httpServer, socketServer));

@@ -7,4 +7,5 @@ export {healthRoutes} from './healthRoutes.js';
 export {leadRoutes} from './leadRoutes.js';
 export {organizationRoutes} from './organizationRoutes.js';
 export {productRoutes} from './productRoutes.js';
+export {scanRoutes} from './scanRoutes.js';
 export {syncRoutes} from './syncRoutes.js';

@@ -1,4 +1,4 @@
-import {formatMoney, formatPhone} from '@sunward/domain';
+import {formatMoney, formatMoneyInput, formatPhone} from '@sunward/domain';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useAdapters} from '../../adapters/AdaptersContext';
@@ -15,15 +15,21 @@ export function useRegionalSettings() {
   return useMemo(() => {
     const deviceRegion = locale.getRegion();
     const localeName = locale.getLocale();
+    const decimalSeparator = locale.getDecimalSeparator();
     return {
       currency,
       validationContext: {
         regions: [deviceRegion, region].filter(Boolean),
         currency,
-        decimalSeparator: locale.getDecimalSeparator(),
+        decimalSeparator,
       },
       formatMoney: (amount, amountCurrency = currency) =>
         formatMoney(amount, {currency: amountCurrency, locale: localeName}),
+      formatMoneyInput: (amount, amountCurrency = currency) =>
+        amount === null
+          ? ''
+          : formatMoneyInput(amount, {currency: amountCurrency, decimalSeparator}),
+      formatDecimalInput: number => String(number ?? '').replace('.', decimalSeparator),
       formatPhone: phone => formatPhone(phone, deviceRegion),
     };
   }, [currency, locale, region]);

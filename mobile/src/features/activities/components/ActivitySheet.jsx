@@ -1,0 +1,43 @@
+import {ACTIVITY_TYPE_LABELS, activityContentSchema} from '@sunward/domain';
+import {Button, FormChoiceField, FormTextField, Sheet} from '../../../design-system';
+import {SubmitError} from '../../forms/SubmitError';
+import {toOptions} from '../../forms/toOptions';
+import {useValidatedForm} from '../../forms/useValidatedForm';
+import {ACTIVITY_APPEARANCE} from '../activityAppearance';
+
+const TYPE_OPTIONS = toOptions(ACTIVITY_TYPE_LABELS).map(option => ({
+  ...option,
+  icon: ACTIVITY_APPEARANCE[option.value].icon,
+}));
+const EMPTY_VALUES = {type: 'call', text: ''};
+
+/** Collects `{type, text}` for `onSubmit`. Closing it without saving keeps what was typed. */
+export function ActivitySheet({
+  isOpen,
+  title = 'Log activity',
+  defaultValues = EMPTY_VALUES,
+  onSubmit,
+  onClose,
+}) {
+  const form = useValidatedForm({
+    schema: activityContentSchema,
+    defaultValues,
+    onSubmit,
+    onSaved: () => {
+      onClose();
+      form.reset(defaultValues);
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Save activity" isLoading={form.isSubmitting} onPress={form.submit} />}>
+      <SubmitError form={form} />
+      <FormChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <FormTextField control={form.control} name="text" label="What happened" multiline />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StatusBar, View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  Card,
+  createThemedStyles,
+  HeroGradient,
+  Stack,
+  SunMark,
+  Text,
+  useLayout,
+} from '../../../design-system';
+
+const CARD_OVERLAP = 56;
+// Leaves room for the main button below the focused field.
+const KEYBOARD_CLEARANCE = 110;
+
+/** The brand header and form card of the signed-out account screens. */
+export function AuthFrame({title, subtitle, footer, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const {height, isCompact} = useLayout();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.page}
+      contentContainerStyle={{paddingBottom: insets.bottom + 16}}>
+      {isFocused ? <StatusBar barStyle="light-content" /> : null}
+      <View style={[styles.hero, {minHeight: height * 0.38, paddingTop: insets.top + 24}]}>
+        <HeroGradient />
+        <View style={styles.column}>
+          <SunMark size={isCompact ? 190 : 264} style={styles.sun} />
+          <Stack gap="none" style={styles.brand}>
+            <Text variant="hero" color="onHero" maxFontSizeMultiplier={1.1}>
+              Sunward
+            </Text>
+            <Text color="onHeroSecondary" maxFontSizeMultiplier={1.1}>
+              Solar sales, from doorstep to install
+            </Text>
+          </Stack>
+        </View>
+      </View>
+      <Stack style={[styles.column, styles.content]}>
+        <Card style={styles.card}>
+          <Stack gap="xxs">
+            <Text variant="titleSmall" role="heading">
+              {title}
+            </Text>
+            <Text variant="secondary">{subtitle}</Text>
+          </Stack>
+          {children}
+        </Card>
+        {footer}
+      </Stack>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, spacing}) => ({
+  page: {flex: 1, backgroundColor: colors.background},
+  hero: {justifyContent: 'flex-end', paddingBottom: CARD_OVERLAP + spacing.xxl, overflow: 'hidden'},
+  column: {width: '100%', maxWidth: 480, alignSelf: 'center'},
+  sun: {position: 'absolute', right: -52, bottom: -16},
+  brand: {paddingHorizontal: spacing.xl},
+  content: {marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.lg},
+  card: {borderRadius: 24, padding: spacing.sm},
+}));

@@ -1,0 +1,12 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** Dispatched once the dialer has opened for a lead. Payload: `{leadId}`. */
+export const callStarted = createAction('contact/callStarted');
+
+/** Opens the dialer with the E.164 `phone`. Rejects when the device has no dialer. */
+export function startCall({phone, leadId}) {
+  return async (dispatch, _getState, {adapters}) => {
+    await adapters.links.openUrl(`tel:${phone}`);
+    if (leadId) dispatch(callStarted({leadId}));
+  };
+}

@@ -1,0 +1,44 @@
+import {getLeadName, LEAD_STATUS_LABELS} from '@sunward/domain';
+import {useState} from 'react';
+import {Avatar, OptionPickerSheet, Row, Stack, Text} from '../../../design-system';
+import {ChevronDownIcon} from '../../../design-system/icons';
+import {useSaveAction} from '../../forms/useSaveAction';
+import {SyncBadge} from '../../sync-status/SyncBadge';
+import {updateLead} from '../leadChanges';
+import {listStatusOptions} from '../leadStatusOptions';
+import {LeadStatusBadge} from './LeadStatusBadge';
+
+export function LeadHeading({lead}) {
+  const saveAction = useSaveAction();
+  const [isPickingStatus, setIsPickingStatus] = useState(false);
+  const name = getLeadName(lead);
+
+  return (
+    <Row gap="md">
+      <Avatar name={name} size={60} />
+      <Stack gap="xxs" flex={1}>
+        <Text variant="title" role="heading" selectable>
+          {name}
+        </Text>
+        <Row wrap>
+          {lead.company ? <Text variant="secondary">{lead.company}</Text> : null}
+          <LeadStatusBadge
+            status={lead.status}
+            trailingIcon={ChevronDownIcon}
+            aria-label={`Status, ${LEAD_STATUS_LABELS[lead.status]}`}
+            onPress={() => setIsPickingStatus(true)}
+          />
+          <SyncBadge recordId={lead.id} />
+        </Row>
+      </Stack>
+      <OptionPickerSheet
+        isOpen={isPickingStatus}
+        title="Status"
+        options={listStatusOptions(lead.status)}
+        value={lead.status}
+        onSelect={status => saveAction(updateLead(lead, {status}))}
+        onClose={() => setIsPickingStatus(false)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,79 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {FloatingActionButton, IconButton, List, Screen} from '../../../design-system';
+import {ScanLineIcon, SlidersHorizontalIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {formatCount} from '../../../utils/formatText';
+import {SyncBanner} from '../../sync-status/SyncBanner';
+import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
+import {LeadCriteriaSheet} from './LeadCriteriaSheet';
+import {LeadListEmptyState} from './LeadListEmptyState';
+import {LeadListToolbar} from './LeadListToolbar';
+import {LeadRow} from './LeadRow';
+
+function describeCount({leads, totalCount}) {
+  const total = formatCount(totalCount, 'lead');
+  return leads.length === totalCount ? total : `${leads.length.toLocaleString('en')} of ${total}`;
+}
+
+export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
+  const navigation = useNavigation();
+  const refreshProps = useSyncRefresh();
+  const [isCriteriaOpen, setIsCriteriaOpen] = useState(false);
+  const listRef = useRef(null);
+  const hasLeads = leadList.totalCount > 0;
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [leadList.criteria]);
+
+  const renderLead = useCallback(
+    ({item: lead}) => (
+      <LeadRow lead={lead} now={now} isSelected={lead.id === openLeadId} onPress={onOpenLead} />
+    ),
+    [now, onOpenLead, openLeadId],
+  );
+
+  return (
+    <Screen
+      title="Leads"
+      subtitle={hasLeads ? describeCount(leadList) : undefined}
+      isScrollable={false}
+      banner={<SyncBanner />}
+      toolbar={hasLeads ? <LeadListToolbar leadList={leadList} /> : null}
+      actions={
+        <>
+          <IconButton
+            icon={ScanLineIcon}
+            label="Scan a business card"
+            onPress={() => navigation.navigate(ROUTES.cardScan)}
+          />
+          <IconButton
+            icon={SlidersHorizontalIcon}
+            label="Sort and filter"
+            onPress={() => setIsCriteriaOpen(true)}
+          />
+        </>
+      }
+      floatingAction={
+        <FloatingActionButton
+          label="New lead"
+          onPress={() => navigation.navigate(ROUTES.leadForm)}
+        />
+      }>
+      <List
+        ref={listRef}
+        data={leadList.leads}
+        renderItem={renderLead}
+        emptyState={<LeadListEmptyState leadList={leadList} />}
+        {...refreshProps}
+      />
+      <LeadCriteriaSheet
+        isOpen={isCriteriaOpen}
+        leadList={leadList}
+        onClose={() => setIsCriteriaOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import {useSelector} from 'react-redux';
+import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
+import {LeadDetail} from '../components/LeadDetail';
+import {selectLead} from '../leadSelectors';
+
+export function LeadDetailScreen({navigation, route}) {
+  const lead = useSelector(state => selectLead(state, route.params.leadId));
+  if (!lead) return <RecordNotAvailable onBack={navigation.goBack} />;
+  return <LeadDetail key={lead.id} lead={lead} onBack={navigation.goBack} />;
+}

@@ -1,0 +1,52 @@
+import {useCallback, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {EmptyState, Screen, SplitView, useLayout} from '../../../design-system';
+import {UserIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {useCurrentTime} from '../../../utils/useCurrentTime';
+import {LeadDetail} from '../components/LeadDetail';
+import {LeadListPane} from '../components/LeadListPane';
+import {selectLead} from '../leadSelectors';
+import {useLeadList} from '../useLeadList';
+
+export function LeadsScreen({navigation, route}) {
+  const {isTablet} = useLayout();
+  const now = useCurrentTime();
+  const leadList = useLeadList(route.params, now);
+  const [chosenLeadId, setChosenLeadId] = useState(null);
+  const openLead = useSelector(state => (isTablet ? selectLead(state, chosenLeadId) : undefined));
+  // A tablet starts on the first lead and stays on it, whatever a sync adds above it.
+  if (isTablet && !openLead && leadList.leads.length > 0) setChosenLeadId(leadList.leads[0].id);
+
+  const handleOpenLead = useCallback(
+    leadId =>
+      isTablet ? setChosenLeadId(leadId) : navigation.navigate(ROUTES.leadDetail, {leadId}),
+    [isTablet, navigation],
+  );
+
+  return (
+    <SplitView
+      list={
+        <LeadListPane
+          leadList={leadList}
+          now={now}
+          openLeadId={openLead?.id}
+          onOpenLead={handleOpenLead}
+        />
+      }
+      detail={
+        openLead ? (
+          <LeadDetail key={openLead.id} lead={openLead} />
+        ) : (
+          <Screen>
+            <EmptyState
+              icon={UserIcon}
+              tone="neutral"
+              message="The lead that you choose appears here."
+            />
+          </Screen>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button, Row} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routeNames';
+import {
+  discardEntry,
+  isLeadGone,
+  retryEntry,
+  saveAsNewLead,
+  selectDependents,
+} from '../../../sync/outboxRepairs';
+import {formatCount} from '../../../utils/formatText';
+import {ActivitySheet} from '../../activities/components/ActivitySheet';
+import {useSaveAction} from '../../forms/useSaveAction';
+import {EDIT_ROUTES} from '../entryDetails';
+import {DiscardButton} from './DiscardButton';
+
+function selectDependentCount(state, entry) {
+  const {entries, uploads} = selectDependents(state, entry);
+  return entries.length + uploads.length;
+}
+
+function ActivityEditButton({entry}) {
+  const dispatch = useDispatch();
+  const [isOpen, setIsOpen] = useState(false);
+  const {type, text} = entry.fields;
+  return (
+    <>
+      <Button variant="outline" size="small" label="Edit" onPress={() => setIsOpen(true)} />
+      <ActivitySheet
+        isOpen={isOpen}
+        title="Edit activity"
+        defaultValues={{type, text}}
+        onSubmit={fields => dispatch(retryEntry(entry, {...entry.fields, ...fields}))}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+function EditButton({entry}) {
+  const navigation = useNavigation();
+  const getRoute = EDIT_ROUTES[entry.operation];
+  if (entry.operation === 'createActivity')
+    return entry.status === 'failed' ? <ActivityEditButton entry={entry} /> : null;
+  return getRoute ? (
+    <Button
+      variant="outline"
+      size="small"
+      label="Edit"
+      onPress={() => navigation.navigate(...getRoute(entry))}
+    />
+  ) : null;
+}
+
+/** What the user can do about `entry` in its current state. */
+export function EntryActions({entry}) {
+  const navigation = useNavigation();
+  const saveAction = useSaveAction();
+  const dependentCount = useSelector(state => selectDependentCount(state, entry));
+  const isConflict = entry.status === 'conflict';
+  const isRecordGone = entry.error?.status === 404;
+  const dependentWarning =
+    dependentCount > 0
+      ? ` It also discards ${formatCount(dependentCount, 'later change')} to the same record.`
+      : '';
+
+  async function handleSaveAsNewLead() {
+    const saved = await saveAction(saveAsNewLead(entry));
+    if (saved) navigation.navigate(ROUTES.leadDetail, {leadId: saved.result});
+  }
+
+  return (
+    <Row wrap>
+      {isConflict ? (
+        <Button
+          size="small"
+          label="Choose values"
+          onPress={() => navigation.navigate(ROUTES.conflict, {entryId: entry.id})}
+        />
+      ) : null}
+      {isLeadGone(entry) ? (
+        <Button size="small" label="Save as new lead" onPress={handleSaveAsNewLead} />
+      ) : null}
+      {isConflict ? null : (
+        <Button
+          variant="tonal"
+          size="small"
+          label="Retry"
+          onPress={() => saveAction(retryEntry(entry))}
+        />
+      )}
+      {isConflict || isRecordGone ? null : <EditButton entry={entry} />}
+      <DiscardButton
+        title="Discard this change?"
+        message={`This cannot be undone.${dependentWarning}`}
+        onDiscard={() => saveAction(discardEntry(entry))}
+      />
+    </Row>
+  );
+}

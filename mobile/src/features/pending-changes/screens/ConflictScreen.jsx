@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OptionRow,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../../design-system';
+import {CloudCheckIcon, GitMergeIcon} from '../../../design-system/icons';
+import {listConflictingFields} from '../../../sync/conflicts';
+import {resolveConflict} from '../../../sync/outboxRepairs';
+import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {useSaveAction} from '../../forms/useSaveAction';
+import {getEntrySubject} from '../entryDetails';
+import {RECORD_FIELDS} from '../recordFields';
+import {useFieldFormatter} from '../useFieldFormatter';
+
+function ConflictChooser({entry, onBack}) {
+  const saveAction = useSaveAction();
+  const formatField = useFieldFormatter();
+  const fields = listConflictingFields(entry);
+  // A field that both sides changed has no entry here until the user chooses.
+  const [sidesByName, setSidesByName] = useState(() =>
+    Object.fromEntries(
+      fields.filter(field => field.isLocalPreselected).map(({name}) => [name, 'local']),
+    ),
+  );
+  const isComplete = fields.every(({name}) => name in sidesByName);
+
+  async function handleSave() {
+    const keptFieldNames = Object.keys(sidesByName).filter(name => sidesByName[name] === 'local');
+    if (await saveAction(resolveConflict(entry, keptFieldNames), 'Choice saved')) onBack();
+  }
+
+  function renderOption(name, side, value, subtitle) {
+    return (
+      <OptionRow
+        title={formatField(name, value)}
+        subtitle={subtitle}
+        isSelected={sidesByName[name] === side}
+        onPress={() => setSidesByName({...sidesByName, [name]: side})}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Choose values"
+      subtitle={getEntrySubject(entry)}
+      width="narrow"
+      onBack={onBack}
+      footer={<Button label="Keep these values" isDisabled={!isComplete} onPress={handleSave} />}>
+      <Banner
+        tone="warning"
+        icon={GitMergeIcon}
+        message="Someone else changed this record before your change arrived. Their other changes are kept."
+      />
+      {fields.map(({name, localValue, serverValue, isLocalPreselected}) => (
+        <Section key={name} title={RECORD_FIELDS[name].label}>
+          <RowGroup role="radiogroup" aria-label={RECORD_FIELDS[name].label}>
+            {renderOption(name, 'local', localValue, 'Your change')}
+            {renderOption(
+              name,
+              'server',
+              serverValue,
+              isLocalPreselected ? 'As it was' : 'Their change',
+            )}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
+
+export function ConflictScreen({navigation, route}) {
+  const entry = useSelector(state =>
+    selectOutboxEntries(state).find(({id}) => id === route.params.entryId),
+  );
+
+  if (entry?.status === 'conflict')
+    return <ConflictChooser key={entry.idempotencyKey} entry={entry} onBack={navigation.goBack} />;
+  return (
+    <Screen title="Choose values" onBack={navigation.goBack}>
+      <EmptyState icon={CloudCheckIcon} tone="success" title="Nothing left to choose" />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import {useSelector} from 'react-redux';
+import {ErrorState} from '../../design-system';
+import {selectIsOffline} from '../../sync/connectionSlice';
+import {selectHasSynced} from '../../sync/recordSelectors';
+import {useSyncRefresh} from './useSyncRefresh';
+
+/** Shows `children` once the first pull has ended; before that, `skeleton` or an error with retry. */
+export function FirstSyncGate({skeleton, children}) {
+  const hasSynced = useSelector(selectHasSynced);
+  const isOffline = useSelector(selectIsOffline);
+  const {isRefreshing, onRefresh} = useSyncRefresh();
+
+  if (hasSynced) return children;
+  if (!isOffline || isRefreshing) return skeleton;
+  return (
+    <ErrorState
+      title="Your records have not loaded yet"
+      message="They download when there is a connection. You can still add new leads."
+      onRetry={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import {LayoutGridIcon, MenuIcon, SolarPanelIcon, UsersIcon} from '../design-system/icons';
+import {CatalogScreen} from '../features/catalog/screens/CatalogScreen';
+import {DashboardScreen} from '../features/dashboard/screens/DashboardScreen';
+import {LeadsScreen} from '../features/leads/screens/LeadsScreen';
+import {MoreScreen} from '../features/more/screens/MoreScreen';
+import {ROUTES} from './routeNames';
+
+const CATALOG_TAB = {
+  name: ROUTES.catalog,
+  label: 'Catalog',
+  icon: SolarPanelIcon,
+  component: CatalogScreen,
+};
+
+export const MEMBER_TABS = [
+  {name: ROUTES.dashboard, label: 'Dashboard', icon: LayoutGridIcon, component: DashboardScreen},
+  {name: ROUTES.leads, label: 'Leads', icon: UsersIcon, component: LeadsScreen},
+  CATALOG_TAB,
+  {name: ROUTES.more, label: 'More', icon: MenuIcon, component: MoreScreen},
+];
+
+export const VISITOR_TABS = [CATALOG_TAB];
