@@ -15,6 +15,7 @@ import {
   validateFields,
 } from '@sunward/domain';
 import {object} from 'yup';
+import {notifyDealsChanged} from './alerts/index.js';
 import {listVisibleRecords, PAGE_FIELDS} from './pagination.js';
 import {assertCanAssign, reassignDeals} from './reassignmentService.js';
 import {insertStageChange} from './stageChangeService.js';
@@ -57,33 +58,35 @@ function markLeadConverted(write, leadId) {
 }
 
 /** Inserts a deal for the owner of `lead`. Returns undefined if `fields.id` already exists. */
-async function insertDeal(write, lead, fields, {currency}) {
+async function insertDeal(write, lead, fields, {user, organization}) {
+  const {currency} = organization;
   const values = {...DEAL_DEFAULTS, ...fields, leadId: lead.id, ownerId: lead.ownerId, currency};
-  const [deal] = await insertRecords(write, 'deals', [values]);
-  return deal;
+  const deals = await insertRecords(write, 'deals', [values]);
+  await notifyDealsChanged(write, {deals, actor: user});
+  return deals[0];
 }
 
 /** Creates a deal and leaves the status of its lead as it is. */
 export function createDeal(context, input) {
-  const {user, organization} = context;
+  const {user} = context;
   const fields = validateFields(createDealSchema, input);
   return runRecordRequest(context, 'deals', async write => {
     const lead = await getVisibleRecord(user, 'leads', fields.leadId, {
       transaction: write.transaction,
       fieldName: 'leadId',
     });
-    const deal = await insertDeal(write, lead, fields, organization);
+    const deal = await insertDeal(write, lead, fields, context);
     return deal ?? getVisibleRecord(user, 'deals', fields.id, write);
   });
 }
 
 /** Creates a deal and marks its lead converted. */
 export function convertLead(context, leadId, input) {
-  const {user, organization} = context;
+  const {user} = context;
   const fields = validateFields(convertLeadSchema, input);
   return runRecordRequest(context, 'deals', async write => {
     const lead = await getVisibleRecord(user, 'leads', leadId, write);
-    const deal = await insertDeal(write, lead, fields, organization);
+    const deal = await insertDeal(write, lead, fields, context);
     if (!deal) return getVisibleRecord(user, 'deals', fields.id, write);
     await markLeadConverted(write, leadId);
     return deal;
@@ -112,6 +115,7 @@ export function updateDeal(context, id, input) {
       await insertStageChange(write, updatedDeal, stageChange);
       if (isClosedStage(updatedDeal.stage)) await markLeadConverted(write, deal.leadId);
     }
+    await notifyDealsChanged(write, {deals: [updatedDeal], previousDeals: [deal], actor: user});
     return updatedDeal;
   });
 }

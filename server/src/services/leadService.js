@@ -16,6 +16,7 @@ import {
 import {object} from 'yup';
 import {buildContainsPattern} from '../database/sqlFragments.js';
 import {ForbiddenError} from '../errors.js';
+import {notifyLeadsAssigned} from './alerts/index.js';
 import {listVisibleRecords, PAGE_FIELDS} from './pagination.js';
 import {assertCanAssign, reassignLeads} from './reassignmentService.js';
 import {changeDeletion} from './sync/cascades.js';
@@ -65,8 +66,9 @@ export function createLead(context, input) {
   const {ownerId = user.id} = fields;
   return runRecordRequest(context, 'leads', async write => {
     if (ownerId !== user.id) await assertCanAssign(write, user, ownerId);
-    const [lead] = await insertLeads(write, [{...fields, ownerId}]);
-    return lead ?? getVisibleRecord(user, 'leads', fields.id, write);
+    const leads = await insertLeads(write, [{...fields, ownerId}]);
+    await notifyLeadsAssigned(write, {leads, actor: user});
+    return leads[0] ?? getVisibleRecord(user, 'leads', fields.id, write);
   });
 }
 
@@ -79,12 +81,15 @@ export function updateLead(context, id, input) {
     const lead = await getRecordForUpdate(write, user, 'leads', {id, updatedAt});
     const mergedLead = {...lead, ...fields};
     assertNoFieldErrors(getLeadRuleErrors(mergedLead));
-    if (ownerId && ownerId !== lead.ownerId) {
+    const isReassigned = Boolean(ownerId) && ownerId !== lead.ownerId;
+    if (isReassigned) {
       await assertCanAssign(write, user, ownerId);
       await reassignLeads(write, [id], ownerId);
     }
     const searchText = buildLeadSearchText(mergedLead);
-    return updateRecord(write, 'leads', id, {...fields, searchText});
+    const updatedLead = await updateRecord(write, 'leads', id, {...fields, searchText});
+    if (isReassigned) await notifyLeadsAssigned(write, {leads: [updatedLead], actor: user});
+    return updatedLead;
   });
 }
 

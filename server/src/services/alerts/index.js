@@ -1,0 +1,3 @@
+export {notifyDealsChanged} from './dealAlerts.js';
+export {notifyNewEnquiry, runManagerTeamWrites} from './enquiryAlerts.js';
+export {notifyLeadsAssigned} from './leadAlerts.js';
