@@ -1,0 +1,7 @@
+import {purgeMedia} from '../services/media/mediaPurge.js';
+
+export const mediaPurgeJob = {
+  name: 'media-purge',
+  schedule: '27 * * * *',
+  run: ({mediaDirectory}) => purgeMedia(mediaDirectory),
+};

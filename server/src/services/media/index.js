@@ -1,0 +1,1 @@
+export {attachMedia, detachMedia, saveMedia} from './mediaStore.js';
