@@ -8,6 +8,7 @@ export class Product extends Model {
         id: createIdAttribute(),
         name: DataTypes.TEXT,
         category: DataTypes.TEXT,
+        description: DataTypes.TEXT,
         specs: DataTypes.JSON,
         imagePaths: DataTypes.ARRAY(DataTypes.TEXT),
         videoUrls: DataTypes.ARRAY(DataTypes.TEXT),

@@ -1,16 +1,18 @@
 import {remoteApi} from '../../api/remoteApi';
 import {useStoredQuery} from '../../sync/useStoredQuery';
+import {fetchAllPages} from './fetchAllPages';
 
-const catalogApi = remoteApi.injectEndpoints({
+const catalogApi = remoteApi.enhanceEndpoints({addTagTypes: ['Products']}).injectEndpoints({
   endpoints: builder => ({
     listProducts: builder.query({
-      query: () => ({url: '/products', params: {limit: 500}, isPublic: true}),
-      transformResponse: ({items}) => items,
+      queryFn: (_argument, _api, _options, runRequest) =>
+        fetchAllPages(runRequest, {url: '/products', isPublic: true}),
+      providesTags: ['Products'],
     }),
   }),
 });
 
-/** Returns the products as a `useStoredQuery` result. */
+/** Returns every product as a `useStoredQuery` result. */
 export function useProducts() {
   return useStoredQuery(catalogApi.useListProductsQuery(), 'device', 'products');
 }
