@@ -1,2 +1,3 @@
 // A job is `{name, schedule, run(configuration)}`, where `schedule` is a cron expression.
+export {mediaPurgeJob} from './mediaPurgeJob.js';
 export {purgeJob} from './purgeJob.js';

@@ -5,6 +5,7 @@ export {authRoutes} from './authRoutes.js';
 export {dealRoutes} from './dealRoutes.js';
 export {healthRoutes} from './healthRoutes.js';
 export {leadRoutes} from './leadRoutes.js';
+export {mediaRoutes} from './mediaRoutes.js';
 export {organizationRoutes} from './organizationRoutes.js';
 export {productRoutes} from './productRoutes.js';
 export {scanRoutes} from './scanRoutes.js';
