@@ -1,4 +1,5 @@
 export * from './activities.js';
+export * from './administration.js';
 export * from './catalog.js';
 export * from './credentials.js';
 export * from './dashboard.js';

@@ -25,13 +25,13 @@ export async function renderWithProviders(content, {params, ...options} = {}) {
       <AdaptersContext.Provider value={runtime.adapters}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <NavigationContainer onUnhandledAction={action => navigationActions.push(action)}>
-              <DesignSystemProvider>
+            <DesignSystemProvider>
+              <NavigationContainer onUnhandledAction={action => navigationActions.push(action)}>
                 <Stack.Navigator screenOptions={{headerShown: false}}>
                   <Stack.Screen name="Test" component={component} initialParams={params} />
                 </Stack.Navigator>
-              </DesignSystemProvider>
-            </NavigationContainer>
+              </NavigationContainer>
+            </DesignSystemProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </AdaptersContext.Provider>

@@ -1,3 +1,4 @@
+import {getChangedFields} from '../utils/getChangedFields';
 import {applyChanges, EMPTY_TABLE, growTable} from './recordTable';
 import {mapRecordTypes, RECORDS_PER_BUCKET} from './recordTypes';
 import {sessionClosed, sessionOpened} from './sessionSlice';
@@ -9,13 +10,20 @@ export const EMPTY_SERVER_RECORDS = {
   lastSyncedAt: null,
 };
 
-/** An older response, such as a replayed one, never replaces a newer cached record. */
+/**
+ * An older response, such as a replayed one, never replaces a newer cached record. Nor does an
+ * equal one: the pull after a save would otherwise render its row and write its bucket again.
+ */
+function chooseRecord(cachedRecord, record) {
+  if (cachedRecord?.updatedAt > record.updatedAt) return cachedRecord;
+  if (record.deleted) return undefined;
+  const isUnchanged =
+    cachedRecord && Object.keys(getChangedFields(cachedRecord, record)).length === 0;
+  return isUnchanged ? cachedRecord : record;
+}
+
 function createPutChange(record) {
-  const nextRecord = record.deleted ? undefined : record;
-  return {
-    id: record.id,
-    apply: cached => (cached?.updatedAt > record.updatedAt ? cached : nextRecord),
-  };
+  return {id: record.id, apply: cachedRecord => chooseRecord(cachedRecord, record)};
 }
 
 function updateTables(tables, getRecords, removals = []) {

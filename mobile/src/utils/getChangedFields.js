@@ -1,5 +1,5 @@
 export function isSameValue(left, right) {
-  return JSON.stringify(left ?? null) === JSON.stringify(right ?? null);
+  return left === right || JSON.stringify(left ?? null) === JSON.stringify(right ?? null);
 }
 
 /** Returns the members of `fields` whose values differ from those of `record`. */

@@ -1,8 +1,7 @@
+import {DELETED_LEAD_RETENTION_DAY_COUNT} from '@sunward/domain';
 import {subHours} from 'date-fns';
 import {queryRows} from '../database/queries.js';
 import {runTeamWrite} from './sync/teamWrite.js';
-
-const RETENTION_DAY_COUNT = 30;
 
 /** Foreign keys take each purged lead's deals, and everything that hangs off either, with it. */
 async function purgeTeam({teamId, transaction}, cutoffTime) {
@@ -26,7 +25,7 @@ async function purgeTeam({teamId, transaction}, cutoffTime) {
 
 /** Deletes the leads, removals and idempotency keys past retention, and whatever has expired. */
 export async function purgeExpiredData(now = new Date()) {
-  const cutoffTime = subHours(now, RETENTION_DAY_COUNT * 24);
+  const cutoffTime = subHours(now, DELETED_LEAD_RETENTION_DAY_COUNT * 24);
   const teams = await queryRows(
     `SELECT team_id AS id FROM leads WHERE deleted AND deleted_at < $cutoffTime
      UNION SELECT team_id FROM sync_removals WHERE created_at < $cutoffTime`,
