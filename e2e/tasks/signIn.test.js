@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {deactivateUser} from '../../server/src/services/userService.js';
+import {updateUser} from '../../server/src/services/userService.js';
 import {createUser, TEST_PASSWORD} from '../../server/test/index.js';
 import {openApp, useAppHarness} from '../support/harness.js';
 
@@ -44,7 +44,7 @@ test('acceptance 11: a deactivated rep who reopens the app is signed out with th
   const rep = await createUser();
   const app = await openApp({user: rep});
   await app.setOffline(true);
-  await deactivateUser(rep.email);
+  await updateUser(rep.id, {active: false});
 
   await app.restart();
   await app.setOffline(false);

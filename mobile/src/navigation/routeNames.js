@@ -36,6 +36,7 @@ export const ROUTES = {
   resourceViewer: 'ResourceViewer',
 
   notifications: 'Notifications',
+  alertRecord: 'AlertRecord', // {recordType, recordId}
   settings: 'Settings',
   changePassword: 'ChangePassword',
 

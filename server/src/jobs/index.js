@@ -1,3 +1,4 @@
 // A job is `{name, schedule, run(configuration)}`, where `schedule` is a cron expression.
 export {mediaPurgeJob} from './mediaPurgeJob.js';
+export {notificationPurgeJob} from './notificationPurgeJob.js';
 export {purgeJob} from './purgeJob.js';

@@ -1,6 +1,7 @@
 import {activityOperations} from './activityOperations';
 import {dealOperations} from './dealOperations';
 import {leadOperations} from './leadOperations';
+import {notificationOperations} from './notificationOperations';
 
 /**
  * Every kind of outbox entry. The names are stored on devices, so a released one must remain.
@@ -14,7 +15,12 @@ import {leadOperations} from './leadOperations';
  * - `getRemovals(entry)`: the records that leave the cache on acknowledgement.
  * - `readResult(data)`: converts a response that is not `{record, previousUpdatedAt, relatedRecords}`.
  */
-const OPERATIONS = {...leadOperations, ...activityOperations, ...dealOperations};
+const OPERATIONS = {
+  ...leadOperations,
+  ...activityOperations,
+  ...dealOperations,
+  ...notificationOperations,
+};
 
 export function getOperation(entry) {
   return OPERATIONS[entry.operation];
