@@ -1,6 +1,7 @@
 // The app mounts these routers in the alphabetical order of their names, so a fixed path such as
 // /leads/export needs a router whose name sorts before the one with /leads/:id.
 export {activityRoutes} from './activityRoutes.js';
+export {administrationRoutes} from './administrationRoutes.js';
 export {authRoutes} from './authRoutes.js';
 export {dealRoutes} from './dealRoutes.js';
 export {enquiryQueueRoutes} from './enquiryQueueRoutes.js';
@@ -9,6 +10,7 @@ export {leadRoutes} from './leadRoutes.js';
 export {mediaRoutes} from './mediaRoutes.js';
 export {notificationRoutes} from './notificationRoutes.js';
 export {organizationRoutes} from './organizationRoutes.js';
+export {passwordCodeRoutes} from './passwordCodeRoutes.js';
 export {productRoutes} from './productRoutes.js';
 export {profileRoutes} from './profileRoutes.js';
 export {reportRoutes} from './reportRoutes.js';

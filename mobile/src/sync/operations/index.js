@@ -2,6 +2,7 @@ import {activityOperations} from './activityOperations';
 import {dealOperations} from './dealOperations';
 import {leadOperations} from './leadOperations';
 import {notificationOperations} from './notificationOperations';
+import {solarOperations} from './solarOperations';
 
 /**
  * Every kind of outbox entry. The names are stored on devices, so a released one must remain.
@@ -20,6 +21,7 @@ const OPERATIONS = {
   ...activityOperations,
   ...dealOperations,
   ...notificationOperations,
+  ...solarOperations,
 };
 
 export function getOperation(entry) {
