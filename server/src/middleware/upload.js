@@ -1,3 +1,4 @@
+import {tmpdir} from 'node:os';
 import {FieldValidationError} from '@sunward/domain';
 import multer from 'multer';
 import {ApiError} from '../errors.js';
@@ -17,14 +18,19 @@ class FileTooLargeError extends ApiError {
 /**
  * Returns middleware that reads the required multipart field `file` into `request.file.buffer`,
  * and the text fields into `request.body`. It belongs after `authenticate`.
+ * With `isStoredOnDisk` the file is streamed to `request.file.path`, which the handler removes.
  */
-export function createUploadMiddleware({maxByteCount}) {
-  const parseForm = multer({limits: {...FORM_LIMITS, fileSize: maxByteCount}}).single('file');
+export function createUploadMiddleware({maxByteCount, isStoredOnDisk = false}) {
+  const parseForm = multer({
+    dest: isStoredOnDisk ? tmpdir() : undefined,
+    limits: {...FORM_LIMITS, fileSize: maxByteCount},
+  }).single('file');
 
   return function readUpload(request, response, next) {
     parseForm(request, response, error => {
       if (error?.code === 'LIMIT_FILE_SIZE') next(new FileTooLargeError(maxByteCount));
-      // With storage in memory, every other error comes from a malformed or interrupted request.
+      else if (error?.syscall) next(error);
+      // Every other error comes from a malformed or interrupted request.
       else if (error || !request.file) next(new FieldValidationError({file: INVALID_FORM_MESSAGE}));
       else next();
     });
