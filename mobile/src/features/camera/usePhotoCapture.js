@@ -1,0 +1,48 @@
+import {useEffect, useRef, useState} from 'react';
+import {useAdapters} from '../../adapters/AdaptersContext';
+import {showToast} from '../../design-system';
+import {discardPhoto} from '../../sync/discardPhoto';
+import {logError} from '../../utils/logError';
+
+async function captureToStorage({files, imageResizer}, cameraView) {
+  const original = await cameraView.capturePhoto();
+  try {
+    const resized = await imageResizer.resizePhoto(original.uri);
+    return await files.storePhoto(resized.uri);
+  } finally {
+    files.removeTemporaryFile(original.uri).catch(error => logError('remove a capture', error));
+  }
+}
+
+/** Takes, resizes and stores a photo from the view in `cameraRef`, then calls `onStored(fileName)`. */
+export function usePhotoCapture(onStored) {
+  const adapters = useAdapters();
+  const cameraRef = useRef(null);
+  const isMountedRef = useRef(false);
+  const [isCapturing, setIsCapturing] = useState(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function capturePhoto() {
+    setIsCapturing(true);
+    adapters.haptics.trigger('selection');
+    try {
+      const fileName = await captureToStorage(adapters, cameraRef.current);
+      if (isMountedRef.current) onStored(fileName);
+      else await discardPhoto(adapters.files, fileName);
+    } catch (error) {
+      logError('take a photo', error);
+      if (isMountedRef.current) {
+        showToast({message: 'Could not take the photo. Try again.', tone: 'error'});
+      }
+    }
+    setIsCapturing(false);
+  }
+
+  return {cameraRef, isCapturing, capturePhoto};
+}

@@ -1,0 +1,36 @@
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectIsOffline} from '../../sync/connectionSlice';
+import {loadMediaFile} from './mediaRequests';
+
+/**
+ * Returns `{uri, error, retry}` for the private file at `path`; both values are null while it loads.
+ * A file that has loaded once is available offline until sign-out.
+ */
+export function useMediaFile(path) {
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState(null);
+
+  // `isOffline` is a dependency so that a failed download repeats when the connection returns.
+  useEffect(() => {
+    if (!path) return undefined;
+    let isCurrent = true;
+    dispatch(loadMediaFile(path)).then(
+      uri => isCurrent && setResult({path, uri}),
+      error => isCurrent && setResult({path, error}),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, isOffline, path, retryCount]);
+
+  function retry() {
+    setResult(null);
+    setRetryCount(count => count + 1);
+  }
+
+  const {uri = null, error = null} = result && result.path === path ? result : {};
+  return {uri, error, retry};
+}
