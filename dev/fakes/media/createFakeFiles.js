@@ -43,6 +43,7 @@ export function createFakeFiles({openBackingDatabase = openMemoryDatabase} = {})
       return fileName;
     },
     removePhoto: fileName => removeFiles(path => path === getPhotoPath(fileName)),
+    removeTemporaryFile: async uri => revokeBlobUri(uri),
     getPhotoUri: fileName => uriByPath.get(getPhotoPath(fileName)) ?? `blob:missing/${fileName}`,
     createUploadPart: ({uri, name, type}) => new File([getBlob(uri)], name, {type}),
 

@@ -23,6 +23,10 @@ export function createFiles() {
       await removeIfPresent(getPhotoPath(fileName));
     },
 
+    async removeTemporaryFile(uri) {
+      await removeIfPresent(toFilePath(uri));
+    },
+
     getPhotoUri: fileName => toFileUri(getPhotoPath(fileName)),
 
     createUploadPart: ({uri, name, type}) => ({uri, name, type}),
