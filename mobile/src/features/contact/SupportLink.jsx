@@ -6,7 +6,7 @@ export function SupportLink({prompt}) {
   if (!contactSupport)
     return <Text variant="secondary" align="center">{`${prompt} Ask your administrator.`}</Text>;
   return (
-    <Row wrap justify="center" gap="none">
+    <Row wrap justify="center" gap="xs">
       <Text variant="secondary">{prompt}</Text>
       <Button variant="text" size="small" label="Contact support" onPress={contactSupport} />
     </Row>

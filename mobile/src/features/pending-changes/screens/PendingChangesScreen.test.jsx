@@ -1,0 +1,42 @@
+import {act, screen} from '@testing-library/react-native';
+import {buildLead} from '../../../../test/builders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {syncNow} from '../../../sync/syncThunks';
+import {updateLead} from '../../leads/leadChanges';
+import {PendingChangesScreen} from './PendingChangesScreen';
+
+async function renderRefusedEdit(status, error) {
+  const lead = buildLead();
+  const {store} = await renderWithProviders(PendingChangesScreen, {
+    records: {leads: [lead]},
+    routes: {[`PATCH /leads/${lead.id}`]: () => ({status, body: {error}})},
+  });
+  await act(async () => {
+    await store.dispatch(updateLead(lead, {notes: 'Tile roof'}));
+    await store.dispatch(syncNow());
+  });
+}
+
+test('says that everything is synced when the outbox is empty', async () => {
+  await renderWithProviders(PendingChangesScreen);
+
+  expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+});
+
+test('shows a refused change with its reason, its values, Retry, Edit and Discard', async () => {
+  await renderRefusedEdit(400, {
+    code: 'validation_failed',
+    message: 'Check the fields',
+    fieldErrors: {notes: 'Use fewer characters'},
+  });
+
+  for (const text of ['Use fewer characters', 'Tile roof', 'Retry', 'Edit', 'Discard']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('offers a new lead when the lead is gone', async () => {
+  await renderRefusedEdit(404, {code: 'not_found', message: 'Record not available'});
+
+  expect(screen.getByRole('button', {name: 'Save as new lead'})).toBeOnTheScreen();
+});
