@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {startServer} from '../server/src/server.js';
 import {buildDatabaseUrl} from '../server/test/databases.js';
+import {startDemoStore} from './demo/store/startDemoStore.js';
 import {createDatabaseIfMissing} from './launcher/createDatabaseIfMissing.js';
 import {formatSummary} from './launcher/formatSummary.js';
 import {loadDevelopmentConfiguration} from './launcher/loadDevelopmentConfiguration.js';
@@ -35,10 +36,11 @@ async function startServices() {
 
   const api = trackService(await startServer(configuration));
   const proxy = trackService(await startFaultProxy({targetUrl: api.url}));
+  const store = trackService(await startDemoStore());
   const metro = trackService(startMetro());
   const preview = trackService(await startPreview(proxy.url));
 
-  const urlByName = {Preview: preview.url, API: api.url, Metro: metro.url};
+  const urlByName = {Preview: preview.url, API: api.url, Metro: metro.url, Store: store.url};
   console.log(formatSummary({urlByName, hasDemoData}));
 }
 
