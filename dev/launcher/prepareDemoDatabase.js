@@ -1,3 +1,4 @@
+import {mkdir} from 'node:fs/promises';
 import {openDatabase} from '../../server/src/database/connection.js';
 import {migrateDatabase} from '../../server/src/database/migrator.js';
 import {seedDemoData} from '../demo/seedDemoData.js';
@@ -7,6 +8,7 @@ export async function prepareDemoDatabase(configuration) {
   const connection = openDatabase(configuration.databaseUrl);
   try {
     await migrateDatabase();
+    await mkdir(configuration.mediaDirectory, {recursive: true});
     return await seedDemoData({configuration});
   } finally {
     await connection.close();

@@ -17,4 +17,5 @@ export {profileRoutes} from './profileRoutes.js';
 export {reportRoutes} from './reportRoutes.js';
 export {resourceRoutes} from './resourceRoutes.js';
 export {scanRoutes} from './scanRoutes.js';
+export {solarRoutes} from './solarRoutes.js';
 export {syncRoutes} from './syncRoutes.js';
