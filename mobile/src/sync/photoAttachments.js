@@ -12,4 +12,14 @@ export const PHOTO_ATTACHMENTS = {
       data: {path},
     }),
   },
+  site: {
+    recordType: 'sitePhotos',
+    label: 'Site photo',
+    // The record takes the upload's id, so a resend after a lost reply creates no second photo.
+    buildRequest: ({id, parentId, createdAt, fields}, path) => ({
+      method: 'post',
+      url: `/deals/${parentId}/site-photos`,
+      data: {...fields, id, createdAt, path},
+    }),
+  },
 };

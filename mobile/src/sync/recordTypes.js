@@ -9,6 +9,10 @@ export const RECORDS_PER_BUCKET = {
   stageChanges: 256,
   notifications: 256,
   users: 256,
+  siteSurveys: 64,
+  sitePhotos: 256,
+  proposals: 8,
+  productPrices: 256,
 };
 
 export const RECORD_TYPES = Object.keys(RECORDS_PER_BUCKET);

@@ -14,9 +14,9 @@ function buildPositionClause(type, position) {
   return '(change_version, id) > ($version, $lastId)';
 }
 
-function buildKeysSql({type, tableName, scopeClause, position}) {
+function buildKeysSql({type, keySource, scopeClause, position}) {
   return `(
-    SELECT change_version AS version, '${type}' COLLATE "C" AS type, id FROM ${tableName}
+    SELECT change_version AS version, '${type}' COLLATE "C" AS type, id FROM ${keySource}
     WHERE ${scopeClause} AND ${buildPositionClause(type, position)}
     ORDER BY change_version, id LIMIT ${SYNC_PAGE_SIZE + 1}
   )`;
@@ -31,16 +31,33 @@ function buildRecordsSql({type, tableName, selectList}) {
   ) AS "${type}"`;
 }
 
+/** Rows that all teams share have no version of their own; they take the team's `shared_version`. */
+function buildKeyScope(user, type) {
+  const {model, visibility} = SYNCED_TYPES[type];
+  if (visibility !== 'organization') {
+    const scopeClause = buildWhereClause(model, getLiveRecordScope(user, type));
+    return {keySource: model.tableName, scopeClause};
+  }
+  return {
+    keySource: `(
+      SELECT shared_row.id, teams.id AS team_id, teams.shared_version AS change_version
+      FROM ${model.tableName} AS shared_row CROSS JOIN teams
+    ) AS shared_keys`,
+    scopeClause: 'team_id = $teamId',
+  };
+}
+
 function listSources(user) {
   const recordSources = Object.entries(SYNCED_TYPES).map(([type, {model}]) => ({
     type,
     tableName: model.tableName,
     selectList: getSelectList(type),
-    scopeClause: buildWhereClause(model, getLiveRecordScope(user, type)),
+    ...buildKeyScope(user, type),
   }));
   const removalSource = {
     type: 'removals',
     tableName: 'sync_removals',
+    keySource: 'sync_removals',
     selectList: 'record_type AS type, record_id AS id',
     scopeClause: `${buildRemovalScopeClause(user)} AND change_version > $baseVersion`,
   };

@@ -19,8 +19,8 @@ async function lockTeam(teamId, transaction) {
 }
 
 /**
- * Runs `callback(writesByTeamId)` in one transaction that locks each of `teamIds`, and tells the
- * affected users to pull after the commit. Every query in `callback` must use `write.transaction`.
+ * Runs `callback(writesByTeamId, transaction)` in one transaction that locks each of `teamIds`, and
+ * tells the affected users to pull after the commit. Every query in `callback` must use it.
  */
 export async function runTeamWrites(teamIds, callback) {
   const writesByTeamId = {};
@@ -29,7 +29,7 @@ export async function runTeamWrites(teamIds, callback) {
     for (const teamId of [...new Set(teamIds)].sort()) {
       writesByTeamId[teamId] = await lockTeam(teamId, transaction);
     }
-    return callback(writesByTeamId);
+    return callback(writesByTeamId, transaction);
   });
   publishSyncHint(Object.values(writesByTeamId).flatMap(write => [...write.affectedUserIds]));
   return result;
