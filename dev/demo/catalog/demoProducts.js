@@ -1,0 +1,181 @@
+/** `drawing` names a shape of productDrawings.js and its options. The first two specs are the summary. */
+export const DEMO_PRODUCTS = [
+  {
+    name: 'Halo 440',
+    category: 'Panels',
+    hasVideo: true,
+    hasDatasheet: true,
+    drawing: {shape: 'panel'},
+    description:
+      'Our most popular panel. N-type cells keep producing on hot afternoons and under light cloud, and 15 panels make a 6.6 kW system.',
+    specs: {
+      Power: '440 W',
+      Efficiency: '22.5%',
+      Cells: '108 half-cut N-type',
+      Size: '1722 × 1134 × 30 mm',
+      Weight: '21 kg',
+      'Product warranty': '25 years',
+    },
+  },
+  {
+    name: 'Current 8 Hybrid',
+    category: 'Inverters',
+    hasVideo: true,
+    hasDatasheet: true,
+    drawing: {shape: 'inverter'},
+    description:
+      'Runs your panels today and takes a battery whenever you are ready. It has no fan, so it can sit on a bedroom wall.',
+    specs: {
+      Output: '8 kW',
+      Supply: 'Single phase',
+      'Peak efficiency': '97.8%',
+      'Roof faces': 'Up to 3',
+      'Battery ready': 'Yes',
+      Warranty: '10 years',
+    },
+  },
+  {
+    name: 'Reserve 13',
+    category: 'Batteries',
+    hasVideo: true,
+    hasDatasheet: true,
+    drawing: {shape: 'battery', moduleCount: 3},
+    description:
+      'Stores the afternoon for the evening, and keeps the lights and fridge on through a blackout.',
+    specs: {
+      'Usable capacity': '13.5 kWh',
+      Output: '5 kW',
+      Chemistry: 'Lithium iron phosphate',
+      Backup: 'Whole home',
+      Weight: '126 kg',
+      Warranty: '10 years',
+    },
+  },
+  {
+    name: 'Driveway 7',
+    category: 'EV chargers',
+    hasDatasheet: true,
+    drawing: {shape: 'charger'},
+    description:
+      'Charges your car from spare solar first, and tops up overnight when power is cheapest.',
+    specs: {
+      Output: '7.4 kW',
+      Connector: 'Type 2',
+      'Range added': 'About 45 km an hour',
+      Cable: '5 m',
+      Warranty: '5 years',
+    },
+  },
+  {
+    name: 'Eclipse 415',
+    category: 'Panels',
+    hasDatasheet: true,
+    drawing: {shape: 'panel', isDark: true},
+    description: 'Black cells, black frame and no visible wiring, for roofs that face the street.',
+    specs: {
+      Power: '415 W',
+      Finish: 'All black',
+      Efficiency: '21.3%',
+      Size: '1722 × 1134 × 30 mm',
+      Weight: '20.5 kg',
+      'Product warranty': '25 years',
+    },
+  },
+  {
+    name: 'Current 5',
+    category: 'Inverters',
+    drawing: {shape: 'inverter', width: 230},
+    description: 'A compact, quiet inverter for a typical 6.6 kW roof.',
+    specs: {
+      Output: '5 kW',
+      Supply: 'Single phase',
+      'Peak efficiency': '97.6%',
+      'Roof faces': 'Up to 2',
+      Warranty: '10 years',
+    },
+  },
+  {
+    name: 'Reserve 9',
+    category: 'Batteries',
+    drawing: {shape: 'battery', moduleCount: 2},
+    description:
+      'Covers the evening for a smaller household. Add a module later if your needs grow.',
+    specs: {
+      'Usable capacity': '9 kWh',
+      Output: '4 kW',
+      Chemistry: 'Lithium iron phosphate',
+      Backup: 'Essential circuits',
+      Warranty: '10 years',
+    },
+  },
+  {
+    name: 'Meridian 580',
+    category: 'Panels',
+    drawing: {shape: 'panel', columnCount: 6},
+    description:
+      'A large panel for sheds, dairies and warehouses that also collects light from behind.',
+    specs: {
+      Power: '580 W',
+      Cells: 'Bifacial',
+      Efficiency: '22.4%',
+      Size: '2278 × 1134 × 30 mm',
+      Weight: '31 kg',
+      'Product warranty': '15 years',
+    },
+  },
+  {
+    name: 'Current 20 Pro',
+    category: 'Inverters',
+    drawing: {shape: 'inverter', width: 380, isDark: true},
+    description: 'For farms and businesses with three-phase power and long runs of roof.',
+    specs: {
+      Output: '20 kW',
+      Supply: 'Three phase',
+      'Peak efficiency': '98.4%',
+      'Roof faces': 'Up to 4',
+      Warranty: '10 years',
+    },
+  },
+  {
+    name: 'Driveway 22',
+    category: 'EV chargers',
+    drawing: {shape: 'charger', isLight: true},
+    description:
+      'Three-phase charging for two-car homes and small fleets, with tap-to-start cards.',
+    specs: {
+      Output: '22 kW',
+      Connector: 'Type 2',
+      'Range added': 'Up to 130 km an hour',
+      Cable: '7 m',
+      Warranty: '5 years',
+    },
+  },
+  {
+    name: 'Ember 270',
+    category: 'Hot water',
+    drawing: {shape: 'tank'},
+    description:
+      'A heat pump that warms your water at midday, on about a quarter of the power of an electric tank.',
+    specs: {
+      Capacity: '270 L',
+      Type: 'Heat pump',
+      Household: '3 to 5 people',
+      Noise: '43 dB',
+      Warranty: '7 years',
+    },
+  },
+  {
+    name: 'Pulse Monitor',
+    category: 'Monitoring',
+    isIndoors: true,
+    drawing: {shape: 'monitor'},
+    description: 'Shows what your roof makes and what your home uses, live, on the kitchen bench.',
+    specs: {
+      Display: '7 inch',
+      Connection: 'Wi-Fi',
+      Circuits: 'Up to 6',
+      Updates: 'Every 5 seconds',
+      Warranty: '5 years',
+    },
+  },
+];
