@@ -1,0 +1,7 @@
+import {getIdempotency} from '../middleware/authenticate.js';
+import * as enquirySubmissionService from '../services/enquirySubmissionService.js';
+
+export async function submitEnquiry(request, response) {
+  const options = {address: request.ip, idempotency: getIdempotency(request)};
+  response.status(201).json(await enquirySubmissionService.submitEnquiry(request.body, options));
+}
