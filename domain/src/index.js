@@ -19,6 +19,7 @@ export * from './periods.js';
 export * from './phone.js';
 export * from './profile.js';
 export * from './proposals.js';
+export * from './reassignment.js';
 export * from './reports.js';
 export * from './schemaFields.js';
 export * from './search.js';

@@ -1,6 +1,13 @@
-import {LayoutGridIcon, MenuIcon, SolarPanelIcon, UsersIcon} from '../design-system/icons';
+import {
+  HandshakeIcon,
+  LayoutGridIcon,
+  MenuIcon,
+  SolarPanelIcon,
+  UsersIcon,
+} from '../design-system/icons';
 import {CatalogScreen} from '../features/catalog/screens/CatalogScreen';
 import {DashboardScreen} from '../features/dashboard/screens/DashboardScreen';
+import {PipelineScreen} from '../features/deals/screens/PipelineScreen';
 import {LeadsScreen} from '../features/leads/screens/LeadsScreen';
 import {MoreScreen} from '../features/more/screens/MoreScreen';
 import {ROUTES} from './routeNames';
@@ -15,6 +22,7 @@ const CATALOG_TAB = {
 export const MEMBER_TABS = [
   {name: ROUTES.dashboard, label: 'Dashboard', icon: LayoutGridIcon, component: DashboardScreen},
   {name: ROUTES.leads, label: 'Leads', icon: UsersIcon, component: LeadsScreen},
+  {name: ROUTES.deals, label: 'Deals', icon: HandshakeIcon, component: PipelineScreen},
   CATALOG_TAB,
   {name: ROUTES.more, label: 'More', icon: MenuIcon, component: MoreScreen},
 ];

@@ -4,7 +4,7 @@ import {selectOutboxEntries, selectUploads} from './outboxSlice';
 const selectSyncStatesById = createSelector([selectOutboxEntries], entries => {
   const syncStates = new Map();
   for (const entry of entries) {
-    for (const id of [entry.recordId, ...entry.leadIds]) {
+    for (const id of [entry.recordId, ...entry.leadIds, ...(entry.fields.dealIds ?? [])]) {
       const hasProblem = syncStates.has(id) && syncStates.get(id) !== 'pending';
       if (!hasProblem) syncStates.set(id, entry.status);
     }

@@ -14,6 +14,7 @@ export {organizationRoutes} from './organizationRoutes.js';
 export {passwordCodeRoutes} from './passwordCodeRoutes.js';
 export {productRoutes} from './productRoutes.js';
 export {profileRoutes} from './profileRoutes.js';
+export {reassignmentRoutes} from './reassignmentRoutes.js';
 export {reportRoutes} from './reportRoutes.js';
 export {resourceRoutes} from './resourceRoutes.js';
 export {scanRoutes} from './scanRoutes.js';

@@ -11,11 +11,16 @@ import {getErrorMessage} from './getErrorMessage';
  *
  * `onSubmit(values)` saves the normalised values. If it rejects, the form keeps what was typed and
  * shows the error. `onSaved(result)` runs once `hasUnsavedChanges` is false, so it may navigate.
+ * `context` overrides members of the regional validation context, such as `currency`.
  */
-export function useValidatedForm({schema, defaultValues, onSubmit, onSaved}) {
+export function useValidatedForm({schema, context, defaultValues, onSubmit, onSaved}) {
   const {haptics} = useAdapters();
   const {validationContext} = useRegionalSettings();
-  const form = useForm({defaultValues, resolver: yupResolver(schema), context: validationContext});
+  const form = useForm({
+    defaultValues,
+    resolver: yupResolver(schema),
+    context: {...validationContext, ...context},
+  });
   const {isDirty, isSubmitting} = form.formState;
   const [submitError, setSubmitError] = useState(null);
   const [completedSave, setCompletedSave] = useState(null);

@@ -3,6 +3,7 @@ import {editOutbox, enqueueChanges} from '../../sync/enqueueChanges';
 import {selectOutboxEntries} from '../../sync/outboxSlice';
 import {getSendDelay} from '../../sync/sendOutbox';
 import {getChangedFields} from '../../utils/getChangedFields';
+import {selectFollowingDealIds} from '../reassignment/reassignmentChanges';
 import {selectLeadDeals} from './leadSelectors';
 
 export const UNDO_DURATION_MS = 10_000;
@@ -41,7 +42,17 @@ export function createLead(fields) {
 
 /** `baseLead` is the lead as the user saw it when they began to edit. */
 export function updateLead(baseLead, fields) {
-  return enqueueChanges(listLeadUpdates(baseLead, fields));
+  return (dispatch, getState) => {
+    const changes = listLeadUpdates(baseLead, fields).map(change => {
+      const {ownerId} = change.fields;
+      if (!ownerId) return change;
+      return {
+        ...change,
+        context: {followingDealIds: selectFollowingDealIds(getState(), [baseLead.id], ownerId)},
+      };
+    });
+    return dispatch(enqueueChanges(changes));
+  };
 }
 
 /** Hides `lead` at once and sends the delete after the undo period. Resolves with the entry. */

@@ -2,6 +2,7 @@ import {activityOperations} from './activityOperations';
 import {dealOperations} from './dealOperations';
 import {leadOperations} from './leadOperations';
 import {notificationOperations} from './notificationOperations';
+import {reassignmentOperations} from './reassignmentOperations';
 import {solarOperations} from './solarOperations';
 
 /**
@@ -22,6 +23,7 @@ const OPERATIONS = {
   ...dealOperations,
   ...notificationOperations,
   ...solarOperations,
+  ...reassignmentOperations,
 };
 
 export function getOperation(entry) {

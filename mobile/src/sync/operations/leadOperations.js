@@ -5,6 +5,7 @@ import {
   hideLocalRecord,
   patchLocalRecord,
 } from './localChanges';
+import {listOwnerChanges} from './reassignmentOperations';
 import {buildCreateRequest, buildPatchRequest} from './requests';
 
 function listDeletedRecords({recordId, context}) {
@@ -25,7 +26,10 @@ export const leadOperations = {
     recordType: 'leads',
     label: 'Lead edited',
     buildRequest: entry => buildPatchRequest('/leads', entry),
-    getLocalChanges: entry => [patchLocalRecord('leads', entry.recordId, () => entry.fields)],
+    getLocalChanges: ({recordId, fields, context}) => [
+      patchLocalRecord('leads', recordId, () => fields),
+      ...listOwnerChanges('deals', context.followingDealIds ?? [], fields.ownerId),
+    ],
   },
   deleteLead: {
     recordType: 'leads',

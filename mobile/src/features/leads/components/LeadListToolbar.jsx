@@ -1,21 +1,9 @@
 import {LEAD_STATUS_LABELS, LEAD_STATUSES} from '@sunward/domain';
 import {useSelector} from 'react-redux';
 import {Chip, ChipRow, SearchField} from '../../../design-system';
-import {XIcon} from '../../../design-system/icons';
+import {ActiveFilterChip} from '../../forms/ActiveFilterChip';
 import {selectUserName} from '../../team/teamSelectors';
 import {QUICK_FILTER_LABELS} from '../useLeadList';
-
-function ActiveFilterChip({label, onRemove}) {
-  return (
-    <Chip
-      label={label}
-      aria-label={`Remove filter: ${label}`}
-      trailingIcon={XIcon}
-      isSelected
-      onPress={onRemove}
-    />
-  );
-}
 
 export function LeadListToolbar({leadList: {criteria, updateCriteria, statusCounts}}) {
   const {query, status, quickFilter, ownerId} = criteria;
