@@ -6,12 +6,6 @@ export function buildFileRequest(url, filePart, fields = {}) {
   const data = new FormData();
   Object.entries(fields).forEach(([name, value]) => data.append(name, value));
   data.append('file', filePart);
-  // Without this header axios labels a React Native FormData as URL-encoded, which Android refuses.
-  return {
-    method: 'post',
-    url,
-    data,
-    headers: {'Content-Type': 'multipart/form-data'},
-    timeout: UPLOAD_TIMEOUT_MS,
-  };
+  // axios leaves the content type of a FormData to the platform, which adds the boundary.
+  return {method: 'post', url, data, timeout: UPLOAD_TIMEOUT_MS};
 }

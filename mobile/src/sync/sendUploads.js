@@ -1,11 +1,15 @@
-import {serializeError} from '../api/ApiError';
+import {ApiError, serializeError} from '../api/ApiError';
 import {buildFileRequest} from '../api/buildFileRequest';
 import {logError} from '../utils/logError';
+import {createPhotoPart} from './createPhotoPart';
+import {discardPhoto} from './discardPhoto';
 import {listWrites} from './listWrites';
 import {getOperation} from './operations';
 import {outboxEdited, selectOutboxEntries, selectUploads} from './outboxSlice';
 import {PHOTO_ATTACHMENTS} from './photoAttachments';
 import {uploadAttached} from './syncActions';
+
+const UNREADABLE_PHOTO_ERROR = {message: 'This photo could not be read', isTransient: false};
 
 /** Returns the pending uploads whose parent record exists on the server. */
 function selectDueUploads(state) {
@@ -17,50 +21,60 @@ function selectDueUploads(state) {
   );
 }
 
-async function transferPhoto({http, files, dispatch, saveState}, {id, fileName}) {
-  const filePart = await files.createUploadPart({
-    uri: files.getPhotoUri(fileName),
-    name: fileName,
-    type: 'image/jpeg',
-  });
-  const {data} = await http.request(buildFileRequest('/media', filePart));
-  dispatch(outboxEdited({updates: [{id, mediaPath: data.path}]}));
+async function updateUpload({dispatch, saveState}, update) {
+  dispatch(outboxEdited({updates: [update]}));
   await saveState();
+}
+
+async function transferPhoto(context, {id, fileName}) {
+  const {http, files} = context;
+  const {data} = await http.request(buildFileRequest('/media', createPhotoPart(files, fileName)));
+  await updateUpload(context, {id, mediaPath: data.path});
   return data.path;
 }
 
-async function sendUpload(context, upload) {
-  const {http, files, dispatch, getState, saveState} = context;
-  const {recordType, buildRequest} = PHOTO_ATTACHMENTS[upload.purpose];
-  const mediaPath = upload.mediaPath ?? (await transferPhoto(context, upload));
+async function attachPhoto({http, files, dispatch, getState, saveState}, upload, mediaPath) {
   const isDiscarded = !selectUploads(getState()).some(({id}) => id === upload.id);
   if (isDiscarded) return;
+  const {recordType, buildRequest} = PHOTO_ATTACHMENTS[upload.purpose];
   const {data} = await http.request(buildRequest(upload, mediaPath));
   dispatch(uploadAttached({uploadId: upload.id, writes: listWrites(recordType, data)}));
   // The file must outlive the queue item on disk, which a restart would send again.
-  if (await saveState()) {
-    await files.removePhoto(upload.fileName).catch(error => logError('remove a photo', error));
-  }
+  if (await saveState()) await discardPhoto(files, upload.fileName);
 }
 
-/** Uploads and attaches each due photo. One photo's failure does not stop the others. */
+async function sendUpload(context, upload) {
+  if (upload.mediaPath) {
+    try {
+      await attachPhoto(context, upload, upload.mediaPath);
+      return;
+    } catch (error) {
+      // The server removes a transferred file that stays unattached, so it is transferred again.
+      if (!error.fieldErrors?.path) throw error;
+    }
+  }
+  await attachPhoto(context, upload, await transferPhoto(context, upload));
+}
+
+function failUpload(context, {id}, error) {
+  logError('upload a photo', error);
+  const shownError = error instanceof ApiError ? error : UNREADABLE_PHOTO_ERROR;
+  return updateUpload(context, {id, status: 'failed', error: serializeError(shownError)});
+}
+
+/** Uploads and attaches each due photo. A failure does not stop the photos of other records. */
 export async function sendUploads(context) {
-  let transientError = null;
+  const transientErrorsByParentId = new Map();
   for (const upload of selectDueUploads(context.getState())) {
+    // A record's photos stay in order, or an older card photo could replace a newer one.
+    if (transientErrorsByParentId.has(upload.parentId)) continue;
     try {
       await sendUpload(context, upload);
     } catch (error) {
-      if (error.isTransient) {
-        transientError = error;
-      } else {
-        context.dispatch(
-          outboxEdited({
-            updates: [{id: upload.id, status: 'failed', error: serializeError(error)}],
-          }),
-        );
-        await context.saveState();
-      }
+      if (error.isTransient) transientErrorsByParentId.set(upload.parentId, error);
+      else await failUpload(context, upload, error);
     }
   }
+  const [transientError] = transientErrorsByParentId.values();
   if (transientError) throw transientError;
 }

@@ -1,8 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {showToast} from '../../design-system';
 import {discardPhoto} from '../../sync/discardPhoto';
 import {logError} from '../../utils/logError';
+import {recordCapturedPhoto} from './capturedPhotos';
 
 async function captureToStorage({files, imageResizer}, cameraView) {
   const original = await cameraView.capturePhoto();
@@ -17,6 +19,7 @@ async function captureToStorage({files, imageResizer}, cameraView) {
 /** Takes, resizes and stores a photo from the view in `cameraRef`, then calls `onStored(fileName)`. */
 export function usePhotoCapture(onStored) {
   const adapters = useAdapters();
+  const dispatch = useDispatch();
   const cameraRef = useRef(null);
   const isMountedRef = useRef(false);
   const [isCapturing, setIsCapturing] = useState(false);
@@ -33,6 +36,7 @@ export function usePhotoCapture(onStored) {
     adapters.haptics.trigger('selection');
     try {
       const fileName = await captureToStorage(adapters, cameraRef.current);
+      await dispatch(recordCapturedPhoto(fileName)).catch(error => logError('list a photo', error));
       if (isMountedRef.current) onStored(fileName);
       else await discardPhoto(adapters.files, fileName);
     } catch (error) {

@@ -1,0 +1,26 @@
+import {discardPhoto} from '../../sync/discardPhoto';
+import {selectUploads} from '../../sync/outboxSlice';
+import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
+
+// The names of the photos taken since launch, in case the app ends before they are saved or removed.
+const VALUE_NAME = 'capturedPhotos';
+
+export function recordCapturedPhoto(fileName) {
+  return updateStoredValue('user', VALUE_NAME, (fileNames = []) => [...fileNames, fileName]);
+}
+
+/** Removes the photos of an earlier launch that never reached the upload queue. */
+export function removeAbandonedPhotos() {
+  return async (dispatch, getState, {adapters}) => {
+    const capturedNames = selectStoredValue(getState(), 'user', VALUE_NAME) ?? [];
+    if (capturedNames.length === 0) return;
+    const queuedNames = selectUploads(getState()).map(upload => upload.fileName);
+    const abandonedNames = capturedNames.filter(fileName => !queuedNames.includes(fileName));
+    await Promise.all(abandonedNames.map(fileName => discardPhoto(adapters.files, fileName)));
+    await dispatch(
+      updateStoredValue('user', VALUE_NAME, fileNames =>
+        fileNames.filter(fileName => !capturedNames.includes(fileName)),
+      ),
+    );
+  };
+}

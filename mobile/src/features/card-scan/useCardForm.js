@@ -1,0 +1,52 @@
+import {useRef, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {useUnsavedPhoto} from '../camera/useUnsavedPhoto';
+import {useValidatedForm} from '../forms/useValidatedForm';
+import {createLeadFromCard, updateLeadFromCard} from './cardChanges';
+import {cardSchema, EMPTY_CARD_VALUES} from './cardFields';
+import {useCardMatches} from './useCardMatches';
+
+/**
+ * Returns `{form, photoUri, matches, saveAsNew, saveAsUpdate(lead)}` for the photo `fileName`, which is
+ * removed if the screen closes without a save. `onSaved` receives the lead's id.
+ */
+export function useCardForm(fileName, onSaved) {
+  const dispatch = useDispatch();
+  const {uri: photoUri, setIsKept} = useUnsavedPhoto(fileName);
+  const [isCommitted, setIsCommitted] = useState(false);
+  const baseLeadRef = useRef(null);
+
+  async function saveCard(fields) {
+    const baseLead = baseLeadRef.current;
+    // Set first, since the screen may close while the photo is being queued.
+    setIsKept(true);
+    setIsCommitted(true);
+    try {
+      return await dispatch(
+        baseLead
+          ? updateLeadFromCard(baseLead, fields, fileName)
+          : createLeadFromCard(fields, fileName),
+      );
+    } catch (error) {
+      setIsKept(false);
+      setIsCommitted(false);
+      throw error;
+    }
+  }
+
+  const form = useValidatedForm({
+    schema: cardSchema,
+    defaultValues: EMPTY_CARD_VALUES,
+    onSubmit: saveCard,
+    onSaved,
+  });
+
+  const matches = useCardMatches(form.control, {isFrozen: isCommitted});
+
+  function submitForm(baseLead) {
+    baseLeadRef.current = baseLead;
+    return form.submit();
+  }
+
+  return {form, photoUri, matches, saveAsNew: () => submitForm(null), saveAsUpdate: submitForm};
+}
