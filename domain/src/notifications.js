@@ -1,0 +1,2 @@
+/** The most notifications that one request marks as read. */
+export const MAX_READ_BATCH_SIZE = 500;
