@@ -1,0 +1,58 @@
+import {Avatar, ListSkeleton, Row, Screen, Stack, Text} from '../../../design-system';
+import {useCurrentTime} from '../../../utils/useCurrentTime';
+import {QueryFailure} from '../../sync-status/QueryFailure';
+import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
+import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
+import {useEnquiry} from '../queueQueries';
+import {ConvertedLeadCard} from './ConvertedLeadCard';
+import {EnquiryActions} from './EnquiryActions';
+import {EnquiryBadges} from './EnquiryBadges';
+import {EnquiryContactTiles} from './EnquiryContactTiles';
+import {EnquiryFields} from './EnquiryFields';
+import {ExistingLeadBanner} from './ExistingLeadBanner';
+
+/** An enquiry's page. Without `onBack` it is the detail pane beside a tablet's list. */
+export function EnquiryDetail({enquiryId, onBack}) {
+  const now = useCurrentTime();
+  const enquiryQuery = useEnquiry(enquiryId);
+  const refreshProps = useQueryRefresh(enquiryQuery.refetch);
+  const {data: enquiry, isAvailable, error, isFetching} = enquiryQuery;
+
+  if (!isAvailable) return <RecordNotAvailable onBack={onBack} />;
+  if (!enquiry) {
+    return (
+      <Screen width="narrow" onBack={onBack}>
+        {error && !isFetching ? (
+          <QueryFailure subject="this enquiry" query={enquiryQuery} />
+        ) : (
+          <ListSkeleton rowCount={3} label="Loading the enquiry" />
+        )}
+      </Screen>
+    );
+  }
+
+  const isConverted = enquiry.status === 'converted';
+  return (
+    <Screen
+      width="narrow"
+      onBack={onBack}
+      banner={onBack ? <StoredResultBanner query={enquiryQuery} /> : null}
+      footer={isConverted ? null : <EnquiryActions enquiry={enquiry} />}
+      {...refreshProps}>
+      <Row gap="md">
+        <Avatar name={enquiry.name} size={60} />
+        <Stack gap="xs" flex={1}>
+          <Text variant="title" role="heading" selectable>
+            {enquiry.name}
+          </Text>
+          <EnquiryBadges enquiry={enquiry} now={now} />
+        </Stack>
+      </Row>
+      <ExistingLeadBanner enquiry={enquiry} />
+      <EnquiryContactTiles enquiry={enquiry} />
+      {isConverted ? <ConvertedLeadCard leadId={enquiry.leadId} /> : null}
+      <EnquiryFields enquiry={enquiry} now={now} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import {memo} from 'react';
+import {Avatar, Badge, Button, Card, Row, Stack, Text} from '../../../design-system';
+import {PhoneIcon, UserCheckIcon} from '../../../design-system/icons';
+import {formatShortDateTime} from '../../../utils/formatDate';
+import {joinDetails} from '../../../utils/formatText';
+import {useContactActions} from '../../contact/useContactActions';
+import {useExistingLead} from '../useExistingLead';
+import {EnquiryBadges} from './EnquiryBadges';
+
+function describeSubject({productName, quantity, postcode}) {
+  const product = productName && quantity ? `${quantity} × ${productName}` : productName;
+  return joinDetails(product ?? 'General enquiry', postcode);
+}
+
+export const EnquiryRow = memo(function EnquiryRowContent({enquiry, now, isSelected, onPress}) {
+  const {callPhone} = useContactActions();
+  const existingLead = useExistingLead(enquiry);
+  const {id, name, phone, message, reference, status, createdAt} = enquiry;
+
+  return (
+    <Card
+      gap="sm"
+      isSelected={isSelected}
+      onPress={() => onPress(id)}
+      footer={
+        <Row wrap justify="space-between">
+          <Text variant="caption">
+            {joinDetails(reference, formatShortDateTime(createdAt, now))}
+          </Text>
+          {phone && status === 'open' ? (
+            <Button
+              variant="tonal"
+              size="small"
+              icon={PhoneIcon}
+              label="Call"
+              aria-label={`Call ${name}`}
+              onPress={() => callPhone(phone)}
+            />
+          ) : null}
+        </Row>
+      }>
+      <Row gap="md">
+        <Avatar name={name} />
+        <Stack gap="none" flex={1}>
+          <Text variant="bodyBold" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {describeSubject(enquiry)}
+          </Text>
+        </Stack>
+      </Row>
+      {message ? (
+        <Text variant="secondary" color="textPrimary" numberOfLines={2}>
+          {message}
+        </Text>
+      ) : null}
+      <EnquiryBadges enquiry={enquiry} now={now}>
+        {existingLead ? <Badge tone="warning" icon={UserCheckIcon} label="Already a lead" /> : null}
+      </EnquiryBadges>
+    </Card>
+  );
+});
