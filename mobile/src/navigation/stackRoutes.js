@@ -1,4 +1,5 @@
 import {authRoutes} from '../features/auth/routes';
+import {cardScanRoutes} from '../features/card-scan/routes';
 import {dealRoutes} from '../features/deals/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
@@ -14,4 +15,5 @@ export const STACK_ROUTES = [
   ...pendingChangeRoutes,
   ...dealRoutes,
   ...searchRoutes,
+  ...cardScanRoutes,
 ];

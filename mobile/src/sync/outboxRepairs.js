@@ -1,7 +1,7 @@
 import {LEAD_DEFAULTS} from '@sunward/domain';
 import {v4 as createUuid} from 'uuid';
-import {logError} from '../utils/logError';
 import {getKeptFields} from './conflicts';
+import {discardPhoto} from './discardPhoto';
 import {createAttempt, createEntry, editOutbox} from './enqueueChanges';
 import {getOperation} from './operations';
 import {selectOutboxEntries, selectUploads} from './outboxSlice';
@@ -50,7 +50,7 @@ function discardItems(entries, uploads) {
   return async (dispatch, _getState, {adapters}) => {
     await dispatch(editOutbox({removedIds: [...entries, ...uploads].map(({id}) => id)}));
     for (const {fileName} of uploads) {
-      await adapters.files.removePhoto(fileName).catch(error => logError('remove a photo', error));
+      await discardPhoto(adapters.files, fileName);
     }
   };
 }
