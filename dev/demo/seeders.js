@@ -1,4 +1,5 @@
 import {seedCatalog} from './seedCatalog.js';
+import {seedEnquiries} from './seedEnquiries.js';
 import {seedNotifications} from './seedNotifications.js';
 import {seedOrganization} from './seedOrganization.js';
 import {seedSales} from './seedSales.js';
@@ -8,4 +9,11 @@ import {seedUsers} from './seedUsers.js';
  * Each seeder runs once per database, in this order, and is recorded under its function name.
  * It receives `{users, now, configuration}`; `users` holds profiles under the keys of DEMO_USERS.
  */
-export const SEEDERS = [seedOrganization, seedUsers, seedCatalog, seedSales, seedNotifications];
+export const SEEDERS = [
+  seedOrganization,
+  seedUsers,
+  seedCatalog,
+  seedSales,
+  seedNotifications,
+  seedEnquiries,
+];

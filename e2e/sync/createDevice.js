@@ -6,6 +6,7 @@ import {createFakeLocalNotifications} from '../../dev/fakes/media/createFakeLoca
 import {startFaultProxy} from '../../dev/proxy/startFaultProxy.js';
 import {createRuntime} from '../../mobile/src/app/runtime.js';
 import {signIn} from '../../mobile/src/features/auth/authThunks.js';
+import {createPushService} from '../../mobile/src/realtime/createPushService.js';
 import {selectOutboxEntries} from '../../mobile/src/sync/outboxSlice.js';
 import {selectRecord, selectRecords} from '../../mobile/src/sync/recordSelectors.js';
 import {syncNow} from '../../mobile/src/sync/syncThunks.js';
@@ -24,6 +25,7 @@ export async function createDevice({user, serverUrl = testServer.url, extendAdap
     files: createFakeFiles(),
     localNotifications: createFakeLocalNotifications(),
   };
+  adapters.pushService = createPushService(adapters);
   Object.assign(adapters, extendAdapters?.(adapters));
   let runtime = createRuntime(adapters);
 

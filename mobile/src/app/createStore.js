@@ -1,5 +1,6 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {remoteApi} from '../api/remoteApi';
+import {alertPressReducer} from '../features/notifications/alertPressSlice';
 import {connectionReducer} from '../sync/connectionSlice';
 import {outboxReducer} from '../sync/outboxSlice';
 import {serverRecordsReducer} from '../sync/serverRecordsReducer';
@@ -23,6 +24,7 @@ export function createStore(services) {
       serverRecords: serverRecordsReducer,
       outbox: outboxReducer,
       storedValues: storedValuesReducer,
+      alertPress: alertPressReducer,
       [remoteApi.reducerPath]: remoteApi.reducer,
     },
     middleware: getDefaultMiddleware =>

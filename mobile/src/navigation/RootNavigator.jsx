@@ -3,6 +3,8 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useTheme} from '../design-system';
+import {CallOutcomePrompt} from '../features/call-outcome/components/CallOutcomePrompt';
+import {AlertHandler} from '../features/notifications/components/AlertHandler';
 import {selectIsSignedIn} from '../sync/sessionSlice';
 import {renderScreenLayout} from './renderScreenLayout';
 import {ROUTES} from './routeNames';
@@ -37,6 +39,8 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
+      <AlertHandler />
+      <CallOutcomePrompt />
     </NavigationContainer>
   );
 }

@@ -1,9 +1,13 @@
 import {authRoutes} from '../features/auth/routes';
 import {cardScanRoutes} from '../features/card-scan/routes';
 import {dealRoutes} from '../features/deals/routes';
+import {enquiryQueueRoutes} from '../features/enquiries/routes';
 import {leadRoutes} from '../features/leads/routes';
+import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
+import {reportRoutes} from '../features/reports/routes';
 import {searchRoutes} from '../features/search/routes';
+import {settingsRoutes} from '../features/settings/routes';
 
 /**
  * The screens that open above the tabs, as `{name, component, access, options?}`.
@@ -16,4 +20,8 @@ export const STACK_ROUTES = [
   ...dealRoutes,
   ...searchRoutes,
   ...cardScanRoutes,
+  ...notificationRoutes,
+  ...settingsRoutes,
+  ...reportRoutes,
+  ...enquiryQueueRoutes,
 ];

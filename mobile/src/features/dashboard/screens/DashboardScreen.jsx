@@ -1,3 +1,4 @@
+import {isManager} from '@sunward/domain';
 import {format} from 'date-fns';
 import {useSelector} from 'react-redux';
 import {Grid, IconButton, Screen, Stack, useLayout} from '../../../design-system';
@@ -5,6 +6,7 @@ import {BellIcon, SearchIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectCurrentUser} from '../../../sync/sessionSlice';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
+import {WaitingEnquiriesCard} from '../../enquiries/WaitingEnquiriesCard';
 import {selectUnreadCount} from '../../notifications/notificationSelectors';
 import {FirstSyncGate} from '../../sync-status/FirstSyncGate';
 import {SyncBanner} from '../../sync-status/SyncBanner';
@@ -62,6 +64,7 @@ export function DashboardScreen({navigation}) {
               systemSizeKw={figures.openSystemSizeKw}
               onPress={() => openList(ROUTES.deals, 'open')}
             />
+            {isManager(user) ? <WaitingEnquiriesCard now={now} /> : null}
             <DashboardTiles figures={figures} onOpenList={openList} />
           </Stack>
           <TodayList
