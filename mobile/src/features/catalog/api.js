@@ -1,6 +1,6 @@
+import {fetchAllPages} from '../../api/fetchAllPages';
 import {remoteApi} from '../../api/remoteApi';
 import {useStoredQuery} from '../../sync/useStoredQuery';
-import {fetchAllPages} from './fetchAllPages';
 
 const catalogApi = remoteApi.enhanceEndpoints({addTagTypes: ['Products']}).injectEndpoints({
   endpoints: builder => ({

@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
+import {fetchAllPages} from '../../api/fetchAllPages';
 import {remoteApi} from '../../api/remoteApi';
 import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {useStoredQuery} from '../../sync/useStoredQuery';
-import {fetchAllPages} from '../catalog/fetchAllPages';
 
 const resourceApi = remoteApi.enhanceEndpoints({addTagTypes: ['Resources']}).injectEndpoints({
   endpoints: builder => ({

@@ -1,64 +1,91 @@
 import {useSelector} from 'react-redux';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ErrorState,
-  List,
-  ListSkeleton,
-  Screen,
-  Text,
-} from '../../../design-system';
-import {SolarPanelIcon} from '../../../design-system/icons';
+import {Button, List, Screen, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectIsSignedIn} from '../../../sync/sessionSlice';
 import {SignOutNotice} from '../../auth/components/SignOutNotice';
-import {SyncBanner} from '../../sync-status/SyncBanner';
+import {EstimatePromoCard} from '../../estimate/EstimatePromoCard';
+import {RefusedRequestBanner} from '../../requests/components/RefusedRequestBanner';
+import {RequestsButton} from '../../requests/components/RequestsButton';
+import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
+import {useRefetchControl} from '../../sync-status/useRefetchControl';
 import {useProducts} from '../api';
+import {AdviceCard} from '../components/AdviceCard';
+import {CatalogEmptyState} from '../components/CatalogEmptyState';
+import {CatalogFilters} from '../components/CatalogFilters';
+import {ProductCard} from '../components/ProductCard';
+import {useProductFilters} from '../useProductFilters';
 
-function renderProduct({item: product}) {
-  return (
-    <Card gap="none">
-      <Text variant="caption">{product.category}</Text>
-      <Text variant="bodyBold">{product.name}</Text>
-    </Card>
-  );
+const WINDOW_WIDTH_PER_COLUMN = 250;
+
+function getColumnCount({width, isLargeText}) {
+  const columnCount = Math.max(2, Math.floor(width / WINDOW_WIDTH_PER_COLUMN));
+  return isLargeText ? Math.ceil(columnCount / 2) : columnCount;
 }
 
 export function CatalogScreen({navigation}) {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const {data: products, error, refetch} = useProducts();
+  const columnCount = getColumnCount(useLayout());
+  const productQuery = useProducts();
+  const refreshProps = useRefetchControl(productQuery.refetch);
+  const {categories, matchingProducts, filters, setFilters, clearFilters} = useProductFilters(
+    productQuery.data,
+  );
 
-  function renderEmptyState() {
-    if (products) return <EmptyState icon={SolarPanelIcon} title="No products yet" />;
-    return error ? <ErrorState onRetry={refetch} /> : <ListSkeleton hasAvatar={false} />;
+  function renderProduct({item: product}) {
+    return (
+      <ProductCard
+        product={product}
+        onPress={() => navigation.navigate(ROUTES.productDetail, {productId: product.id})}
+      />
+    );
   }
 
   return (
     <Screen
       title="Catalog"
+      width="full"
       isScrollable={false}
       banner={
         <>
           <SignOutNotice />
-          <SyncBanner />
+          <RefusedRequestBanner />
+          <StoredQueryBanner query={productQuery} />
         </>
       }
       actions={
-        isSignedIn ? null : (
-          <Button
-            variant="tonal"
-            size="medium"
-            label="Sign in"
-            onPress={() => navigation.navigate(ROUTES.signIn)}
-          />
-        )
+        <>
+          <RequestsButton />
+          {isSignedIn ? null : (
+            <Button
+              variant="tonal"
+              size="medium"
+              label="Sign in"
+              onPress={() => navigation.navigate(ROUTES.signIn)}
+            />
+          )}
+        </>
       }>
       <List
-        data={products ?? []}
+        data={matchingProducts}
+        columnCount={columnCount}
         renderItem={renderProduct}
-        emptyState={renderEmptyState()}
-        onRefresh={refetch}
+        header={
+          <>
+            <EstimatePromoCard />
+            {categories.length > 0 ? (
+              <CatalogFilters categories={categories} filters={filters} onChange={setFilters} />
+            ) : null}
+          </>
+        }
+        footer={matchingProducts.length > 0 ? <AdviceCard /> : null}
+        emptyState={
+          <CatalogEmptyState
+            productQuery={productQuery}
+            columnCount={columnCount}
+            onClearFilters={clearFilters}
+          />
+        }
+        {...refreshProps}
       />
     </Screen>
   );

@@ -1,0 +1,39 @@
+import {EmptyState} from '../../../design-system';
+import {SearchXIcon, SolarPanelIcon} from '../../../design-system/icons';
+import {LoadFailure} from '../../sync-status/LoadFailure';
+import {AskQuestionButton} from './AskQuestionButton';
+import {CatalogSkeleton} from './CatalogSkeleton';
+
+/** Explains why the grid shows no product. `productQuery` is the result of `useProducts`. */
+export function CatalogEmptyState({productQuery, columnCount, onClearFilters}) {
+  const {data: products, error, isFetching, refetch} = productQuery;
+
+  if (!products && error && !isFetching) {
+    return (
+      <LoadFailure subject="the catalog" onRetry={refetch}>
+        <AskQuestionButton />
+      </LoadFailure>
+    );
+  }
+  if (!products) return <CatalogSkeleton columnCount={columnCount} />;
+  if (products.length === 0) {
+    return (
+      <EmptyState
+        icon={SolarPanelIcon}
+        title="No products yet"
+        message="Tell us what you are looking for and we will be in touch.">
+        <AskQuestionButton variant="primary" />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchXIcon}
+      title="No matching products"
+      message="Try another word or category."
+      actionLabel="Show all products"
+      onAction={onClearFilters}>
+      <AskQuestionButton />
+    </EmptyState>
+  );
+}

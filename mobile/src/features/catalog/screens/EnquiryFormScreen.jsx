@@ -1,0 +1,85 @@
+import {ENQUIRY_DEFAULTS, enquirySchema} from '@sunward/domain';
+import {useState} from 'react';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import {Banner, Button, FormScreen} from '../../../design-system';
+import {WifiOffIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {selectIsConnected} from '../../../sync/connectionSlice';
+import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {SubmitError} from '../../forms/SubmitError';
+import {useValidatedForm} from '../../forms/useValidatedForm';
+import {useRegionalSettings} from '../../organization/useRegionalSettings';
+import {getRefusalMessage} from '../../requests/getRefusalMessage';
+import {queueRequest, selectRequest} from '../../requests/requestOutbox';
+import {EnquiryFormFields} from '../components/EnquiryFormFields';
+import {PrivacyNote} from '../components/PrivacyNote';
+import {useProductOptions} from '../useProductOptions';
+
+function buildNewFields({kind = 'enquiry', productId = null, message = ''}) {
+  const quantity = kind === 'quote' ? 1 : null;
+  return {...ENQUIRY_DEFAULTS, kind, name: '', productId, message, quantity};
+}
+
+function toFormValues(fields, {formatPhone}) {
+  return {
+    ...fields,
+    phone: fields.phone ? formatPhone(fields.phone) : '',
+    email: fields.email ?? '',
+    quantity: String(fields.quantity ?? ''),
+    postcode: fields.postcode ?? '',
+  };
+}
+
+/** Takes `{kind, productId?, message?}`, or the `{requestId}` of a refused request to correct. */
+export function EnquiryFormScreen({navigation, route: {params = {}}}) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const isConnected = useSelector(selectIsConnected);
+  const regionalSettings = useRegionalSettings();
+  const [refusedRequest] = useState(() => selectRequest(store.getState(), params.requestId));
+  const initialFields = refusedRequest?.fields ?? buildNewFields(params);
+  const isQuote = initialFields.kind === 'quote';
+  const productOptions = useProductOptions(initialFields);
+
+  function saveRequest(values) {
+    const productName = productOptions.find(({value}) => value === values.productId)?.label ?? null;
+    return dispatch(queueRequest({...values, productName}, {replacedRequestId: params.requestId}));
+  }
+
+  const form = useValidatedForm({
+    schema: enquirySchema,
+    defaultValues: toFormValues(initialFields, regionalSettings),
+    onSubmit: saveRequest,
+    onSaved: requestId => navigation.replace(ROUTES.enquiryConfirmation, {requestId}),
+  });
+
+  return (
+    <FormScreen
+      title={isQuote ? 'Request a quote' : 'Ask a question'}
+      onBack={navigation.goBack}
+      banner={<SubmitError form={form} />}
+      footer={
+        <Button
+          label={isQuote ? 'Send quote request' : 'Send enquiry'}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }>
+      {refusedRequest ? (
+        <Banner tone="error" title="Not sent" message={getRefusalMessage(refusedRequest.error)} />
+      ) : null}
+      {isConnected ? null : (
+        <Banner
+          tone="warning"
+          isCompact
+          icon={WifiOffIcon}
+          title="Offline"
+          message="We will save it and send it later"
+        />
+      )}
+      <EnquiryFormFields form={form} isQuote={isQuote} productOptions={productOptions} />
+      <PrivacyNote />
+      <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}

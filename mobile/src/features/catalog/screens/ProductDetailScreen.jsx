@@ -1,0 +1,55 @@
+import {Button, Grid, Row, Screen, Stack, useLayout} from '../../../design-system';
+import {ROUTES} from '../../../navigation/routeNames';
+import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
+import {useProducts} from '../api';
+import {MissingProduct} from '../components/MissingProduct';
+import {ProductFacts} from '../components/ProductFacts';
+import {ProductGallery} from '../components/ProductGallery';
+import {ProductMedia} from '../components/ProductMedia';
+
+export function ProductDetailScreen({navigation, route}) {
+  const {productId} = route.params;
+  const {isTablet} = useLayout();
+  const productQuery = useProducts();
+  const product = productQuery.data?.find(({id}) => id === productId);
+  const openForm = kind => navigation.navigate(ROUTES.enquiryForm, {kind, productId});
+
+  if (!product) {
+    return (
+      <Screen onBack={navigation.goBack}>
+        <MissingProduct productQuery={productQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={product.name}
+      eyebrow={product.category}
+      onBack={navigation.goBack}
+      banner={<StoredQueryBanner query={productQuery} />}
+      footer={
+        <Grid>
+          <Button variant="tonal" label="Enquire" onPress={() => openForm('enquiry')} />
+          <Button label="Request quote" onPress={() => openForm('quote')} />
+        </Grid>
+      }>
+      {isTablet ? (
+        <Row gap="xl" align="flex-start">
+          <Stack flex={1}>
+            <ProductGallery product={product} />
+            <ProductMedia product={product} />
+          </Stack>
+          <Stack flex={1}>
+            <ProductFacts product={product} />
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          <ProductGallery product={product} />
+          <ProductFacts product={product} />
+          <ProductMedia product={product} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {EmptyState, List, Screen} from '../../../design-system';
+import {ClipboardListIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {SyncBanner} from '../../sync-status/SyncBanner';
+import {useRefetchControl} from '../../sync-status/useRefetchControl';
+import {RequestCard} from '../components/RequestCard';
+import {selectRequests, sendQueuedRequests} from '../requestOutbox';
+
+export function MyRequestsScreen({navigation}) {
+  const dispatch = useDispatch();
+  const requests = useSelector(selectRequests);
+  const refreshProps = useRefetchControl(() => dispatch(sendQueuedRequests()));
+
+  function renderRequest({item: request}) {
+    return (
+      <RequestCard
+        request={request}
+        onPress={() => navigation.navigate(ROUTES.enquiryConfirmation, {requestId: request.id})}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="My requests"
+      subtitle="Made on this device"
+      width="narrow"
+      isScrollable={false}
+      onBack={navigation.goBack}
+      banner={<SyncBanner />}>
+      <List
+        data={requests}
+        renderItem={renderRequest}
+        emptyState={
+          <EmptyState
+            icon={ClipboardListIcon}
+            title="No requests yet"
+            message="Your enquiries and quote requests appear here with their references."
+            actionLabel="Ask a question"
+            onAction={() => navigation.navigate(ROUTES.enquiryForm, {kind: 'enquiry'})}
+          />
+        }
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {useAdapters} from '../../../adapters/AdaptersContext';
+import {
+  IconButton,
+  ProgressBar,
+  Screen,
+  showToast,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+} from '../../../design-system';
+import {ShareIcon} from '../../../design-system/icons';
+import {loadMediaFile} from '../../media/mediaRequests';
+import {useMediaFile} from '../../media/useMediaFile';
+import {LoadFailure} from '../../sync-status/LoadFailure';
+import {getDownloadOptions} from '../getDownloadOptions';
+import {PdfViewer} from './PdfViewer';
+
+export function PdfResourceScreen({resource, onBack}) {
+  const dispatch = useDispatch();
+  const {share} = useAdapters();
+  const [progress, setProgress] = useState(0);
+  const options = getDownloadOptions(resource);
+  const {uri, error, retry} = useMediaFile(resource.url, {...options, onProgress: setProgress});
+
+  function replaceFile() {
+    return dispatch(loadMediaFile(resource.url, {...options, shouldReplace: true})).catch(() =>
+      showToast({message: 'Could not download the document again', tone: 'error'}),
+    );
+  }
+
+  function shareFile() {
+    share
+      .shareFile({uri, type: 'application/pdf', title: resource.title})
+      .catch(() => showToast({message: 'Could not share the document', tone: 'error'}));
+  }
+
+  function renderContent() {
+    if (uri) return <PdfViewer uri={uri} onRetry={replaceFile} />;
+    if (error) return <LoadFailure subject="this document" onRetry={retry} />;
+    return (
+      <Stack padding="lg">
+        <ProgressBar label="Downloading the document" progress={progress} />
+        <SkeletonGroup label="Loading the document">
+          <Skeleton height={110} radius="card" />
+          <Skeleton width="70%" />
+          <Skeleton />
+          <Skeleton width="85%" />
+        </SkeletonGroup>
+      </Stack>
+    );
+  }
+
+  return (
+    <Screen
+      title={resource.title}
+      width="full"
+      isScrollable={false}
+      onBack={onBack}
+      actions={
+        uri && resource.public ? (
+          <IconButton icon={ShareIcon} label="Share" onPress={shareFile} />
+        ) : null
+      }>
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useAdapters} from '../../../adapters/AdaptersContext';
+import {
+  createThemedStyles,
+  ErrorState,
+  Spinner,
+  Text,
+  useScreenInsets,
+} from '../../../design-system';
+import {useContactActions} from '../../contact/useContactActions';
+import {useLinkFilter} from '../../storefront/useLinkFilter';
+
+/**
+ * Fills its parent with the downloaded PDF at `uri` and its page number. If the file cannot be
+ * read, "Try again" awaits `onRetry`, which may replace the file and must not reject.
+ */
+export function PdfViewer({uri, onRetry}) {
+  const styles = useStyles();
+  const insets = useScreenInsets();
+  const {PdfView} = useAdapters();
+  const {openLink} = useContactActions();
+  const filterLink = useLinkFilter();
+  // 'shown', 'failed' or 'retrying'.
+  const [status, setStatus] = useState('shown');
+  const [position, setPosition] = useState(null);
+
+  async function handleRetry() {
+    setStatus('retrying');
+    await onRetry?.();
+    setStatus('shown');
+  }
+
+  if (status === 'failed') {
+    return (
+      <ErrorState
+        title="This document cannot be shown"
+        message="The file may be damaged."
+        onRetry={handleRetry}
+      />
+    );
+  }
+  if (status === 'retrying') {
+    return (
+      <View style={styles.frame}>
+        <Spinner label="Loading the document" size="large" />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.frame}>
+      <PdfView
+        uri={uri}
+        style={styles.pages}
+        onLoad={({pageCount}) => setPosition({pageNumber: 1, pageCount})}
+        onPageChange={setPosition}
+        onLinkPress={url => filterLink(url) && openLink(url)}
+        onError={() => setStatus('failed')}
+      />
+      {position ? (
+        <View style={[styles.position, {marginBottom: insets.bottom}]}>
+          <Text variant="label" color="onInverseSurface">
+            {`Page ${position.pageNumber} of ${position.pageCount}`}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
+  frame: {flex: 1, justifyContent: 'center', backgroundColor: colors.neutralContainer},
+  pages: {flex: 1, backgroundColor: colors.neutralContainer},
+  position: {
+    position: 'absolute',
+    bottom: spacing.lg,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+  },
+}));

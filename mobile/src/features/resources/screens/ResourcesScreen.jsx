@@ -1,0 +1,86 @@
+import {groupResources, RESOURCE_GROUP_LABELS} from '@sunward/domain';
+import {useState} from 'react';
+import {
+  EmptyState,
+  Grid,
+  ListSkeleton,
+  RowGroup,
+  Screen,
+  SearchField,
+  Section,
+  useLayout,
+} from '../../../design-system';
+import {BookOpenIcon, SearchXIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {LoadFailure} from '../../sync-status/LoadFailure';
+import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
+import {useRefetchControl} from '../../sync-status/useRefetchControl';
+import {useResources} from '../api';
+import {ResourceRow} from '../components/ResourceRow';
+
+function renderSection({group, resources}) {
+  return (
+    <Section key={group} title={RESOURCE_GROUP_LABELS[group]}>
+      <RowGroup>
+        {resources.map(resource => (
+          <ResourceRow key={resource.id} resource={resource} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+/** A visitor's tab, and a screen above the tabs for a signed-in user. */
+export function ResourcesScreen({navigation, route}) {
+  const {isTablet} = useLayout();
+  const resourceQuery = useResources();
+  const {data: resources, error, isFetching, refetch} = resourceQuery;
+  const refreshProps = useRefetchControl(refetch);
+  const [query, setQuery] = useState('');
+
+  function renderContent() {
+    if (!resources && error && !isFetching) {
+      return <LoadFailure subject="the resources" onRetry={refetch} />;
+    }
+    if (!resources) return <ListSkeleton label="Loading resources" />;
+    if (resources.length === 0) {
+      return (
+        <EmptyState
+          icon={BookOpenIcon}
+          title="No resources yet"
+          message="Datasheets, guides and videos will appear here."
+          actionLabel="Ask a question"
+          onAction={() => navigation.navigate(ROUTES.enquiryForm, {kind: 'enquiry'})}
+        />
+      );
+    }
+    const sections = groupResources(resources, query);
+    if (sections.length === 0) {
+      return (
+        <EmptyState
+          icon={SearchXIcon}
+          title="No matching resources"
+          message="Try a product name or a shorter word."
+          actionLabel="Show all resources"
+          onAction={() => setQuery('')}
+        />
+      );
+    }
+    return <Grid columnCount={isTablet ? sections.length : 1}>{sections.map(renderSection)}</Grid>;
+  }
+
+  return (
+    <Screen
+      title="Resources"
+      onBack={route.name === ROUTES.resources ? navigation.goBack : undefined}
+      banner={<StoredQueryBanner query={resourceQuery} />}
+      toolbar={
+        resources?.length > 0 ? (
+          <SearchField placeholder="Search resources" value={query} onChangeText={setQuery} />
+        ) : null
+      }
+      {...refreshProps}>
+      {renderContent()}
+    </Screen>
+  );
+}
