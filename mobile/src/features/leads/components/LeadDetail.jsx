@@ -6,6 +6,9 @@ import {HandshakeIcon, PencilIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {logActivity} from '../../activities/activityChanges';
 import {ActivitySheet} from '../../activities/components/ActivitySheet';
+import {CardPhotoSection} from '../../card-scan/components/CardPhotoSection';
+import {LeadDealsSection} from '../../deals/components/LeadDealsSection';
+import {EstimateMenuRow} from '../../estimate/EstimateMenuRow';
 import {RecordProblemBanner} from '../../sync-status/RecordProblemBanner';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
@@ -54,9 +57,12 @@ export function LeadDetail({lead, onBack}) {
       <LeadActionTiles lead={lead} onLogActivity={() => setIsLoggingActivity(true)} />
       <FollowUpCard lead={lead} />
       <LeadFields lead={lead} />
+      <EstimateMenuRow lead={lead} />
+      <LeadDealsSection lead={lead} />
       <Section title="Activity">
         <LeadTimeline lead={lead} />
       </Section>
+      <CardPhotoSection lead={lead} />
       <ActivitySheet
         isOpen={isLoggingActivity}
         onSubmit={fields => dispatch(logActivity({type: 'lead', id: leadId, leadId}, fields))}

@@ -4,6 +4,9 @@ import {FloatingActionButton, IconButton, List, Screen} from '../../../design-sy
 import {ScanLineIcon, SlidersHorizontalIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatCount} from '../../../utils/formatText';
+import {SelectionButton} from '../../reassignment/components/SelectionButton';
+import {getSelectionRowProps, getSelectionScreenProps} from '../../reassignment/selectionProps';
+import {useSelection} from '../../reassignment/useSelection';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {LeadCriteriaSheet} from './LeadCriteriaSheet';
@@ -19,6 +22,7 @@ function describeCount({leads, totalCount}) {
 export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
   const navigation = useNavigation();
   const refreshProps = useSyncRefresh();
+  const selection = useSelection();
   const [isCriteriaOpen, setIsCriteriaOpen] = useState(false);
   const listRef = useRef(null);
   const hasLeads = leadList.totalCount > 0;
@@ -30,9 +34,14 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
 
   const renderLead = useCallback(
     ({item: lead}) => (
-      <LeadRow lead={lead} now={now} isSelected={lead.id === openLeadId} onPress={onOpenLead} />
+      <LeadRow
+        lead={lead}
+        now={now}
+        isSelected={lead.id === openLeadId}
+        {...getSelectionRowProps(selection, lead.id, onOpenLead)}
+      />
     ),
-    [now, onOpenLead, openLeadId],
+    [now, onOpenLead, openLeadId, selection],
   );
 
   return (
@@ -49,6 +58,7 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
             label="Scan a business card"
             onPress={() => navigation.navigate(ROUTES.cardScan)}
           />
+          {hasLeads ? <SelectionButton label="Select leads" selection={selection} /> : null}
           <IconButton
             icon={SlidersHorizontalIcon}
             label="Sort and filter"
@@ -61,7 +71,8 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
           label="New lead"
           onPress={() => navigation.navigate(ROUTES.leadForm)}
         />
-      }>
+      }
+      {...getSelectionScreenProps(selection, 'leads', leadList.leads)}>
       <List
         ref={listRef}
         data={leadList.leads}

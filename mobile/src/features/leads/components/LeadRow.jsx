@@ -1,11 +1,12 @@
 import {getLeadName, isFollowUpOverdue} from '@sunward/domain';
 import {memo} from 'react';
-import {Avatar, Card, Row, Stack, SwipeAction, Text} from '../../../design-system';
+import {Avatar, Card, Row, SelectionMark, Stack, SwipeAction, Text} from '../../../design-system';
 import {PhoneIcon} from '../../../design-system/icons';
 import {formatAge, formatShortDateTime} from '../../../utils/formatDate';
 import {formatSystemSize, joinDetails} from '../../../utils/formatText';
 import {useContactActions} from '../../contact/useContactActions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
+import {getSelectableCardProps} from '../../reassignment/selectionProps';
 import {SyncBadge} from '../../sync-status/SyncBadge';
 import {LeadStatusBadge} from './LeadStatusBadge';
 
@@ -26,20 +27,22 @@ function LeadTiming({lead, now}) {
 }
 
 /** One lead of a list. Swiping it to the right calls the lead. */
-export const LeadRow = memo(function LeadRowContent({lead, now, isSelected, onPress}) {
+export const LeadRow = memo(function LeadRowContent({lead, now, isSelected, ...rowProps}) {
   const {formatPhone} = useRegionalSettings();
   const {callPhone} = useContactActions();
   const name = getLeadName(lead);
   const contact = lead.company ?? (lead.phone ? formatPhone(lead.phone) : lead.email);
+  const isSelecting = rowProps.isChecked !== undefined;
 
   return (
     <SwipeAction
       icon={PhoneIcon}
       label="Call"
-      isDisabled={!lead.phone}
+      isDisabled={!lead.phone || isSelecting}
       onAction={() => callPhone(lead.phone, lead.id)}>
-      <Card isSelected={isSelected} onPress={() => onPress(lead.id)}>
+      <Card isSelected={isSelected} {...getSelectableCardProps(lead.id, rowProps)}>
         <Row gap="md" align="flex-start">
+          {isSelecting ? <SelectionMark isSelected={rowProps.isChecked} /> : null}
           <Avatar name={name} />
           <Stack gap="xs" flex={1}>
             <Stack gap="none">

@@ -1,0 +1,98 @@
+const DEAL_TITLE = 'Home 10 kW + battery';
+
+async function searchFor(app, text) {
+  await app.press('Search');
+  await app.fill('Leads, deals and products', text);
+}
+
+async function openDeal(app) {
+  await searchFor(app, 'Ana Costa');
+  await app.getByText(DEAL_TITLE).first().click();
+  await app.waitForText('Deal value');
+}
+
+async function openStagePicker(app) {
+  await openDeal(app);
+  await app.press(`Stage of ${DEAL_TITLE}, Proposal`);
+  await app.waitForText('Move to stage');
+}
+
+async function selectAll(app, tabName) {
+  await app.openTab(tabName);
+  await app.press(`Select ${tabName.toLowerCase()}`);
+  await app.press('Select all');
+}
+
+function createScenario(name, login, run) {
+  return {name: `deals-${name}`, login, run};
+}
+
+export const scenarios = [
+  createScenario('pipeline', 'rep', async app => {
+    await app.openTab('Deals');
+    await app.waitForText(/weighted$/);
+  }),
+  createScenario('pipeline-manager-offline', 'manager', async app => {
+    await app.setOffline(true);
+    await app.openTab('Deals');
+    await app.waitForText(/weighted$/);
+  }),
+  createScenario('pipeline-empty', 'newRep', async app => {
+    await app.openTab('Deals');
+    await app.waitForText('No deals yet');
+  }),
+  createScenario('pipeline-filter', 'manager', async app => {
+    await app.openTab('Deals');
+    await app.press('Filter deals');
+    await app.getByRole('radio', {name: 'Won and lost'}).click();
+  }),
+  createScenario('pipeline-won', 'rep', async app => {
+    await app.press(/^Deals won this month/);
+    await app.waitForText('Won this month');
+  }),
+  createScenario('detail', 'rep', openDeal),
+  createScenario('detail-history', 'rep', async app => {
+    await openDeal(app);
+    await app.getByText('Deal created').scrollIntoViewIfNeeded();
+  }),
+  createScenario('stage-picker', 'rep', openStagePicker),
+  createScenario('lost-reason', 'rep', async app => {
+    await openStagePicker(app);
+    await app.press('Lost');
+    await app.press('Mark as lost');
+    await app.waitForText('Add a reason for losing this deal');
+  }),
+  createScenario('edit', 'rep', async app => {
+    await openDeal(app);
+    await app.press('Edit deal');
+    await app.waitForText('Save deal');
+  }),
+  createScenario('convert', 'rep', async app => {
+    await searchFor(app, 'Tom Whelan');
+    await app.getByText('Tom Whelan').first().click();
+    await app.press('Convert to deal');
+    await app.waitForText('Create deal');
+  }),
+  createScenario('of-lead', 'rep', async app => {
+    await searchFor(app, 'Ana Costa');
+    await app.getByText('Ana Costa').first().click();
+    await app.waitForText('Add another deal');
+    await app.getByText(DEAL_TITLE).last().scrollIntoViewIfNeeded();
+  }),
+  createScenario('select-leads', 'manager', app => selectAll(app, 'Leads')),
+  createScenario('select-deals', 'manager', app => selectAll(app, 'Deals')),
+  createScenario('reassign', 'manager', async app => {
+    await selectAll(app, 'Deals');
+    await app.press(/^Reassign \d+/);
+    await app.waitForText('New owner');
+  }),
+  createScenario('search-start', 'rep', app => searchFor(app, '')),
+  createScenario('search-results', 'rep', async app => {
+    await searchFor(app, 'batt');
+    await app.waitForText(DEAL_TITLE);
+  }),
+  createScenario('search-no-match', 'rep', async app => {
+    await searchFor(app, 'zzz');
+    await app.waitForText('Nothing matches');
+  }),
+];

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {Banner, Button, FormDateField, FormScreen, FormTextField} from '../../../design-system';
+import {HistoryIcon} from '../../../design-system/icons';
+import {formatDay} from '../../../utils/formatDate';
+import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {SubmitError} from '../../forms/SubmitError';
+import {useFormDraft} from '../../forms/useFormDraft';
+
+/** The screen and fields that creating and editing a deal share. `children` are further fields. */
+export function DealForm({
+  form,
+  draftName,
+  currency,
+  valueHint,
+  submitLabel,
+  children,
+  ...headerProps
+}) {
+  const navigation = useNavigation();
+  const isDraftRestored = useFormDraft(draftName, form);
+  const {control, setFocus} = form;
+
+  return (
+    <FormScreen
+      onBack={navigation.goBack}
+      banner={<SubmitError form={form} />}
+      footer={<Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />}
+      {...headerProps}>
+      {isDraftRestored ? (
+        <Banner isCompact icon={HistoryIcon} title="Your unsaved draft is back" />
+      ) : null}
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        onNext={() => setFocus('value')}
+      />
+      <FormTextField
+        control={control}
+        name="value"
+        label="Value"
+        suffix={currency}
+        hint={valueHint}
+        inputMode="decimal"
+        selectTextOnFocus
+        onDone={form.submit}
+      />
+      <FormDateField
+        control={control}
+        name="expectedCloseAt"
+        label="Expected close"
+        placeholder="Not set"
+        formatValue={date => formatDay(date)}
+        isClearable
+      />
+      {children}
+      <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}

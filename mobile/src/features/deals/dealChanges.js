@@ -1,0 +1,37 @@
+import {v4 as createUuid} from 'uuid';
+import {enqueueChanges} from '../../sync/enqueueChanges';
+import {getChangedFields} from '../../utils/getChangedFields';
+import {selectOrganization} from '../organization/organization';
+
+/** Queues a deal for the lead `leadId`, which becomes converted. Resolves with the deal's id. */
+export function convertLead(leadId, fields) {
+  return async (dispatch, getState) => {
+    const {currency} = selectOrganization(getState());
+    const dealId = createUuid();
+    await dispatch(
+      enqueueChanges([
+        {
+          operation: 'convertLead',
+          recordId: dealId,
+          leadIds: [leadId],
+          fields,
+          context: {currency},
+        },
+      ]),
+    );
+    return dealId;
+  };
+}
+
+/** `baseDeal` is the deal as the user saw it when they began to edit. */
+export function updateDeal(baseDeal, fields) {
+  const changedFields = getChangedFields(baseDeal, fields);
+  const change = {
+    operation: 'updateDeal',
+    recordId: baseDeal.id,
+    leadIds: [baseDeal.leadId],
+    fields: changedFields,
+    baseRecord: baseDeal,
+  };
+  return enqueueChanges(Object.keys(changedFields).length > 0 ? [change] : []);
+}
