@@ -12,12 +12,18 @@ export function createFakeLocalNotifications() {
   const scheduledById = new Map();
   let canScheduleExactAlarms = true;
   let isForegroundServiceRunning = false;
+  let activateApp = null;
 
   const listDisplayedExcept = id => displayed.getValue().filter(other => other.id !== id);
 
   async function display(notification) {
     if ((await permission.getPermissionStatus()) !== 'granted') return;
     displayed.setValue([...listDisplayedExcept(notification.id), notification]);
+  }
+
+  function emitPress(press) {
+    pressBuffer.emit(press);
+    activateApp?.();
   }
 
   return {
@@ -55,13 +61,17 @@ export function createFakeLocalNotifications() {
       isForegroundServiceRunning = false;
     },
 
+    emitPress,
+    setActivationHandler(handler) {
+      activateApp = handler;
+    },
     listDisplayed: displayed.getValue,
     subscribe: displayed.subscribe,
     press(id, action = 'open') {
       const notification = displayed.getValue().find(candidate => candidate.id === id);
       if (!notification) throw new Error(`No notification with id "${id}" is displayed`);
       displayed.setValue(listDisplayedExcept(id));
-      pressBuffer.emit({id, action, data: notification.data});
+      emitPress({id, action, data: notification.data});
     },
     async deliverScheduled(id) {
       const notification = scheduledById.get(id);

@@ -1,9 +1,15 @@
+import {deliverAlerts, registerDevice} from '../features/notifications/alertDelivery';
+import {reconcileReminders} from '../features/reminders/reconcileReminders';
 import {syncNow} from '../sync/syncThunks';
 import {getRuntime} from './runtime';
 
-/** Sends the outbox and catches up while the app is in the background or has no UI. */
+/**
+ * Sends the outbox and catches up while the app is in the background or has no UI. The system
+ * suspends the app once this resolves, so it also waits for alerts and reminders.
+ */
 export async function runBackgroundSync(adapters) {
   const {store, launched} = getRuntime(adapters);
   await launched;
-  await store.dispatch(syncNow());
+  await Promise.all([store.dispatch(syncNow()), store.dispatch(registerDevice())]);
+  await Promise.all([store.dispatch(deliverAlerts()), store.dispatch(reconcileReminders())]);
 }

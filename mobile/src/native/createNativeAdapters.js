@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {createPushService} from '../realtime/createPushService';
 import {AndroidDateTimePicker} from './AndroidDateTimePicker';
 import {appState} from './appState';
 import {backgroundTasks} from './backgroundTasks';
@@ -24,6 +25,7 @@ import {WebView} from './WebView';
 /** Call once per JavaScript runtime, outside React: it registers process-wide event handlers. */
 export function createNativeAdapters({apiUrl}) {
   const environment = createEnvironment({apiUrl});
+  const localNotifications = createLocalNotifications();
 
   return {
     appState,
@@ -38,9 +40,10 @@ export function createNativeAdapters({apiUrl}) {
     keyValueStorage,
     links,
     locale,
-    localNotifications: createLocalNotifications(),
+    localNotifications,
     network: createNetwork({apiUrl: environment.apiUrl}),
     PdfView,
+    pushService: createPushService({localNotifications}),
     secureStorage: createSecureStorage({keyValueStorage}),
     share,
     splashScreen,

@@ -1,0 +1,11 @@
+import {useSelector} from 'react-redux';
+import {selectLead} from '../../leads/leadSelectors';
+import {selectPendingCall} from '../pendingCall';
+import {CallOutcomeSheet} from './CallOutcomeSheet';
+
+/** Offers the outcome sheet when the user returns from a call that they started in the app. */
+export function CallOutcomePrompt() {
+  const call = useSelector(selectPendingCall);
+  const lead = useSelector(state => selectLead(state, call?.leadId));
+  return call?.hasReturned && lead ? <CallOutcomeSheet key={call.startedAt} lead={lead} /> : null;
+}

@@ -1,0 +1,56 @@
+import {MIN_PASSWORD_LENGTH, passwordChangeSchema} from '@sunward/domain';
+import {useDispatch} from 'react-redux';
+import {Banner, Button, FormScreen, FormTextField, showToast} from '../../../design-system';
+import {KeyRoundIcon, LockIcon, SmartphoneIcon} from '../../../design-system/icons';
+import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {SubmitError} from '../../forms/SubmitError';
+import {useValidatedForm} from '../../forms/useValidatedForm';
+import {SyncBanner} from '../../sync-status/SyncBanner';
+import {changePassword} from '../profileRequests';
+
+export function ChangePasswordScreen({navigation}) {
+  const dispatch = useDispatch();
+  const form = useValidatedForm({
+    schema: passwordChangeSchema,
+    defaultValues: {currentPassword: '', newPassword: ''},
+    onSubmit: passwords => dispatch(changePassword(passwords)),
+    onSaved: () => {
+      showToast({message: 'Password changed', tone: 'success'});
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title="Change password"
+      onBack={navigation.goBack}
+      banner={<SyncBanner />}
+      footer={<Button label="Save password" isLoading={form.isSubmitting} onPress={form.submit} />}>
+      <SubmitError form={form} />
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        icon={LockIcon}
+        isPassword
+        autoComplete="current-password"
+        onNext={() => form.setFocus('newPassword')}
+      />
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        icon={KeyRoundIcon}
+        isPassword
+        autoComplete="new-password"
+        onDone={form.submit}
+      />
+      <Banner
+        icon={SmartphoneIcon}
+        message="You stay signed in here. Your other devices are signed out."
+      />
+      <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}
