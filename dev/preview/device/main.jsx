@@ -14,6 +14,7 @@ import {simulateTextScale} from './simulateTextScale.js';
 const {device, textScale, ...adapterOptions} = parseDeviceSettings(window.location.search);
 const adapters = createFakeAdapters({
   ...adapterOptions,
+  shouldRegisterWithServer: true,
   sampleImages: SAMPLE_IMAGES,
   openBackingDatabase: openIndexedDatabase,
 });

@@ -8,6 +8,7 @@ import {notificationListeners} from '../features/notifications/listeners';
 import {organizationListeners} from '../features/organization/listeners';
 import {reminderListeners} from '../features/reminders/listeners';
 import {reportListeners} from '../features/reports/listeners';
+import {requestListeners} from '../features/requests/listeners';
 
 /** The features' reactions to store actions. They also run in background tasks, with no UI. */
 export const LISTENERS = [
@@ -21,4 +22,5 @@ export const LISTENERS = [
   ...callOutcomeListeners,
   ...reportListeners,
   ...enquiryQueueListeners,
+  ...requestListeners,
 ];

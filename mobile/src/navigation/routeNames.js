@@ -27,13 +27,13 @@ export const ROUTES = {
   reports: 'Reports',
 
   productDetail: 'ProductDetail', // {productId}
-  videoPlayer: 'VideoPlayer',
-  enquiryForm: 'EnquiryForm', // {kind, productId?, message?}
-  enquiryConfirmation: 'EnquiryConfirmation',
+  videoPlayer: 'VideoPlayer', // {title, url}
+  enquiryForm: 'EnquiryForm', // {kind, productId?, message?}, or {requestId} to correct
+  enquiryConfirmation: 'EnquiryConfirmation', // {requestId}
   myRequests: 'MyRequests',
   store: 'Store',
   resources: 'Resources',
-  resourceViewer: 'ResourceViewer',
+  resourceViewer: 'ResourceViewer', // {resource}
 
   notifications: 'Notifications',
   alertRecord: 'AlertRecord', // {recordType, recordId}

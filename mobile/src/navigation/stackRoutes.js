@@ -1,13 +1,17 @@
 import {authRoutes} from '../features/auth/routes';
 import {cardScanRoutes} from '../features/card-scan/routes';
+import {catalogRoutes} from '../features/catalog/routes';
 import {dealRoutes} from '../features/deals/routes';
 import {enquiryQueueRoutes} from '../features/enquiries/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
 import {reportRoutes} from '../features/reports/routes';
+import {requestRoutes} from '../features/requests/routes';
+import {resourceRoutes} from '../features/resources/routes';
 import {searchRoutes} from '../features/search/routes';
 import {settingsRoutes} from '../features/settings/routes';
+import {storefrontRoutes} from '../features/storefront/routes';
 
 /**
  * The screens that open above the tabs, as `{name, component, access, options?}`.
@@ -24,4 +28,8 @@ export const STACK_ROUTES = [
   ...settingsRoutes,
   ...reportRoutes,
   ...enquiryQueueRoutes,
+  ...catalogRoutes,
+  ...requestRoutes,
+  ...resourceRoutes,
+  ...storefrontRoutes,
 ];

@@ -1,5 +1,7 @@
 import {
+  BookOpenIcon,
   HandshakeIcon,
+  ShoppingBagIcon,
   LayoutGridIcon,
   MenuIcon,
   SolarPanelIcon,
@@ -10,6 +12,8 @@ import {DashboardScreen} from '../features/dashboard/screens/DashboardScreen';
 import {PipelineScreen} from '../features/deals/screens/PipelineScreen';
 import {LeadsScreen} from '../features/leads/screens/LeadsScreen';
 import {MoreScreen} from '../features/more/screens/MoreScreen';
+import {ResourcesScreen} from '../features/resources/screens/ResourcesScreen';
+import {StoreScreen} from '../features/storefront/screens/StoreScreen';
 import {ROUTES} from './routeNames';
 
 const CATALOG_TAB = {
@@ -27,4 +31,8 @@ export const MEMBER_TABS = [
   {name: ROUTES.more, label: 'More', icon: MenuIcon, component: MoreScreen},
 ];
 
-export const VISITOR_TABS = [CATALOG_TAB];
+export const VISITOR_TABS = [
+  CATALOG_TAB,
+  {name: ROUTES.storeTab, label: 'Store', icon: ShoppingBagIcon, component: StoreScreen},
+  {name: ROUTES.resourcesTab, label: 'Resources', icon: BookOpenIcon, component: ResourcesScreen},
+];

@@ -1,26 +1,26 @@
-const MEDIA_PATH_PREFIX = '/media/';
 const ABSOLUTE_URL_PATTERN = /^https?:\/\//i;
 
 /**
  * Returns `{uri, headers}` for `path`, a path on our server or an absolute URL.
- * Only a `/media/` path gets the token, so it never reaches another host.
+ * Only a path on our server gets the token, so it never reaches another host.
  */
 export function getMediaSource(path) {
   return (_dispatch, _getState, {adapters, session}) => {
     if (ABSOLUTE_URL_PATTERN.test(path)) return {uri: path};
     const uri = `${adapters.environment.apiUrl}${path}`;
-    if (!session || !path.startsWith(MEDIA_PATH_PREFIX)) return {uri};
+    if (!session || !path.startsWith('/')) return {uri};
     return {uri, headers: {Authorization: `Bearer ${session.client.getTokens().accessToken}`}};
   };
 }
 
 /**
  * Resolves with the local URI of `path`, which is downloaded unless the device has it. An expired
- * access token is renewed. The options are those of `files.downloadFile`.
+ * access token is renewed. The options are those of `files.downloadFile`, and `shouldReplace`,
+ * which downloads over a damaged copy.
  */
 export function loadMediaFile(
   path,
-  {area = 'private', fileName = path.split('/').at(-1), onProgress} = {},
+  {area = 'private', fileName = path.split('/').at(-1), onProgress, shouldReplace = false} = {},
 ) {
   return async (dispatch, _getState, services) => {
     const {files} = services.adapters;
@@ -33,6 +33,7 @@ export function loadMediaFile(
     }
 
     try {
+      if (shouldReplace) return await downloadFile();
       return (await files.findDownload({area, fileName})) ?? (await downloadFile());
     } catch (error) {
       if (error.status !== 401 || !session) throw error;
