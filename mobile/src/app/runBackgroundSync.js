@@ -1,5 +1,6 @@
 import {deliverAlerts, registerDevice} from '../features/notifications/alertDelivery';
 import {reconcileReminders} from '../features/reminders/reconcileReminders';
+import {sendQueuedRequests} from '../features/requests/requestOutbox';
 import {syncNow} from '../sync/syncThunks';
 import {getRuntime} from './runtime';
 
@@ -10,6 +11,10 @@ import {getRuntime} from './runtime';
 export async function runBackgroundSync(adapters) {
   const {store, launched} = getRuntime(adapters);
   await launched;
-  await Promise.all([store.dispatch(syncNow()), store.dispatch(registerDevice())]);
+  await Promise.all([
+    store.dispatch(syncNow()),
+    store.dispatch(registerDevice()),
+    store.dispatch(sendQueuedRequests()),
+  ]);
   await Promise.all([store.dispatch(deliverAlerts()), store.dispatch(reconcileReminders())]);
 }

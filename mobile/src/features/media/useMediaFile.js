@@ -4,10 +4,11 @@ import {selectIsOffline} from '../../sync/connectionSlice';
 import {loadMediaFile} from './mediaRequests';
 
 /**
- * Returns `{uri, error, retry}` for the private file at `path`; both values are null while it loads.
- * A file that has loaded once is available offline until sign-out.
+ * Returns `{uri, error, retry}` for the file at `path`; both values are null while it loads.
+ * A file that has loaded once is available offline; a private one until sign-out.
+ * The options are those of `loadMediaFile`; keep `onProgress` stable.
  */
-export function useMediaFile(path) {
+export function useMediaFile(path, {area, fileName, onProgress} = {}) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const [retryCount, setRetryCount] = useState(0);
@@ -17,14 +18,14 @@ export function useMediaFile(path) {
   useEffect(() => {
     if (!path) return undefined;
     let isCurrent = true;
-    dispatch(loadMediaFile(path)).then(
+    dispatch(loadMediaFile(path, {area, fileName, onProgress})).then(
       uri => isCurrent && setResult({path, uri}),
       error => isCurrent && setResult({path, error}),
     );
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, isOffline, path, retryCount]);
+  }, [area, dispatch, fileName, isOffline, onProgress, path, retryCount]);
 
   function retry() {
     setResult(null);
