@@ -5,11 +5,14 @@ import {createDatabase} from '../../test/databases.js';
 import {
   connectSocket,
   createClient,
+  createLead,
+  createTeam,
   createUser,
   pullChanges,
   useTestServer,
   waitForEvent,
 } from '../../test/index.js';
+import {User} from '../models/index.js';
 
 const server = useTestServer();
 const CLI_PATH = fileURLToPath(new URL('../../cli.js', import.meta.url));
@@ -73,6 +76,34 @@ test('deactivate-user disconnects the user from a running server', async () => {
 
   expect(await disconnection).toBe('io server disconnect');
   expect((await client.get('/leads')).status).toBe(403);
+});
+
+test('deactivate-user refuses the last administrator', async () => {
+  await User.update({isAdmin: false}, {where: {}});
+  const {email} = await createUser({name: 'Ada', isAdmin: true});
+
+  expect(await runCommand(`deactivate-user --email ${email}`)).toMatchObject({
+    exitCode: 1,
+    stderr: 'error: Ada is the only administrator who can sign in. Add another one first.\n',
+  });
+});
+
+test('deactivate-user hands leads to --successor', async () => {
+  const {rep, otherRep} = await createTeam();
+  const lead = await createLead({owner: rep});
+
+  await runCommand(`deactivate-user --email ${rep.email} --successor ${otherRep.email}`);
+
+  expect((await createClient(otherRep).get('/leads')).body.items).toMatchObject([{id: lead.id}]);
+});
+
+test('issue-password-code prints a code that sets a password', async () => {
+  const {email} = await createUser();
+
+  const {stdout} = await runCommand(`issue-password-code --email ${email}`);
+
+  const input = {email, code: stdout.split(' ')[1], password: 'a-long-password'};
+  expect((await createClient().post('/auth/set-password', input)).status).toBe(200);
 });
 
 test('configure-organization sets the public details', async () => {

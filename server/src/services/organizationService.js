@@ -1,38 +1,41 @@
 import {randomUUID} from 'node:crypto';
 import {
-  allowEmpty,
-  createTextField,
-  createUrlField,
-  isSupportedRegion,
+  INVALID_CURRENCY_MESSAGE,
+  listSupportedRegions,
+  organizationPatchSchema,
   validateFields,
 } from '@sunward/domain';
-import {object} from 'yup';
 import {getPublicAttributes} from '../database/sqlFragments.js';
 import {Organization} from '../models/index.js';
 
-function isTimeZone(timeZone) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
-  } catch {
-    return false;
-  }
-}
-
-const isCurrency = currency => Intl.supportedValuesOf('currency').includes(currency);
-
-function createCheckedField(isValidText, message) {
-  return createTextField(200).test({message, test: isValidText, skipAbsent: true});
-}
-
-const organizationPatchSchema = object({
-  name: createCheckedField(Boolean, 'Add a name'),
-  region: createCheckedField(isSupportedRegion, 'Use a two-letter country code, such as AU'),
-  timeZone: createCheckedField(isTimeZone, 'Use a time zone such as Australia/Sydney'),
-  currency: createCheckedField(isCurrency, 'Use a three-letter currency code, such as AUD'),
-  storeUrl: allowEmpty(createUrlField()),
-  supportContact: allowEmpty(createTextField(200)),
-  privacyUrl: allowEmpty(createUrlField()),
+// The app's JavaScript engine has no list of currencies, so only the server checks membership.
+const CURRENCIES = Intl.supportedValuesOf('currency');
+const updateOrganizationSchema = organizationPatchSchema.shape({
+  currency: organizationPatchSchema.fields.currency.test({
+    message: INVALID_CURRENCY_MESSAGE,
+    test: currency => CURRENCIES.includes(currency),
+    skipAbsent: true,
+  }),
 });
+
+function buildNamedOptions(codes, type) {
+  const displayNames = new Intl.DisplayNames('en', {type});
+  return codes
+    .map(code => ({value: code, label: `${displayNames.of(code)} (${code})`}))
+    .sort((left, right) => left.label.localeCompare(right.label));
+}
+
+/** Returns the `{value, label}` choices for the organisation's region, currency and time zone. */
+export function listOrganizationOptions() {
+  return {
+    regions: buildNamedOptions(listSupportedRegions(), 'region'),
+    currencies: buildNamedOptions(CURRENCIES, 'currency'),
+    timeZones: Intl.supportedValuesOf('timeZone').map(timeZone => ({
+      value: timeZone,
+      label: timeZone.replaceAll('_', ' '),
+    })),
+  };
+}
 
 export function getOrganization({transaction} = {}) {
   const attributes = getPublicAttributes(Organization);
@@ -41,7 +44,7 @@ export function getOrganization({transaction} = {}) {
 
 /** Changes the fields present in `input`, and returns the organisation. */
 export async function updateOrganization(input) {
-  await Organization.update(validateFields(organizationPatchSchema, input), {where: {}});
+  await Organization.update(validateFields(updateOrganizationSchema, input), {where: {}});
   return getOrganization();
 }
 
