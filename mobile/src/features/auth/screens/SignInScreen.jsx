@@ -1,11 +1,13 @@
 import {signInSchema} from '@sunward/domain';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner, Button, FormTextField} from '../../../design-system';
-import {LockIcon, MailIcon} from '../../../design-system/icons';
+import {LockIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
 import {selectSignOutMessage} from '../../../sync/sessionSlice';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {SupportLink} from '../../contact/SupportLink';
 import {signIn} from '../authThunks';
+import {AccountEmailField} from '../components/AccountEmailField';
 import {AuthFrame} from '../components/AuthFrame';
 
 export function SignInScreen({navigation}) {
@@ -26,17 +28,7 @@ export function SignInScreen({navigation}) {
         <Button variant="text" label="Browse the catalog" onPress={() => navigation.goBack()} />
       }>
       {errorMessage ? <Banner tone="error" isCompact title={errorMessage} /> : null}
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="Email"
-        icon={MailIcon}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
-        onNext={() => form.setFocus('password')}
-      />
+      <AccountEmailField control={form.control} onNext={() => form.setFocus('password')} />
       <FormTextField
         control={form.control}
         name="password"
@@ -47,6 +39,12 @@ export function SignInScreen({navigation}) {
         onDone={form.submit}
       />
       <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        variant="text"
+        size="medium"
+        label="Set or reset your password"
+        onPress={() => navigation.navigate(ROUTES.setPassword, {email: form.getValues('email')})}
+      />
       <SupportLink prompt="Trouble signing in?" />
     </AuthFrame>
   );

@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {
+  EmptyState,
+  FloatingActionButton,
+  List,
+  Screen,
+  SearchField,
+  useLayout,
+} from '../../../design-system';
+import {PlusIcon} from '../../../design-system/icons';
+import {formatCount} from '../../../utils/formatText';
+import {useQueryRefresh} from '../useQueryRefresh';
+import {ConnectionBanner} from './ConnectionBanner';
+import {NoMatches} from './NoMatches';
+import {QueryPlaceholder} from './QueryPlaceholder';
+
+/** The searchable list of the items of `query`. `noun` is "product" or "resource". */
+export function CatalogListScreen({
+  title,
+  noun,
+  query,
+  emptyIcon,
+  emptyMessage,
+  filterItems,
+  renderItem,
+  onAdd,
+  children,
+}) {
+  const navigation = useNavigation();
+  const {isTablet} = useLayout();
+  const refreshProps = useQueryRefresh(query);
+  const [searchText, setSearchText] = useState('');
+  const items = query.data ?? [];
+  const hasItems = items.length > 0;
+
+  function renderEmptyState() {
+    if (!query.data) return <QueryPlaceholder query={query} />;
+    if (hasItems) return <NoMatches onClear={() => setSearchText('')} />;
+    return (
+      <EmptyState
+        icon={emptyIcon}
+        title={`No ${noun}s yet`}
+        message={emptyMessage}
+        actionLabel={`Add ${noun}`}
+        actionIcon={PlusIcon}
+        onAction={onAdd}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={hasItems ? formatCount(items.length, noun) : undefined}
+      isScrollable={false}
+      onBack={navigation.goBack}
+      banner={<ConnectionBanner query={query} />}
+      toolbar={
+        hasItems ? (
+          <SearchField
+            placeholder={`Search ${noun}s`}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        ) : null
+      }
+      floatingAction={
+        hasItems ? <FloatingActionButton label={`Add ${noun}`} onPress={onAdd} /> : null
+      }>
+      <List
+        data={filterItems(items, searchText)}
+        columnCount={isTablet ? 2 : 1}
+        renderItem={renderItem}
+        emptyState={renderEmptyState()}
+        {...refreshProps}
+      />
+      {children}
+    </Screen>
+  );
+}

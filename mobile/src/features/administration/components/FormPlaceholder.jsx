@@ -1,0 +1,24 @@
+import {Screen, Skeleton, SkeletonGroup, Stack} from '../../../design-system';
+import {QueryPlaceholder} from './QueryPlaceholder';
+
+const LABEL_WIDTHS = [60, 90, 70, 110];
+
+/** The screen of a form whose `query` has no data yet. */
+export function FormPlaceholder({title, query, onBack}) {
+  const skeleton = (
+    <SkeletonGroup label="Loading" gap="lg">
+      {LABEL_WIDTHS.map(width => (
+        <Stack key={width} gap="sm">
+          <Skeleton width={width} height={14} />
+          <Skeleton height={50} radius={14} />
+        </Stack>
+      ))}
+    </SkeletonGroup>
+  );
+
+  return (
+    <Screen title={title} width="narrow" onBack={onBack}>
+      <QueryPlaceholder query={query} skeleton={skeleton} />
+    </Screen>
+  );
+}

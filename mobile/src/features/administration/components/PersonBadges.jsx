@@ -1,0 +1,15 @@
+import {ROLE_LABELS} from '@sunward/domain';
+import {Badge, Row} from '../../../design-system';
+
+export function PersonBadges({person}) {
+  return (
+    <Row wrap gap="xs">
+      <Badge label={ROLE_LABELS[person.role]} tone={person.active ? 'primary' : 'neutral'} />
+      {person.isAdmin ? <Badge label="Administrator" tone="info" /> : null}
+      {person.active ? null : <Badge label="Inactive" tone="error" />}
+      {person.active && !person.hasPassword ? (
+        <Badge label="No password yet" tone="warning" />
+      ) : null}
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  Avatar,
+  Button,
+  Card,
+  Grid,
+  ListSkeleton,
+  MetricTile,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../design-system';
+import {HandshakeIcon, PencilIcon, UsersIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {useGetPersonQuery} from '../peopleApi';
+import {useQueryRefresh} from '../useQueryRefresh';
+import {ConnectionBanner} from './ConnectionBanner';
+import {PersonAccessRows} from './PersonAccessRows';
+import {PersonBadges} from './PersonBadges';
+import {PersonStatusRows} from './PersonStatusRows';
+import {QueryPlaceholder} from './QueryPlaceholder';
+
+/** Without `onBack` it is the detail pane beside the list of people. */
+export function PersonDetail({userId, onBack}) {
+  const navigation = useNavigation();
+  const personQuery = useGetPersonQuery(userId);
+  const refreshProps = useQueryRefresh(personQuery);
+  const person = personQuery.currentData;
+
+  if (!person) {
+    return (
+      <Screen title="Account" width="narrow" onBack={onBack}>
+        <QueryPlaceholder query={personQuery} skeleton={<ListSkeleton rowCount={3} />} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Account"
+      subtitle={person.teamName}
+      width="narrow"
+      onBack={onBack}
+      banner={onBack ? <ConnectionBanner query={personQuery} /> : null}
+      actions={
+        <Button
+          variant="tonal"
+          size="medium"
+          label="Edit"
+          icon={PencilIcon}
+          onPress={() => navigation.navigate(ROUTES.personForm, {userId})}
+        />
+      }
+      {...refreshProps}>
+      <Card>
+        <Row gap="md">
+          <Avatar name={person.name} size={56} tone={person.active ? undefined : 'neutral'} />
+          <Stack gap="xxs" flex={1}>
+            <Text variant="heading">{person.name}</Text>
+            <Text variant="secondary" selectable>
+              {person.email}
+            </Text>
+            <PersonBadges person={person} />
+          </Stack>
+        </Row>
+      </Card>
+      <Grid>
+        <MetricTile icon={UsersIcon} label="Leads" value={person.leadCount.toLocaleString('en')} />
+        <MetricTile
+          icon={HandshakeIcon}
+          tone="success"
+          label="Open deals"
+          value={person.openDealCount.toLocaleString('en')}
+        />
+      </Grid>
+      {person.active ? (
+        <Section title="Sign-in">
+          <PersonAccessRows person={person} />
+        </Section>
+      ) : null}
+      <PersonStatusRows person={person} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {describeUploadLimits, MAX_PRODUCT_IMAGE_COUNT} from '@sunward/domain';
+import {Button, Field, MenuRow, RowGroup, Section} from '../../../design-system';
+import {ImagePlusIcon} from '../../../design-system/icons';
+import {useListField} from '../useListField';
+import {ItemOrderButtons} from './ItemOrderButtons';
+import {ProductThumbnail} from './ProductThumbnail';
+import {UploadProgress} from './UploadProgress';
+
+export function ProductImagesField({form, upload}) {
+  const {items: paths, error, appendItem, moveItem, removeItem} = useListField(form, 'imagePaths');
+
+  async function addImage() {
+    const path = await upload.pickAndUpload('image');
+    if (path) appendItem(path);
+  }
+
+  return (
+    <Section title="Images">
+      {paths.length > 0 ? (
+        <RowGroup>
+          {paths.map((path, index) => (
+            <MenuRow
+              key={path}
+              leading={<ProductThumbnail path={path} size={56} />}
+              title={index === 0 ? 'Cover' : `Image ${index + 1}`}
+              action={
+                <ItemOrderButtons
+                  itemName={`image ${index + 1}`}
+                  index={index}
+                  count={paths.length}
+                  onMove={newIndex => moveItem(index, newIndex)}
+                  onRemove={() => removeItem(index)}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      ) : null}
+      <Field
+        error={upload.error ?? error}
+        hint={`Up to ${MAX_PRODUCT_IMAGE_COUNT}. ${describeUploadLimits('image')}.`}>
+        <UploadProgress upload={upload}>
+          <Button
+            variant="tonal"
+            label="Add image"
+            icon={ImagePlusIcon}
+            isDisabled={paths.length >= MAX_PRODUCT_IMAGE_COUNT}
+            onPress={addImage}
+          />
+        </UploadProgress>
+      </Field>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import {describeUploadLimits, isMediaPath, MAX_PRODUCT_VIDEO_COUNT} from '@sunward/domain';
+import {useState} from 'react';
+import {Button, Field, Grid, Row, RowGroup, Section, Stack, Text} from '../../../design-system';
+import {LinkIcon, UploadIcon} from '../../../design-system/icons';
+import {useListField} from '../useListField';
+import {ItemOrderButtons} from './ItemOrderButtons';
+import {UploadProgress} from './UploadProgress';
+import {VideoLinkSheet} from './VideoLinkSheet';
+
+export function ProductVideosField({form, upload}) {
+  const {items: urls, error, appendItem, moveItem, removeItem} = useListField(form, 'videoUrls');
+  const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const isFull = urls.length >= MAX_PRODUCT_VIDEO_COUNT;
+
+  async function addVideo() {
+    const path = await upload.pickAndUpload('video');
+    if (path) appendItem(path);
+  }
+
+  return (
+    <Section title="Videos">
+      {urls.length > 0 ? (
+        <RowGroup>
+          {urls.map((url, index) => (
+            <Row key={url} padding="sm">
+              <Stack gap="none" flex={1}>
+                <Text variant="bodyBold">{`Video ${index + 1}`}</Text>
+                <Text variant="secondary" numberOfLines={1}>
+                  {isMediaPath(url) ? 'Uploaded file' : url}
+                </Text>
+              </Stack>
+              <ItemOrderButtons
+                itemName={`video ${index + 1}`}
+                index={index}
+                count={urls.length}
+                onMove={newIndex => moveItem(index, newIndex)}
+                onRemove={() => removeItem(index)}
+              />
+            </Row>
+          ))}
+        </RowGroup>
+      ) : null}
+      <Field
+        error={upload.error ?? error}
+        hint={`Up to ${MAX_PRODUCT_VIDEO_COUNT}. ${describeUploadLimits('video')}, or a link.`}>
+        <UploadProgress upload={upload}>
+          <Grid gap="sm">
+            <Button
+              variant="tonal"
+              label="Upload video"
+              icon={UploadIcon}
+              isDisabled={isFull}
+              onPress={addVideo}
+            />
+            <Button
+              variant="tonal"
+              label="Link a video"
+              icon={LinkIcon}
+              isDisabled={isFull}
+              onPress={() => setIsLinkSheetOpen(true)}
+            />
+          </Grid>
+        </UploadProgress>
+      </Field>
+      <VideoLinkSheet
+        isOpen={isLinkSheetOpen}
+        onAdd={appendItem}
+        onClose={() => setIsLinkSheetOpen(false)}
+      />
+    </Section>
+  );
+}

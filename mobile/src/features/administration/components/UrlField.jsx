@@ -1,0 +1,13 @@
+import {FormTextField} from '../../../design-system';
+
+export function UrlField(textFieldProps) {
+  return (
+    <FormTextField
+      placeholder="https://"
+      keyboardType="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...textFieldProps}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {HeroCard, MenuRow, RowGroup, Screen, Section, Stack, Text} from '../../../design-system';
+import {
+  BookOpenIcon,
+  BuildingIcon,
+  SolarPanelIcon,
+  SunIcon,
+  UsersIcon,
+} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {joinDetails} from '../../../utils/formatText';
+import {selectOrganization} from '../../organization/organization';
+import {ConnectionBanner} from '../components/ConnectionBanner';
+
+const ROWS_BY_SECTION = {
+  Company: [
+    {
+      title: 'People',
+      subtitle: 'Accounts, roles, teams and password codes',
+      icon: UsersIcon,
+      route: ROUTES.people,
+    },
+    {
+      title: 'Organisation',
+      subtitle: 'Name, region, currency, store and support',
+      icon: BuildingIcon,
+      route: ROUTES.organizationForm,
+    },
+  ],
+  'What you sell': [
+    {
+      title: 'Products',
+      subtitle: 'Images, specs, videos and prices',
+      icon: SolarPanelIcon,
+      tone: 'info',
+      route: ROUTES.catalogAdministration,
+    },
+    {
+      title: 'Resources',
+      subtitle: 'Datasheets, guides and links',
+      icon: BookOpenIcon,
+      tone: 'info',
+      route: ROUTES.resourceAdministration,
+    },
+    {
+      title: 'Solar settings',
+      subtitle: 'Defaults for estimates and proposals',
+      icon: SunIcon,
+      tone: 'warning',
+      route: ROUTES.solarSettings,
+    },
+  ],
+};
+
+export function AdministrationScreen({navigation}) {
+  const {name, region, currency} = useSelector(selectOrganization);
+
+  return (
+    <Screen
+      title="Administration"
+      width="narrow"
+      onBack={navigation.goBack}
+      banner={<ConnectionBanner />}>
+      <HeroCard>
+        <Stack gap="xxs" style={styles.heroText}>
+          <Text variant="secondary" color="onHeroSecondary">
+            Your organisation
+          </Text>
+          <Text variant="titleSmall" color="onHero">
+            {name}
+          </Text>
+          <Text variant="secondary" color="onHeroSecondary">
+            {joinDetails(region, currency)}
+          </Text>
+        </Stack>
+      </HeroCard>
+      {Object.entries(ROWS_BY_SECTION).map(([title, rows]) => (
+        <Section key={title} title={title}>
+          <RowGroup>
+            {rows.map(({route, ...rowProps}) => (
+              <MenuRow key={route} onPress={() => navigation.navigate(route)} {...rowProps} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+      <Text variant="secondary" align="center">
+        Changes here need a connection, and apply to everyone.
+      </Text>
+    </Screen>
+  );
+}
+
+// Keeps a long name clear of the sun.
+const styles = StyleSheet.create({heroText: {paddingRight: 88}});

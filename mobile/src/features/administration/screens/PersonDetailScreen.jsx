@@ -1,0 +1,5 @@
+import {PersonDetail} from '../components/PersonDetail';
+
+export function PersonDetailScreen({navigation, route}) {
+  return <PersonDetail userId={route.params.userId} onBack={navigation.goBack} />;
+}
