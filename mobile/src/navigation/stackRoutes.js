@@ -1,3 +1,4 @@
+import {administrationRoutes} from '../features/administration/routes';
 import {authRoutes} from '../features/auth/routes';
 import {cardScanRoutes} from '../features/card-scan/routes';
 import {catalogRoutes} from '../features/catalog/routes';
@@ -6,6 +7,7 @@ import {enquiryQueueRoutes} from '../features/enquiries/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
+import {recentlyDeletedRoutes} from '../features/recently-deleted/routes';
 import {reportRoutes} from '../features/reports/routes';
 import {requestRoutes} from '../features/requests/routes';
 import {resourceRoutes} from '../features/resources/routes';
@@ -32,4 +34,6 @@ export const STACK_ROUTES = [
   ...requestRoutes,
   ...resourceRoutes,
   ...storefrontRoutes,
+  ...administrationRoutes,
+  ...recentlyDeletedRoutes,
 ];
