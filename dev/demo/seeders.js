@@ -3,6 +3,7 @@ import {seedEnquiries} from './seedEnquiries.js';
 import {seedNotifications} from './seedNotifications.js';
 import {seedOrganization} from './seedOrganization.js';
 import {seedSales} from './seedSales.js';
+import {seedSolar} from './seedSolar.js';
 import {seedUsers} from './seedUsers.js';
 
 /**
@@ -16,4 +17,5 @@ export const SEEDERS = [
   seedSales,
   seedNotifications,
   seedEnquiries,
+  seedSolar,
 ];

@@ -4,9 +4,11 @@ import {cardScanRoutes} from '../features/card-scan/routes';
 import {catalogRoutes} from '../features/catalog/routes';
 import {dealRoutes} from '../features/deals/routes';
 import {enquiryQueueRoutes} from '../features/enquiries/routes';
+import {estimateRoutes} from '../features/estimate/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
+import {proposalRoutes} from '../features/proposals/routes';
 import {recentlyDeletedRoutes} from '../features/recently-deleted/routes';
 import {reportRoutes} from '../features/reports/routes';
 import {requestRoutes} from '../features/requests/routes';
@@ -14,6 +16,7 @@ import {resourceRoutes} from '../features/resources/routes';
 import {searchRoutes} from '../features/search/routes';
 import {settingsRoutes} from '../features/settings/routes';
 import {storefrontRoutes} from '../features/storefront/routes';
+import {surveyRoutes} from '../features/survey/routes';
 
 /**
  * The screens that open above the tabs, as `{name, component, access, options?}`.
@@ -36,4 +39,7 @@ export const STACK_ROUTES = [
   ...storefrontRoutes,
   ...administrationRoutes,
   ...recentlyDeletedRoutes,
+  ...estimateRoutes,
+  ...surveyRoutes,
+  ...proposalRoutes,
 ];
