@@ -10,6 +10,7 @@ import {
 } from './schemaFields.js';
 import {projectSavings} from './solarEstimate.js';
 import {createPercentField, estimateAssumptionsSchema} from './solarSettings.js';
+import {createCrossFieldTest} from './validation.js';
 
 export const MAX_PROPOSAL_LINE_COUNT = 100;
 export const PROPOSAL_LINE_LIMIT_MESSAGE = `A proposal holds at most ${MAX_PROPOSAL_LINE_COUNT} items`;
@@ -89,6 +90,11 @@ export function getProposalRuleErrors(proposal) {
   if (proposal.rebate > totals.rebate) return {rebate: 'This is more than the price'};
   return {};
 }
+
+/** A whole proposal, as its form holds it. */
+export const proposalFormSchema = proposalSchema
+  .omit(['estimate'])
+  .test('rules', createCrossFieldTest(getProposalRuleErrors));
 
 const formatCalendarDate = date => format(date, 'yyyy-MM-dd');
 

@@ -1,3 +1,5 @@
+import {getCurrencyExponent} from './money.js';
+
 export const DEFAULT_SELF_CONSUMPTION_PERCENT = 30;
 export const DEFAULT_DEGRADATION_PERCENT = 0.5;
 export const PROJECTION_YEAR_COUNT = 25;
@@ -80,4 +82,11 @@ export function projectSavings(assumptions, {quotedPrice} = {}) {
 export function formatPayback(paybackYears) {
   if (paybackYears === null) return 'Never';
   return paybackYears === 1 ? '1 year' : `${paybackYears} years`;
+}
+
+/** Returns `amount` rounded to whole major units, since cents would overstate an estimate's precision. */
+export function roundEstimatedAmount(amount, currency) {
+  const majorUnit = 10 ** getCurrencyExponent(currency);
+  // Adding 0 turns a negative zero into 0.
+  return Math.round(amount / majorUnit) * majorUnit + 0;
 }

@@ -1,6 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {SITE_SURVEY_DEFAULTS} from '@sunward/domain';
+import {selectDealRecord} from '../../sync/dealRecords';
 import {selectUploads} from '../../sync/outboxSlice';
 import {selectRecords} from '../../sync/recordSelectors';
+
+export function selectSiteSurvey(state, dealId) {
+  return selectDealRecord(state, 'siteSurveys', dealId, SITE_SURVEY_DEFAULTS);
+}
 
 /**
  * Returns a deal's photos, oldest first, as `{id, label, createdAt}` with the `path` of an uploaded

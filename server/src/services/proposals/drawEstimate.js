@@ -57,10 +57,10 @@ function describeAssumptions(estimate, {formatNumber, formatPrice}) {
 }
 
 export function drawEstimate(document, proposal, formatters) {
-  const {formatAmount, formatNumber} = formatters;
+  const {formatEstimatedAmount, formatNumber} = formatters;
   const {estimate} = proposal;
   const projection = projectProposalSavings(proposal);
-  const finalAmount = formatAmount(projection.cumulativeSavings.at(-1));
+  const finalAmount = formatEstimatedAmount(projection.cumulativeSavings.at(-1));
 
   reserveHeight(document, SECTION_HEIGHT);
   drawText(document, 'Savings estimate', {style: 'heading'});
@@ -68,7 +68,7 @@ export function drawEstimate(document, proposal, formatters) {
   drawTiles(document, [
     {label: 'System size', value: `${formatNumber(estimate.systemSizeKw)} kW`},
     {label: 'Yearly generation', value: `${formatNumber(projection.annualGenerationKwh)} kWh`},
-    {label: 'First-year saving', value: formatAmount(projection.annualSavings)},
+    {label: 'First-year saving', value: formatEstimatedAmount(projection.annualSavings)},
     {label: 'Simple payback', value: formatPayback(projection.paybackYears)},
   ]);
   drawText(document, `${finalAmount} after ${PROJECTION_YEAR_COUNT} years`, {style: 'label'});

@@ -1,6 +1,11 @@
 import {buffer} from 'node:stream/consumers';
 import {TZDate} from '@date-fns/tz';
-import {formatMoney, getCurrencyExponent, toMajorUnits} from '@sunward/domain';
+import {
+  formatMoney,
+  getCurrencyExponent,
+  roundEstimatedAmount,
+  toMajorUnits,
+} from '@sunward/domain';
 import {format, parseISO} from 'date-fns';
 import {drawEstimate} from './drawEstimate.js';
 import {drawFooters, drawHeader, drawParties} from './drawLetterhead.js';
@@ -20,7 +25,8 @@ function createFormatters({region, timeZone}, currency) {
     maximumFractionDigits: digitCount + 2,
   });
   return {
-    formatAmount: amount => formatMoney(amount, {currency, locale}),
+    formatEstimatedAmount: amount =>
+      formatMoney(roundEstimatedAmount(amount, currency), {currency, locale}),
     formatPrice: amount => priceFormat.format(toMajorUnits(amount, currency)),
     formatNumber: number => number.toLocaleString(locale),
     formatInstant: time => format(new TZDate(time, timeZone), DATE_FORMAT),

@@ -1,0 +1,46 @@
+import {Card, FormTextField, Grid, Text} from '../../../design-system';
+import {AmountField} from '../../forms/AmountField';
+import {PriceFields} from './PriceFields';
+
+export function AssumptionFields({form}) {
+  const {control, setFocus, fieldErrors} = form;
+  const getFieldProps = (name, nextName) => ({
+    control,
+    name,
+    error: fieldErrors[name],
+    keyboardType: 'decimal-pad',
+    onNext: nextName && (() => setFocus(nextName)),
+  });
+
+  return (
+    <Card title="Assumptions">
+      <Text variant="secondary">Change any of these and the estimate follows.</Text>
+      <PriceFields form={form} nextName="rebatePerKw">
+        <AmountField
+          {...getFieldProps('rebatePerKw', 'selfConsumptionPercent')}
+          label="Rebate"
+          unit="kW"
+        />
+      </PriceFields>
+      <Grid>
+        <FormTextField
+          {...getFieldProps('selfConsumptionPercent', 'degradationPercent')}
+          label="Used on site"
+          suffix="%"
+          hint="Capped at the usage"
+        />
+        <FormTextField
+          {...getFieldProps('degradationPercent', 'dailyYieldKwhPerKw')}
+          label="Degradation"
+          suffix="%"
+          hint="Output lost each year"
+        />
+      </Grid>
+      <FormTextField
+        {...getFieldProps('dailyYieldKwhPerKw')}
+        label="Daily yield"
+        suffix="kWh per kW"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import {ESTIMATE_DISCLAIMER, formatPayback, PROJECTION_YEAR_COUNT} from '@sunward/domain';
+import {Card, Grid, HeroCard, LineChart, MetricTile, Text} from '../../../design-system';
+import {formatSystemSize} from '../../../utils/formatText';
+import {formatEnergy, useEstimatedMoney} from '../formatEstimate';
+
+export function EstimateResult({estimate: {assumptions, projection}}) {
+  const formatEstimatedMoney = useEstimatedMoney();
+
+  return (
+    <>
+      <HeroCard aria-live="polite">
+        <Text variant="secondary" color="onHeroSecondary">
+          Estimated first-year saving
+        </Text>
+        <Text variant="hero" color="onHero">
+          {formatEstimatedMoney(projection.annualSavings)}
+        </Text>
+        <Text variant="secondary" color="onHeroSecondary">
+          {`${formatSystemSize(assumptions.systemSizeKw)} in ${assumptions.regionName}`}
+        </Text>
+      </HeroCard>
+      <Grid>
+        <MetricTile label="Net price" value={formatEstimatedMoney(projection.netPrice)} />
+        <MetricTile label="Simple payback" value={formatPayback(projection.paybackYears)} />
+        <MetricTile
+          label="Yearly generation"
+          value={formatEnergy(projection.annualGenerationKwh)}
+        />
+        <MetricTile label="Yearly usage" value={formatEnergy(assumptions.annualUsageKwh)} />
+      </Grid>
+      <Card title={`Savings over ${PROJECTION_YEAR_COUNT} years`}>
+        <LineChart
+          label="Cumulative savings less the net price"
+          points={projection.cumulativeSavings.map((amount, year) => ({x: year, y: amount}))}
+          formatX={year => (year === 0 ? 'Today' : `Year ${year}`)}
+          formatY={formatEstimatedMoney}
+          crossingLabel="Paid off"
+        />
+        <Text variant="caption">{ESTIMATE_DISCLAIMER}</Text>
+      </Card>
+    </>
+  );
+}

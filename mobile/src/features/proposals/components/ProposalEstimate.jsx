@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatPayback, projectProposalSavings} from '@sunward/domain';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {ConfirmationSheet, IconButton, MenuRow, RowGroup} from '../../../design-system';
+import {CalculatorIcon, TrashIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {formatSystemSize, joinDetails} from '../../../utils/formatText';
+import {useEstimatedMoney} from '../../estimate/formatEstimate';
+import {selectHasSolarRegion} from '../../estimate/solarSettings';
+import {useSaveAction} from '../../forms/useSaveAction';
+import {saveProposal} from '../proposalChanges';
+
+/** The estimate that the PDF includes. It is saved at once, apart from the form's `draft`. */
+export function ProposalEstimate({deal, proposal, draft}) {
+  const navigation = useNavigation();
+  const saveAction = useSaveAction();
+  const formatEstimatedMoney = useEstimatedMoney();
+  const hasRegion = useSelector(selectHasSolarRegion);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const {estimate} = proposal;
+
+  function describeEstimate() {
+    const {annualSavings, paybackYears} = projectProposalSavings(draft);
+    return joinDetails(
+      `Saves about ${formatEstimatedMoney(annualSavings)} a year`,
+      draft.lines.length > 0 && `Payback: ${formatPayback(paybackYears)}`,
+    );
+  }
+
+  if (!estimate && !hasRegion) return null;
+  return (
+    <>
+      <RowGroup>
+        <MenuRow
+          icon={CalculatorIcon}
+          tone="warning"
+          title={
+            estimate
+              ? `Estimate for ${formatSystemSize(estimate.systemSizeKw)}`
+              : 'Add a savings estimate'
+          }
+          subtitle={estimate ? describeEstimate() : 'Shows savings and payback in the PDF'}
+          action={
+            estimate ? (
+              <IconButton
+                variant="plain"
+                icon={TrashIcon}
+                color="textSecondary"
+                label="Remove the estimate"
+                onPress={() => setIsConfirming(true)}
+              />
+            ) : null
+          }
+          onPress={() => navigation.navigate(ROUTES.savingsEstimate, {dealId: deal.id})}
+        />
+      </RowGroup>
+      <ConfirmationSheet
+        isOpen={isConfirming}
+        title="Remove the estimate?"
+        message="The PDF will show prices only."
+        confirmLabel="Remove estimate"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={() => saveAction(saveProposal(deal, proposal, {estimate: null}))}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

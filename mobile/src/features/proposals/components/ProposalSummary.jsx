@@ -1,0 +1,57 @@
+import {calculateProposalTotals, listProposalTotalRows} from '@sunward/domain';
+import {Button, HeroCard, Row, Stack, Text} from '../../../design-system';
+import {updateDeal} from '../../deals/dealChanges';
+import {useSaveAction} from '../../forms/useSaveAction';
+import {useRegionalSettings} from '../../organization/useRegionalSettings';
+import {describeExpiry} from '../describeExpiry';
+
+/** The total of `draft` with its parts. Once saved, the total can become the value of `deal`. */
+export function ProposalSummary({deal, draft, isSaved}) {
+  const saveAction = useSaveAction();
+  const {formatMoney} = useRegionalSettings();
+  const {total} = calculateProposalTotals(draft);
+
+  const breakdown = (
+    <Stack gap="xs">
+      {listProposalTotalRows(draft).map(({label, amount}) => (
+        <Row key={label} wrap justify="space-between">
+          <Text variant="secondary" color="onHeroSecondary">
+            {label}
+          </Text>
+          <Text variant="label" color="onHero">
+            {formatMoney(amount)}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+  const footer = (
+    <Stack>
+      {breakdown}
+      {isSaved && total !== deal.value ? (
+        <Row>
+          <Button
+            variant="accent"
+            size="small"
+            label="Set as deal value"
+            onPress={() => saveAction(updateDeal(deal, {value: total}), 'Deal value updated')}
+          />
+        </Row>
+      ) : null}
+    </Stack>
+  );
+
+  return (
+    <HeroCard footer={footer}>
+      <Text variant="secondary" color="onHeroSecondary">
+        Total
+      </Text>
+      <Text variant="hero" color="onHero">
+        {formatMoney(total)}
+      </Text>
+      <Text variant="secondary" color="onHeroSecondary">
+        {describeExpiry(draft)}
+      </Text>
+    </HeroCard>
+  );
+}

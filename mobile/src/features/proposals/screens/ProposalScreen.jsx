@@ -1,0 +1,55 @@
+import {useSelector} from 'react-redux';
+import {Button, FormScreen} from '../../../design-system';
+import {ShareIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
+import {selectProposal} from '../../../sync/proposalRecords';
+import {selectRecord} from '../../../sync/recordSelectors';
+import {LiveFormNotices} from '../../forms/LiveFormNotices';
+import {SubmitError} from '../../forms/SubmitError';
+import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
+import {SyncBanner} from '../../sync-status/SyncBanner';
+import {ProposalEstimate} from '../components/ProposalEstimate';
+import {ProposalLines} from '../components/ProposalLines';
+import {ProposalSummary} from '../components/ProposalSummary';
+import {ProposalTerms} from '../components/ProposalTerms';
+import {useProposalForm} from '../useProposalForm';
+
+function ProposalEditor({deal, navigation}) {
+  const proposal = useSelector(state => selectProposal(state, deal.id));
+  const form = useProposalForm(deal, proposal);
+  const {draft, hasUnsavedChanges} = form;
+  const hasLines = draft.lines.length > 0;
+
+  const footer = hasUnsavedChanges ? (
+    <Button label="Save proposal" isLoading={form.isSubmitting} onPress={form.submit} />
+  ) : (
+    <Button
+      icon={ShareIcon}
+      label="Preview and share"
+      isDisabled={!hasLines}
+      onPress={() => navigation.navigate(ROUTES.proposalPreview, {dealId: deal.id})}
+    />
+  );
+
+  return (
+    <FormScreen
+      title="Proposal"
+      subtitle={deal.title}
+      onBack={navigation.goBack}
+      banner={form.submitError ? <SubmitError form={form} /> : <SyncBanner />}
+      footer={footer}>
+      <LiveFormNotices form={form} recordId={deal.id} />
+      {hasLines ? <ProposalSummary deal={deal} draft={draft} isSaved={!hasUnsavedChanges} /> : null}
+      <ProposalEstimate deal={deal} proposal={proposal} draft={draft} />
+      <ProposalLines control={form.control} />
+      <ProposalTerms form={form} />
+    </FormScreen>
+  );
+}
+
+export function ProposalScreen({navigation, route}) {
+  const deal = useSelector(state => selectRecord(state, 'deals', route.params.dealId));
+
+  if (!deal) return <RecordNotAvailable onBack={navigation.goBack} />;
+  return <ProposalEditor key={deal.id} deal={deal} navigation={navigation} />;
+}
