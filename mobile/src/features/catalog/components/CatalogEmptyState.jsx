@@ -1,19 +1,15 @@
 import {EmptyState} from '../../../design-system';
 import {SearchXIcon, SolarPanelIcon} from '../../../design-system/icons';
-import {LoadFailure} from '../../sync-status/LoadFailure';
+import {QueryFailure} from '../../sync-status/QueryFailure';
 import {AskQuestionButton} from './AskQuestionButton';
 import {CatalogSkeleton} from './CatalogSkeleton';
 
 /** Explains why the grid shows no product. `productQuery` is the result of `useProducts`. */
 export function CatalogEmptyState({productQuery, columnCount, onClearFilters}) {
-  const {data: products, error, isFetching, refetch} = productQuery;
+  const {data: products, error, isFetching} = productQuery;
 
   if (!products && error && !isFetching) {
-    return (
-      <LoadFailure subject="the catalog" onRetry={refetch}>
-        <AskQuestionButton />
-      </LoadFailure>
-    );
+    return <QueryFailure subject="the catalog" query={productQuery} />;
   }
   if (!products) return <CatalogSkeleton columnCount={columnCount} />;
   if (products.length === 0) {

@@ -1,10 +1,12 @@
 import {EmptyState, Skeleton, SkeletonGroup} from '../../../design-system';
 import {SearchXIcon} from '../../../design-system/icons';
-import {LoadFailure} from '../../sync-status/LoadFailure';
+import {QueryFailure} from '../../sync-status/QueryFailure';
 import {AskQuestionButton} from './AskQuestionButton';
 
 /** Stands in for a product that `productQuery`, the result of `useProducts`, does not hold. */
-export function MissingProduct({productQuery: {data: products, error, isFetching, refetch}}) {
+export function MissingProduct({productQuery}) {
+  const {data: products, error, isFetching} = productQuery;
+
   if (isFetching || (!products && !error)) {
     return (
       <SkeletonGroup label="Loading the product">
@@ -15,7 +17,7 @@ export function MissingProduct({productQuery: {data: products, error, isFetching
       </SkeletonGroup>
     );
   }
-  if (error) return <LoadFailure subject="this product" onRetry={refetch} />;
+  if (error) return <QueryFailure subject="this product" query={productQuery} />;
   return (
     <EmptyState
       icon={SearchXIcon}

@@ -6,8 +6,8 @@ import {SignOutNotice} from '../../auth/components/SignOutNotice';
 import {EstimatePromoCard} from '../../estimate/EstimatePromoCard';
 import {RefusedRequestBanner} from '../../requests/components/RefusedRequestBanner';
 import {RequestsButton} from '../../requests/components/RequestsButton';
-import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
-import {useRefetchControl} from '../../sync-status/useRefetchControl';
+import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useProducts} from '../api';
 import {AdviceCard} from '../components/AdviceCard';
 import {CatalogEmptyState} from '../components/CatalogEmptyState';
@@ -26,7 +26,7 @@ export function CatalogScreen({navigation}) {
   const isSignedIn = useSelector(selectIsSignedIn);
   const columnCount = getColumnCount(useLayout());
   const productQuery = useProducts();
-  const refreshProps = useRefetchControl(productQuery.refetch);
+  const refreshProps = useQueryRefresh(productQuery.refetch);
   const {categories, matchingProducts, filters, setFilters, clearFilters} = useProductFilters(
     productQuery.data,
   );
@@ -49,7 +49,7 @@ export function CatalogScreen({navigation}) {
         <>
           <SignOutNotice />
           <RefusedRequestBanner />
-          <StoredQueryBanner query={productQuery} />
+          <StoredResultBanner query={productQuery} />
         </>
       }
       actions={

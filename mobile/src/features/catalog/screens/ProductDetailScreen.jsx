@@ -1,6 +1,6 @@
 import {Button, Grid, Row, Screen, Stack, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
-import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
+import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useProducts} from '../api';
 import {MissingProduct} from '../components/MissingProduct';
 import {ProductFacts} from '../components/ProductFacts';
@@ -26,7 +26,7 @@ export function ProductDetailScreen({navigation, route}) {
       title={product.name}
       eyebrow={product.category}
       onBack={navigation.goBack}
-      banner={<StoredQueryBanner query={productQuery} />}
+      banner={<StoredResultBanner query={productQuery} />}
       footer={
         <Grid>
           <Button variant="tonal" label="Enquire" onPress={() => openForm('enquiry')} />

@@ -3,14 +3,14 @@ import {EmptyState, List, Screen} from '../../../design-system';
 import {ClipboardListIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {SyncBanner} from '../../sync-status/SyncBanner';
-import {useRefetchControl} from '../../sync-status/useRefetchControl';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {RequestCard} from '../components/RequestCard';
 import {selectRequests, sendQueuedRequests} from '../requestOutbox';
 
 export function MyRequestsScreen({navigation}) {
   const dispatch = useDispatch();
   const requests = useSelector(selectRequests);
-  const refreshProps = useRefetchControl(() => dispatch(sendQueuedRequests()));
+  const refreshProps = useQueryRefresh(() => dispatch(sendQueuedRequests()));
 
   function renderRequest({item: request}) {
     return (

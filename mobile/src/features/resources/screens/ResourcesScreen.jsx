@@ -12,9 +12,9 @@ import {
 } from '../../../design-system';
 import {BookOpenIcon, SearchXIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
-import {LoadFailure} from '../../sync-status/LoadFailure';
-import {StoredQueryBanner} from '../../sync-status/StoredQueryBanner';
-import {useRefetchControl} from '../../sync-status/useRefetchControl';
+import {QueryFailure} from '../../sync-status/QueryFailure';
+import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useResources} from '../api';
 import {ResourceRow} from '../components/ResourceRow';
 
@@ -35,12 +35,12 @@ export function ResourcesScreen({navigation, route}) {
   const {isTablet} = useLayout();
   const resourceQuery = useResources();
   const {data: resources, error, isFetching, refetch} = resourceQuery;
-  const refreshProps = useRefetchControl(refetch);
+  const refreshProps = useQueryRefresh(refetch);
   const [query, setQuery] = useState('');
 
   function renderContent() {
     if (!resources && error && !isFetching) {
-      return <LoadFailure subject="the resources" onRetry={refetch} />;
+      return <QueryFailure subject="the resources" query={resourceQuery} />;
     }
     if (!resources) return <ListSkeleton label="Loading resources" />;
     if (resources.length === 0) {
@@ -73,7 +73,7 @@ export function ResourcesScreen({navigation, route}) {
     <Screen
       title="Resources"
       onBack={route.name === ROUTES.resources ? navigation.goBack : undefined}
-      banner={<StoredQueryBanner query={resourceQuery} />}
+      banner={<StoredResultBanner query={resourceQuery} />}
       toolbar={
         resources?.length > 0 ? (
           <SearchField placeholder="Search resources" value={query} onChangeText={setQuery} />

@@ -7,7 +7,6 @@ import {
   IconButton,
   ProgressBar,
   Screen,
-  useScreenInsets,
 } from '../../../design-system';
 import {
   ArrowLeftIcon,
@@ -21,7 +20,6 @@ import {useWebPage} from '../useWebPage';
 /** A browser for `url`. `subject`, such as "Store", names the content in its messages. */
 export function WebPageScreen({title, subject, url, onClose}) {
   const styles = useStyles();
-  const insets = useScreenInsets();
   const {WebView} = useAdapters();
   const page = useWebPage();
   const isCovered = !page.isConnected || page.hasFailed;
@@ -70,7 +68,7 @@ export function WebPageScreen({title, subject, url, onClose}) {
       backLabel="Close"
       actions={onClose ? null : controls}
       footer={onClose ? <View style={styles.controls}>{controls}</View> : null}>
-      <View style={[styles.frame, {marginBottom: onClose ? 0 : insets.bottom}]}>
+      <View style={styles.frame}>
         {/* The view stays mounted under a message, so that a gap in signal keeps the page. */}
         <View aria-hidden={isCovered} style={styles.fill}>
           <WebView key={page.viewKey} uri={url} style={styles.fill} {...page.viewProps} />

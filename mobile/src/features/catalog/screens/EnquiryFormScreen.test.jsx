@@ -1,0 +1,64 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildPage, buildProduct} from '../../../../test/catalogBuilders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {selectRequests} from '../../requests/requestOutbox';
+import {EnquiryFormScreen} from './EnquiryFormScreen';
+
+const PRODUCT = buildProduct({name: 'Halo 440'});
+
+async function renderForm(params) {
+  const runtime = await renderWithProviders(EnquiryFormScreen, {
+    user: null,
+    params,
+    routes: {'GET /products': buildPage([PRODUCT])},
+  });
+  await screen.findByRole('button', {name: /^Product/});
+  return runtime;
+}
+
+function fillContactFields() {
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ann Park');
+  fireEvent.changeText(screen.getByLabelText('Phone'), '0491 570 156');
+}
+
+test('queues a quote request with its product and the prefilled message', async () => {
+  const {store} = await renderForm({kind: 'quote', productId: PRODUCT.id, message: '6.6 kW'});
+  fillContactFields();
+  fireEvent.changeText(screen.getByLabelText('Site postcode'), '0800');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send quote request'}));
+
+  await waitFor(() => expect(selectRequests(store.getState())).toHaveLength(1));
+  expect(selectRequests(store.getState())[0].fields).toEqual({
+    kind: 'quote',
+    name: 'Ann Park',
+    phone: '+61491570156',
+    email: null,
+    message: '6.6 kW',
+    productId: PRODUCT.id,
+    productName: 'Halo 440',
+    quantity: 1,
+    postcode: '0800',
+  });
+});
+
+test('shows every missing field of a quote request at once', async () => {
+  await renderForm({kind: 'quote'});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send quote request'}));
+
+  expect(await screen.findByText('Add your name')).toBeOnTheScreen();
+  expect(screen.getByText('Add a phone or email')).toBeOnTheScreen();
+  expect(screen.getByText('Add the site postcode')).toBeOnTheScreen();
+});
+
+test('keeps the typed text when the device cannot store the request', async () => {
+  const {adapters} = await renderForm({kind: 'enquiry'});
+  fillContactFields();
+  adapters.keyValueStorage.setWritesFailing(true);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+
+  expect(await screen.findByText(/^Could not save on this device/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ann Park');
+});

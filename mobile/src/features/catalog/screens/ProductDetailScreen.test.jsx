@@ -1,0 +1,39 @@
+import {screen} from '@testing-library/react-native';
+import {buildPage, buildProduct, buildResource} from '../../../../test/catalogBuilders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {ProductDetailScreen} from './ProductDetailScreen';
+
+function renderDetail(product, {products = [product], resources = []} = {}) {
+  return renderWithProviders(ProductDetailScreen, {
+    user: null,
+    params: {productId: product.id},
+    routes: {'GET /products': buildPage(products), 'GET /resources': buildPage(resources)},
+  });
+}
+
+test('lists the specs in their stored order', async () => {
+  await renderDetail(
+    buildProduct({specs: {Warranty: '25 years', Cells: 'N-type', Power: '440 W'}}),
+  );
+
+  const names = await screen.findAllByText(/^(Cells|Power|Warranty)$/);
+
+  expect(names.map(name => name.props.children)).toEqual(['Warranty', 'Cells', 'Power']);
+});
+
+test('lists the documents that are named after the product', async () => {
+  const resources = ['Halo 440 datasheet', 'Reserve 13 datasheet'].map(title =>
+    buildResource({title}),
+  );
+
+  await renderDetail(buildProduct({name: 'Halo 440'}), {resources});
+
+  expect(await screen.findByText('Halo 440 datasheet')).toBeOnTheScreen();
+  expect(screen.queryByText('Reserve 13 datasheet')).toBeNull();
+});
+
+test('says when the product has left the catalog', async () => {
+  await renderDetail(buildProduct(), {products: []});
+
+  expect(await screen.findByText('This product is no longer listed')).toBeOnTheScreen();
+});

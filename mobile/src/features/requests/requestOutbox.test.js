@@ -1,0 +1,87 @@
+import {waitFor} from '@testing-library/react-native';
+import {startTestRuntime} from '../../../test/startTestRuntime';
+import {queueRequest, selectRequest, selectRequests, sendQueuedRequests} from './requestOutbox';
+
+const FIELDS = {kind: 'enquiry', name: 'Ann Park', email: 'ann@example.com'};
+const ACCEPTED = {status: 201, body: {reference: 'K7RW-4H2X'}};
+const REFUSED = {status: 400, body: {error: {code: 'invalid', message: 'Check the fields'}}};
+const RATE_LIMITED = {status: 429, body: {error: {code: 'rate_limited', message: 'Too many'}}};
+
+async function startOutbox(answerRequest, options) {
+  const {store, adapters, api} = await startTestRuntime({
+    user: null,
+    routes: {'POST /enquiries': answerRequest},
+    ...options,
+  });
+
+  /** Resolves with the request after an attempt to send it. */
+  async function submit(fields = FIELDS, queueOptions) {
+    const requestId = await store.dispatch(queueRequest(fields, queueOptions));
+    await store.dispatch(sendQueuedRequests());
+    return selectRequest(store.getState(), requestId);
+  }
+
+  const listPosts = () => api.requests.filter(({path}) => path === '/enquiries');
+  return {store, adapters, submit, listPosts};
+}
+
+test('stores the reference of an accepted request', async () => {
+  const {submit} = await startOutbox(() => ACCEPTED);
+
+  expect(await submit()).toMatchObject({status: 'sent', reference: 'K7RW-4H2X'});
+});
+
+test.each([
+  ['a 429', RATE_LIMITED],
+  ['a 503', {status: 503}],
+  ['a 200 without a reference', {body: '<html>Sign in to this network</html>'}],
+])('keeps a request queued after %s', async (_description, answer) => {
+  const {submit} = await startOutbox(() => answer);
+
+  expect((await submit()).status).toBe('queued');
+});
+
+test('resends a request with the same idempotency key', async () => {
+  const answers = [{status: 503}, ACCEPTED];
+  const {submit, listPosts} = await startOutbox(() => answers.shift());
+
+  const {id} = await submit();
+
+  expect(listPosts().map(({headers}) => headers['idempotency-key'])).toEqual([id, id]);
+});
+
+test('keeps a refused request without sending it again', async () => {
+  const {submit, listPosts} = await startOutbox(() => REFUSED);
+
+  expect(await submit()).toMatchObject({status: 'refused', fields: FIELDS});
+  expect(listPosts()).toHaveLength(1);
+});
+
+test('a corrected request replaces the refused one', async () => {
+  const answers = [REFUSED, ACCEPTED];
+  const {store, submit} = await startOutbox(() => answers.shift());
+  const refusedRequest = await submit();
+
+  await submit({...FIELDS, name: 'Anne Park'}, {replacedRequestId: refusedRequest.id});
+
+  expect(selectRequests(store.getState())).toMatchObject([
+    {status: 'sent', fields: {name: 'Anne Park'}},
+  ]);
+});
+
+test('a request that keeps failing does not block a later one', async () => {
+  const {submit} = await startOutbox(({body}) => (body.name === 'Bo' ? ACCEPTED : {status: 500}));
+  await submit();
+
+  expect((await submit({...FIELDS, name: 'Bo'})).status).toBe('sent');
+});
+
+test('sends a request that was made offline when the network returns', async () => {
+  const {store, adapters, submit} = await startOutbox(() => ACCEPTED, {isOffline: true});
+  const {id, status} = await submit();
+  expect(status).toBe('queued');
+
+  adapters.network.setConnected(true);
+
+  await waitFor(() => expect(selectRequest(store.getState(), id).status).toBe('sent'));
+});

@@ -1,0 +1,37 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildResource} from '../../../../test/catalogBuilders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {ResourceViewerScreen} from './ResourceViewerScreen';
+
+function renderViewer(resource, answer = {body: '%PDF-1.7'}) {
+  return renderWithProviders(ResourceViewerScreen, {
+    params: {resource},
+    routes: {[`GET ${resource.url}`]: () => answer},
+  });
+}
+
+test('a private PDF is kept in the private area and cannot be shared', async () => {
+  const {adapters} = await renderViewer(buildResource({title: 'Price book', public: false}));
+
+  await screen.findByTestId('pdf-view');
+
+  expect(adapters.files.listPaths()).toEqual([expect.stringContaining('/private/Price book')]);
+  expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+});
+
+test('a damaged PDF is downloaded again on retry', async () => {
+  const resource = buildResource();
+  const {api} = await renderViewer(resource);
+  fireEvent(await screen.findByTestId('pdf-view'), 'error', new Error('Invalid PDF'));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+  await screen.findByTestId('pdf-view');
+  expect(api.requests.filter(({path}) => path === resource.url)).toHaveLength(2);
+});
+
+test('says when the file is gone', async () => {
+  await renderViewer(buildResource(), {status: 404});
+
+  expect(await screen.findByText('Could not load this document')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {buildOrganization} from '../../../../test/builders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {StoreScreen} from './StoreScreen';
+
+const getWebView = () => screen.getByTestId('web-view', {includeHiddenElements: true});
+
+function renderStore(options) {
+  const organization = buildOrganization({storeUrl: 'https://store.example.com'});
+  return renderWithProviders(StoreScreen, {user: null, organization, ...options});
+}
+
+async function followLink(adapters, url) {
+  const {shouldLoadUrl} = screen.UNSAFE_getByType(adapters.WebView).props;
+  return act(async () => shouldLoadUrl(url));
+}
+
+test('says that the store is unavailable offline', async () => {
+  await renderStore({isOffline: true});
+
+  expect(screen.getByText('Store unavailable offline')).toBeOnTheScreen();
+});
+
+test('a page that failed offline loads again when the network returns', async () => {
+  const {adapters} = await renderStore({isOffline: true});
+  fireEvent(getWebView(), 'error', new Error('No network'));
+
+  await act(async () => adapters.network.setConnected(true));
+
+  expect(screen.getByRole('progressbar', {name: 'Loading the page'})).toBeOnTheScreen();
+});
+
+test('shows a load error', async () => {
+  await renderStore();
+
+  fireEvent(getWebView(), 'error', new Error('status 500'));
+
+  expect(screen.getByText('Store did not load')).toBeOnTheScreen();
+});
+
+test('enables only the directions in which the history goes on', async () => {
+  await renderStore();
+
+  fireEvent(getWebView(), 'navigationChange', {canGoBack: true, canGoForward: false});
+
+  expect(screen.getByRole('button', {name: 'Previous page'})).toBeEnabled();
+  expect(screen.getByRole('button', {name: 'Next page'})).toBeDisabled();
+});
+
+test("takes Android's back button while there is an earlier page", async () => {
+  await renderStore();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent(getWebView(), 'navigationChange', {canGoBack: true, canGoForward: false});
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  expect(await act(async () => handleBackPress())).toBe(true);
+});
+
+test.each(['tel:+611300975707', 'mailto:store@example.com'])(
+  'hands %s to the system',
+  async url => {
+    const {adapters} = await renderStore();
+
+    expect(await followLink(adapters, url)).toBe(false);
+    expect(adapters.links.openedUrls).toEqual([url]);
+  },
+);
+
+test.each(['intent://scan', 'file:///notes.txt', 'sms:+61491570156'])('refuses %s', async url => {
+  const {adapters} = await renderStore();
+
+  expect(await followLink(adapters, url)).toBe(false);
+  expect(adapters.links.openedUrls).toEqual([]);
+});
