@@ -12,6 +12,7 @@ export default defineConfig({
           hookTimeout: 60_000,
         },
       },
+      {test: {name: 'faults', include: ['e2e/faults/**/*.test.js'], testTimeout: 120_000}},
       {
         test: {
           name: 'e2e',

@@ -12,6 +12,7 @@ export * from './enquiryQueue.js';
 export * from './enums.js';
 export * from './followUps.js';
 export * from './labels.js';
+export * from './leadImports.js';
 export * from './leads.js';
 export * from './money.js';
 export * from './notifications.js';

@@ -7,6 +7,7 @@ import {assertDatabaseIsMigrated} from './database/migrator.js';
 import {startScheduler} from './jobs/scheduler.js';
 import {startSocketServer} from './realtime/socketServer.js';
 import {createScanPool} from './recognition/scanPool.js';
+import {createImportRunner} from './services/import/importRunner.js';
 
 export {loadConfiguration} from './config/configuration.js';
 
@@ -44,6 +45,8 @@ export async function startServer(configuration) {
     const app = createApp(configuration);
     app.locals.scanPool = createScanPool();
     cleanupSteps.push(app.locals.scanPool.close);
+    app.locals.importRunner = createImportRunner();
+    cleanupSteps.push(app.locals.importRunner.close);
     const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
     const socketServer = await startSocketServer(httpServer, configuration);
     cleanupSteps.push(() => drainConnections(httpServer, socketServer));
