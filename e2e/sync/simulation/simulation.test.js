@@ -1,6 +1,6 @@
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 import {testServer, useTestServer} from '../../../server/test/index.js';
-import {startServerProcess} from '../../../server/test/startServerProcess.js';
+import {spawnServer} from '../../../server/test/spawnServer.js';
 import {findViolations, installFieldHistory} from './findViolations.js';
 import {runSimulation} from './runSimulation.js';
 
@@ -14,7 +14,7 @@ beforeAll(async () => {
   // The app logs each simulated storage failure.
   vi.spyOn(console, 'warn').mockReturnValue();
   await installFieldHistory();
-  serverProcess = await startServerProcess(testServer.environment);
+  serverProcess = await spawnServer(testServer.environment);
 });
 
 afterAll(() => serverProcess.stop());
@@ -22,7 +22,7 @@ afterAll(() => serverProcess.stop());
 async function crashServer() {
   const {port} = new URL(serverProcess.url);
   await serverProcess.stop('SIGKILL');
-  serverProcess = await startServerProcess({...testServer.environment, PORT: port});
+  serverProcess = await spawnServer({...testServer.environment, PORT: port});
 }
 
 test.each(SEEDS)(
