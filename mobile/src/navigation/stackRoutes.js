@@ -5,6 +5,7 @@ import {catalogRoutes} from '../features/catalog/routes';
 import {dealRoutes} from '../features/deals/routes';
 import {enquiryQueueRoutes} from '../features/enquiries/routes';
 import {estimateRoutes} from '../features/estimate/routes';
+import {importExportRoutes} from '../features/import-export/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
@@ -42,4 +43,5 @@ export const STACK_ROUTES = [
   ...estimateRoutes,
   ...surveyRoutes,
   ...proposalRoutes,
+  ...importExportRoutes,
 ];
