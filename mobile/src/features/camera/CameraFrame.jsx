@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, IconButton, Row, Text} from '../../design-system';
 import {XIcon} from '../../design-system/icons';
 
-/** A dark screen filled by `background`, with a title bar and `controls` inside the safe area. */
-export function CameraFrame({title, onClose, action, background, controls, children}) {
+/** A dark screen with `children` between a title bar and `controls`. */
+export function CameraFrame({title, onClose, action, controls, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -14,8 +14,7 @@ export function CameraFrame({title, onClose, action, background, controls, child
   return (
     <View style={styles.screen}>
       {isFocused ? <StatusBar barStyle="light-content" /> : null}
-      <View style={StyleSheet.absoluteFill}>{background}</View>
-      <View style={[styles.bar, sideInsets, {paddingTop: insets.top}]}>
+      <View style={[sideInsets, {paddingTop: insets.top}]}>
         <Row style={styles.titleRow}>
           <IconButton variant="overlay" icon={XIcon} label="Close camera" onPress={onClose} />
           <Text
@@ -31,7 +30,7 @@ export function CameraFrame({title, onClose, action, background, controls, child
         </Row>
       </View>
       <View style={styles.middle}>{children}</View>
-      <View style={[styles.bar, sideInsets, {paddingBottom: insets.bottom}]}>
+      <View style={[sideInsets, {paddingBottom: insets.bottom}]}>
         <View style={styles.controls}>{controls}</View>
       </View>
     </View>
@@ -40,10 +39,8 @@ export function CameraFrame({title, onClose, action, background, controls, child
 
 const useStyles = createThemedStyles(({colors, sizes, spacing}) => ({
   screen: {flex: 1, backgroundColor: colors.mediaBackground},
-  bar: {backgroundColor: `${colors.scrim}B3`},
   titleRow: {paddingHorizontal: sizes.gutter, paddingVertical: spacing.md},
   action: {width: sizes.touchTarget},
-  // Taps pass through to the viewfinder, which focuses on them.
-  middle: {flex: 1, pointerEvents: 'none'},
+  middle: {flex: 1, overflow: 'hidden'},
   controls: {width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center', padding: sizes.gutter},
 }));

@@ -27,7 +27,7 @@ export function CameraNotice({status, title, reason, fallback, onRequestAccess, 
       icon: CameraOffIcon,
       tone: 'neutral',
       title: 'No camera found',
-      message: 'This device has no camera that Sunward can use.',
+      message: 'Sunward cannot take photos on this device.',
     },
     failed: {
       icon: CameraOffIcon,

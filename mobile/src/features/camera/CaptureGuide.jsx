@@ -52,8 +52,13 @@ export function CaptureGuide({aspectRatio}) {
   const [size, setSize] = useState(null);
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={event => setSize(event.nativeEvent.layout)}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.guide]}
+      onLayout={event => setSize(event.nativeEvent.layout)}>
       {size ? <GuideDrawing size={size} aspectRatio={aspectRatio} /> : null}
     </View>
   );
 }
+
+// Taps pass through to the camera view, which focuses on them.
+const styles = StyleSheet.create({guide: {pointerEvents: 'none'}});

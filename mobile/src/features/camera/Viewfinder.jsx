@@ -64,8 +64,8 @@ export function Viewfinder({title, hint, guideAspectRatio, fallback, onStored, o
       title={title}
       onClose={onClose}
       action={capabilities?.hasTorch ? torchButton : null}
-      background={cameraView}
       controls={controls}>
+      {cameraView}
       {guideAspectRatio ? <CaptureGuide aspectRatio={guideAspectRatio} /> : null}
     </CameraFrame>
   );

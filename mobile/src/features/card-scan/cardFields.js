@@ -4,9 +4,10 @@ import {getChangedFields} from '../../utils/getChangedFields';
 const MIN_RELIABLE_CONFIDENCE = 0.8;
 
 export const EMPTY_CARD_VALUES = {firstName: '', lastName: '', company: '', phone: '', email: ''};
+const FIELD_NAMES = Object.keys(EMPTY_CARD_VALUES);
 
 /** Each field is optional, since an update needs no name. A new lead also checks the lead rules. */
-export const cardSchema = leadPatchSchema.pick(Object.keys(EMPTY_CARD_VALUES));
+export const cardSchema = leadPatchSchema.pick(FIELD_NAMES);
 
 /** Returns the form's values for a ScanResult. */
 export function toCardValues({name, company, phone, email}, formatPhone) {
@@ -28,6 +29,8 @@ export function isLowConfidence(confidence) {
 
 /** Returns the members of validated `fields` that would change `lead`. An empty one never does. */
 export function getCardUpdates(lead, fields) {
-  const filledFields = Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
+  const filledFields = Object.fromEntries(
+    FIELD_NAMES.filter(name => fields[name]).map(name => [name, fields[name]]),
+  );
   return getChangedFields(lead, filledFields);
 }
