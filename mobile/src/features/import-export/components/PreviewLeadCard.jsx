@@ -1,0 +1,40 @@
+import {LEAD_STATUS_LABELS} from '@sunward/domain';
+import {Avatar, Badge, Card, Row, Stack, Text} from '../../../design-system';
+import {formatDate, formatDateTime} from '../../../utils/formatDate';
+import {formatSystemSize, joinDetails} from '../../../utils/formatText';
+import {useRegionalSettings} from '../../organization/useRegionalSettings';
+
+export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
+  const {formatPhone} = useRegionalSettings();
+  const lines = [
+    joinDetails(lead.company, formatSystemSize(lead.systemSizeKw), LEAD_STATUS_LABELS[lead.status]),
+    joinDetails(lead.phone && formatPhone(lead.phone), lead.email),
+    joinDetails(lead.address, lead.postcode),
+    joinDetails(
+      lead.nextFollowUpAt && `Follow up ${formatDateTime(lead.nextFollowUpAt)}`,
+      lead.createdAt && `Created ${formatDate(lead.createdAt)}`,
+    ),
+    lead.notes,
+  ].filter(Boolean);
+
+  return (
+    <Card padding="compact">
+      <Row gap="md" align="flex-start">
+        <Avatar name={name} size={40} />
+        <Stack gap="xxs" flex={1}>
+          <Row>
+            <Text variant="bodyBold" flex={1}>
+              {name}
+            </Text>
+            <Badge label={`Row ${rowNumber}`} tone="neutral" />
+          </Row>
+          {lines.map((line, index) => (
+            <Text key={index} variant="secondary" numberOfLines={2}>
+              {line}
+            </Text>
+          ))}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import {ImportFileError} from './ImportFileError.js';
+
+export const UNSUPPORTED_FILE_MESSAGE = 'This is not a CSV or Excel (.xlsx) file';
+
+function decodeText(bytes) {
+  const encoding = chardet.detect(bytes);
+  if (!iconv.encodingExists(encoding)) {
+    throw new ImportFileError('The text cannot be read. Save the file as “CSV UTF-8”.');
+  }
+  return iconv.decode(bytes, encoding);
+}
+
+/** Returns the rows of the delimited text in `bytes`, including the empty ones. */
+export function readCsv(bytes) {
+  const text = decodeText(bytes);
+  if (text.includes('\0')) throw new ImportFileError(UNSUPPORTED_FILE_MESSAGE);
+  // Empty rows mislead the parser's choice of delimiter, but the row numbers must count them.
+  const {delimiter} = Papa.parse(text, {preview: 1, skipEmptyLines: 'greedy'}).meta;
+  const {data, errors} = Papa.parse(text, {delimiter});
+  if (errors.length > 0) {
+    throw new ImportFileError(
+      `Row ${errors[0].row + 1} has a quotation mark (") without its pair. Remove it, or save the file again from a spreadsheet.`,
+    );
+  }
+  return data;
+}

@@ -1,0 +1,80 @@
+import {getColumnMappingError} from '@sunward/domain';
+import {suggestColumnMapping} from './file/headerFields.js';
+import {ImportFileError} from './file/ImportFileError.js';
+import {readTable} from './file/readTable.js';
+import {formatExcerpt} from './rows/CellError.js';
+import {resolveColumnConvention} from './rows/columnConventions.js';
+import {readLeadRow} from './rows/readLeadRow.js';
+import {getRegionalFormats} from './rows/regionalFormats.js';
+
+const SAMPLE_VALUE_COUNT = 3;
+const PREVIEW_ROW_COUNT = 5;
+
+function describeColumn({headers, rows}, index) {
+  const values = rows.map(row => row.cells[index] ?? '').filter(cell => cell !== '');
+  return {
+    index,
+    header: formatExcerpt(headers[index]),
+    valueCount: values.length,
+    sampleValues: values.slice(0, SAMPLE_VALUE_COUNT).map(formatExcerpt),
+  };
+}
+
+/** Resolves with the file's `summary`, as a preview shows it, and its `rows` with their `layout`. */
+async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZone}) {
+  const table = await readTable(bytes);
+  const {rows, headers, maxCellCount, ...origin} = table;
+  if (chosenMapping && chosenMapping.length !== headers.length) {
+    throw new ImportFileError(`Send one entry for each of the file’s ${headers.length} columns`, {
+      fieldName: 'columnMapping',
+    });
+  }
+  const columns = headers.map((_header, index) => describeColumn(table, index));
+  const columnMapping = chosenMapping ?? suggestColumnMapping(columns);
+  const regionalFormats = getRegionalFormats(region);
+  const {monthsByName} = regionalFormats;
+  const mappedColumns = columns
+    .map(({index, header}) => ({index, header, field: columnMapping[index]}))
+    .filter(column => column.field)
+    .map(column => {
+      const {options, rule} = resolveColumnConvention(rows, column, regionalFormats);
+      return {...column, rule, options: {region, timeZone, monthsByName, ...options}};
+    });
+
+  const summary = {
+    ...origin,
+    rowCount: rows.length,
+    columns,
+    columnMapping,
+    skippedColumns: columns
+      .filter(({index, valueCount}) => valueCount > 0 && !columnMapping[index])
+      .map(column => column.header),
+    readingRules: mappedColumns
+      .filter(column => column.rule)
+      .map(({header, rule}) => ({header, rule})),
+  };
+  return {
+    summary,
+    rows,
+    layout: {columns: mappedColumns, headerCount: headers.length, maxCellCount},
+  };
+}
+
+/** Resolves with the summary of the file `bytes` and the results of its first rows. */
+export async function previewLeadFile(bytes, options) {
+  const {summary, rows, layout} = await analyzeFile(bytes, options);
+  return {...summary, rows: rows.slice(0, PREVIEW_ROW_COUNT).map(row => readLeadRow(row, layout))};
+}
+
+/** Resolves with the summary of the file `bytes` and the results of all its rows. */
+export async function readLeadFile(bytes, options) {
+  const {summary, rows, layout} = await analyzeFile(bytes, options);
+  const mappingError = getColumnMappingError(summary.columnMapping);
+  if (mappingError) {
+    const headers = formatExcerpt(summary.columns.map(column => column.header).join(', '));
+    throw new ImportFileError(`${mappingError}. The file’s columns are: ${headers}`, {
+      fieldName: 'columnMapping',
+    });
+  }
+  return {...summary, rows: rows.map(row => readLeadRow(row, layout))};
+}
