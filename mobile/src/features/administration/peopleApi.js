@@ -1,4 +1,5 @@
 import {remoteApi} from '../../api/remoteApi';
+import {compareText} from '../../utils/compareText';
 
 function defineUserMutation(builder, method, pathSuffix = '') {
   return builder.mutation({
@@ -11,7 +12,8 @@ const peopleApi = remoteApi.enhanceEndpoints({addTagTypes: ['People']}).injectEn
   endpoints: builder => ({
     listPeople: builder.query({
       query: () => ({url: '/admin/users'}),
-      transformResponse: page => page.items,
+      transformResponse: page =>
+        page.items.sort((left, right) => compareText(left.name, right.name)),
       providesTags: ['People'],
     }),
     getPerson: builder.query({

@@ -10,7 +10,7 @@ import {
 } from '../../../design-system';
 import {PlusIcon} from '../../../design-system/icons';
 import {formatCount} from '../../../utils/formatText';
-import {useQueryRefresh} from '../useQueryRefresh';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {ConnectionBanner} from './ConnectionBanner';
 import {NoMatches} from './NoMatches';
 import {QueryPlaceholder} from './QueryPlaceholder';
@@ -29,13 +29,13 @@ export function CatalogListScreen({
 }) {
   const navigation = useNavigation();
   const {isTablet} = useLayout();
-  const refreshProps = useQueryRefresh(query);
+  const refreshProps = useQueryRefresh(query.refetch);
   const [searchText, setSearchText] = useState('');
   const items = query.data ?? [];
   const hasItems = items.length > 0;
 
   function renderEmptyState() {
-    if (!query.data) return <QueryPlaceholder query={query} />;
+    if (!query.data) return <QueryPlaceholder subject={`your ${noun}s`} query={query} />;
     if (hasItems) return <NoMatches onClear={() => setSearchText('')} />;
     return (
       <EmptyState

@@ -18,7 +18,7 @@ export function FormPlaceholder({title, query, onBack}) {
 
   return (
     <Screen title={title} width="narrow" onBack={onBack}>
-      <QueryPlaceholder query={query} skeleton={skeleton} />
+      <QueryPlaceholder subject="this form" query={query} skeleton={skeleton} />
     </Screen>
   );
 }

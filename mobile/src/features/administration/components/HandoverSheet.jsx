@@ -24,7 +24,7 @@ const NOBODY_OPTION = {
 
 function SuccessorChoices({person, successorId, onChange}) {
   const peopleQuery = useListPeopleQuery();
-  if (!peopleQuery.data) return <QueryPlaceholder query={peopleQuery} />;
+  if (!peopleQuery.data) return <QueryPlaceholder subject="their team" query={peopleQuery} />;
   const options = [...listSuccessorOptions(peopleQuery.data, person), NOBODY_OPTION];
 
   return (

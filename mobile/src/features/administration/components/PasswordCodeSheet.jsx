@@ -42,7 +42,7 @@ export function PasswordCodeSheet({person, passwordCode, isOpen, onClose}) {
         </Text>
       </Card>
       <Text color="textSecondary">{steps}</Text>
-      <Text variant="secondary">The code is shown only now. You can issue a new one any time.</Text>
+      <Text variant="secondary">You cannot see this code again later.</Text>
     </Sheet>
   );
 }

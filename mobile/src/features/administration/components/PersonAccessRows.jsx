@@ -1,4 +1,3 @@
-import {PASSWORD_CODE_LIFETIME_HOURS} from '@sunward/domain';
 import {useState} from 'react';
 import {ConfirmationSheet, MenuRow, RowGroup, Spinner} from '../../../design-system';
 import {KeyRoundIcon, LogOutIcon} from '../../../design-system/icons';
@@ -12,10 +11,7 @@ function describePasswordCode({passwordCodeExpiresAt, hasPassword}) {
   if (passwordCodeExpiresAt) {
     return `Replaces the code that expires ${formatDateTime(passwordCodeExpiresAt)}`;
   }
-  const purpose = hasPassword
-    ? 'For a forgotten password'
-    : 'They need one for their first sign-in';
-  return `${purpose}. Lasts ${PASSWORD_CODE_LIFETIME_HOURS} hours.`;
+  return hasPassword ? 'For a forgotten password' : 'They need one for their first sign-in';
 }
 
 export function PersonAccessRows({person}) {

@@ -14,8 +14,8 @@ import {
 } from '../../../design-system';
 import {HandshakeIcon, PencilIcon, UsersIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useGetPersonQuery} from '../peopleApi';
-import {useQueryRefresh} from '../useQueryRefresh';
 import {ConnectionBanner} from './ConnectionBanner';
 import {PersonAccessRows} from './PersonAccessRows';
 import {PersonBadges} from './PersonBadges';
@@ -26,13 +26,17 @@ import {QueryPlaceholder} from './QueryPlaceholder';
 export function PersonDetail({userId, onBack}) {
   const navigation = useNavigation();
   const personQuery = useGetPersonQuery(userId);
-  const refreshProps = useQueryRefresh(personQuery);
+  const refreshProps = useQueryRefresh(personQuery.refetch);
   const person = personQuery.currentData;
 
   if (!person) {
     return (
       <Screen title="Account" width="narrow" onBack={onBack}>
-        <QueryPlaceholder query={personQuery} skeleton={<ListSkeleton rowCount={3} />} />
+        <QueryPlaceholder
+          subject="this account"
+          query={personQuery}
+          skeleton={<ListSkeleton rowCount={3} />}
+        />
       </Screen>
     );
   }

@@ -1,11 +1,24 @@
 import {MAX_SPEC_COUNT} from '@sunward/domain';
 import {useFieldArray} from 'react-hook-form';
-import {Button, Card, Field, FormTextField, Grid, Row, Section, Text} from '../../../design-system';
+import {
+  Button,
+  Card,
+  Field,
+  FormTextField,
+  Row,
+  Section,
+  Stack,
+  Text,
+  useLayout,
+} from '../../../design-system';
 import {PlusIcon} from '../../../design-system/icons';
 import {ItemOrderButtons} from './ItemOrderButtons';
 
 export function ProductSpecsField({form}) {
   const {control} = form;
+  const {isCompact, isLargeText} = useLayout();
+  const isStacked = isCompact || isLargeText;
+  const FieldGroup = isStacked ? Stack : Row;
   const {fields: rows, append, move, remove} = useFieldArray({control, name: 'specRows'});
 
   return (
@@ -22,12 +35,13 @@ export function ProductSpecsField({form}) {
               onRemove={() => remove(index)}
             />
           </Row>
-          <Grid gap="sm">
+          <FieldGroup gap="sm" align={isStacked ? undefined : 'flex-start'}>
             <FormTextField
               control={control}
               name={`specRows.${index}.name`}
               aria-label={`Spec ${index + 1} name`}
               placeholder="Name"
+              flex={isStacked ? undefined : 2}
               onNext={() => form.setFocus(`specRows.${index}.value`)}
             />
             <FormTextField
@@ -35,8 +49,9 @@ export function ProductSpecsField({form}) {
               name={`specRows.${index}.value`}
               aria-label={`Spec ${index + 1} value`}
               placeholder="Value"
+              flex={isStacked ? undefined : 3}
             />
-          </Grid>
+          </FieldGroup>
         </Card>
       ))}
       <Field hint="Such as Power, 440 W. The first two appear on the product’s card.">

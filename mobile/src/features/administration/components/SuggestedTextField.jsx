@@ -6,7 +6,7 @@ export function SuggestedTextField({control, name, suggestions, ...textFieldProp
   const {field} = useController({control, name});
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <FormTextField control={control} name={name} {...textFieldProps} />
       {suggestions.length > 0 ? (
         <ChipRow>

@@ -17,13 +17,13 @@ const ROWS_BY_SECTION = {
   Company: [
     {
       title: 'People',
-      subtitle: 'Accounts, roles, teams and password codes',
+      subtitle: 'Roles, teams and password codes',
       icon: UsersIcon,
       route: ROUTES.people,
     },
     {
       title: 'Organisation',
-      subtitle: 'Name, region, currency, store and support',
+      subtitle: 'Name, region, currency and links',
       icon: BuildingIcon,
       route: ROUTES.organizationForm,
     },

@@ -11,6 +11,7 @@ import {
 import {UserIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatCount, joinDetails} from '../../../utils/formatText';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {ConnectionBanner} from '../components/ConnectionBanner';
 import {NoMatches} from '../components/NoMatches';
 import {PersonDetail} from '../components/PersonDetail';
@@ -18,7 +19,6 @@ import {PersonRow} from '../components/PersonRow';
 import {QueryPlaceholder} from '../components/QueryPlaceholder';
 import {filterPeople, listTeamNames} from '../people';
 import {useListPeopleQuery} from '../peopleApi';
-import {useQueryRefresh} from '../useQueryRefresh';
 
 function describePeople(people) {
   return joinDetails(
@@ -31,7 +31,7 @@ function describePeople(people) {
 export function PeopleScreen({navigation, route}) {
   const {isTablet} = useLayout();
   const peopleQuery = useListPeopleQuery();
-  const refreshProps = useQueryRefresh(peopleQuery);
+  const refreshProps = useQueryRefresh(peopleQuery.refetch);
   const [searchText, setSearchText] = useState('');
   const people = peopleQuery.data;
   const openUserId = isTablet ? (route.params?.userId ?? people?.[0]?.id) : undefined;
@@ -70,7 +70,7 @@ export function PeopleScreen({navigation, route}) {
           people ? (
             <NoMatches onClear={() => setSearchText('')} />
           ) : (
-            <QueryPlaceholder query={peopleQuery} />
+            <QueryPlaceholder subject="your people" query={peopleQuery} />
           )
         }
         {...refreshProps}

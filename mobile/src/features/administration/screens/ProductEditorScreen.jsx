@@ -5,6 +5,7 @@ import {v4 as createUuid} from 'uuid';
 import {Button, FormScreen, FormTextField, showToast} from '../../../design-system';
 import {getChangedFields} from '../../../utils/getChangedFields';
 import {useProducts} from '../../catalog/api';
+import {AmountField} from '../../forms/AmountField';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
@@ -32,7 +33,7 @@ function toProductFields({specRows, ...fields}) {
 }
 
 function ProductEditor({navigation, title, product}) {
-  const {currency, formatMoneyInput} = useRegionalSettings();
+  const {formatMoneyInput} = useRegionalSettings();
   const {data: products = []} = useProducts();
   const price = useSelector(state => selectProductPrice(state, product?.id));
   const [baseProduct] = useState(() => ({
@@ -87,13 +88,11 @@ function ProductEditor({navigation, title, product}) {
         suggestions={listProductCategories(products)}
         onNext={() => form.setFocus('price')}
       />
-      <FormTextField
+      <AmountField
         control={control}
         name="price"
         label="Price before tax"
         hint="Optional. Used in proposals; visitors never see it."
-        suffix={currency}
-        inputMode="decimal"
       />
       <FormTextField control={control} name="description" label="Description" multiline />
       <ProductImagesField form={form} upload={imageUpload} />

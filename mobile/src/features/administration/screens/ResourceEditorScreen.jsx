@@ -82,7 +82,7 @@ export function ResourceEditorScreen({navigation, route}) {
           icon={GlobeIcon}
           tone="success"
           title="Public"
-          subtitle="Visitors can open it without signing in."
+          subtitle="Visitors can open it too."
         />
       </RowGroup>
       <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges || upload.isUploading} />

@@ -6,7 +6,7 @@ import {ArchiveRestoreIcon} from '../../../design-system/icons';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {ConnectionBanner} from '../../administration/components/ConnectionBanner';
 import {QueryPlaceholder} from '../../administration/components/QueryPlaceholder';
-import {useQueryRefresh} from '../../administration/useQueryRefresh';
+import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useListDeletedLeadsQuery} from '../api';
 import {DeletedLeadRow} from '../components/DeletedLeadRow';
 
@@ -34,7 +34,7 @@ function renderLead({item: lead}) {
 export function RecentlyDeletedScreen({navigation}) {
   const {isTablet} = useLayout();
   const leadsQuery = useListDeletedLeadsQuery();
-  const refreshProps = useQueryRefresh(leadsQuery);
+  const refreshProps = useQueryRefresh(leadsQuery.refetch);
   useRefetchAfterDeletion(leadsQuery);
 
   const emptyState = leadsQuery.data ? (
@@ -44,7 +44,7 @@ export function RecentlyDeletedScreen({navigation}) {
       message="A lead that you delete waits here with its deals and history, in case you need it back."
     />
   ) : (
-    <QueryPlaceholder query={leadsQuery} />
+    <QueryPlaceholder subject="deleted leads" query={leadsQuery} />
   );
 
   return (

@@ -1,0 +1,84 @@
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {renderWithProviders} from '../../../test/renderWithProviders';
+import {ProductEditorScreen} from './screens/ProductEditorScreen';
+import {ResourceEditorScreen} from './screens/ResourceEditorScreen';
+
+const PRODUCT = {
+  id: 'aurora',
+  name: 'Aurora 440 W',
+  category: 'Panels',
+  description: '',
+  specs: {Power: '440 W', Weight: '21 kg'},
+  imagePaths: [],
+  videoUrls: [],
+};
+
+function renderProductEditor(routes) {
+  return renderWithProviders(ProductEditorScreen, {
+    params: {productId: 'aurora'},
+    routes: {'GET /products': {items: [PRODUCT]}, 'GET /products/aurora': PRODUCT, ...routes},
+  });
+}
+
+const press = async name => userEvent.press(await screen.findByRole('button', {name}));
+const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function waitForPatch(api) {
+  return waitFor(() => api.requests.find(request => request.method === 'PATCH').body);
+}
+
+test('a moved spec is saved in its new position', async () => {
+  const {api} = await renderProductEditor({'PATCH /admin/products/aurora': PRODUCT});
+  await press('Move spec 2 up');
+
+  await press('Save product');
+
+  expect(Object.keys((await waitForPatch(api)).specs)).toEqual(['Weight', 'Power']);
+});
+
+test('a typed price is sent alone, in minor units', async () => {
+  const {api} = await renderProductEditor({'PATCH /admin/products/aurora': PRODUCT});
+  await fill('Price before tax', '289.50');
+
+  await press('Save product');
+
+  expect(await waitForPatch(api)).toEqual({price: 28950});
+});
+
+test('a repeated spec name is refused beside its field', async () => {
+  await renderProductEditor();
+  await fill('Spec 2 name', 'Power');
+
+  await press('Save product');
+
+  expect(await screen.findByText('Another spec has this name')).toBeOnTheScreen();
+});
+
+test('a save without a connection keeps what was typed', async () => {
+  await renderProductEditor();
+  await fill('Name', 'Aurora 450 W');
+
+  await press('Save product');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aurora 450 W');
+});
+
+test('a file over the limit is refused before any upload', async () => {
+  const {adapters, api} = await renderWithProviders(ResourceEditorScreen);
+  adapters.documentPicker.setNextFile(new File([new Uint8Array(31 * 1024 * 1024)], 'big.pdf'));
+
+  await press('Upload a file');
+
+  expect(await screen.findByText('big.pdf is too large. Use PDF, under 30 MB.')).toBeOnTheScreen();
+  expect(api.requests.filter(request => request.method === 'POST')).toEqual([]);
+});
+
+test('a resource link must be http(s)', async () => {
+  await renderWithProviders(ResourceEditorScreen);
+  await fill('Or a link', 'ftp://example.com/guide.pdf');
+
+  await press('Save resource');
+
+  expect(await screen.findByText(/link that starts with https:/)).toBeOnTheScreen();
+});
