@@ -12,7 +12,7 @@ import {
 export const CALL_OUTCOME_LABELS = {
   reached: 'Reached',
   no_answer: 'No answer',
-  voicemail: 'Left voicemail',
+  voicemail: 'Voicemail',
   wrong_number: 'Wrong number',
 };
 

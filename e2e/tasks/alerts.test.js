@@ -94,3 +94,31 @@ test('a password change signs the other device out', async () => {
   await expect(app.getByText('Password changed')).toBeVisible();
   await expect(otherApp.getByText('You were signed out. Sign in again to continue.')).toBeVisible();
 });
+
+test('signing out from Settings removes the displayed alerts', async () => {
+  const app = await openApp({user: await createUser()});
+  await app.openTab('More');
+  await app.press(/^Settings/);
+  await app.withAdapters(({pushService}) => pushService.emitAlert({recordType: 'lead'}));
+  await expect.poll(() => listAlerts(app)).toHaveLength(1);
+
+  await app.press('Sign out');
+  await app.press('Yes, sign out');
+
+  await expect(app.getByRole('button', {name: 'Sign in'})).toBeVisible();
+  await expect.poll(() => listAlerts(app)).toEqual([]);
+});
+
+test('a summary alert returns from a stacked screen to the list of leads', async () => {
+  const rep = await createUser();
+  await createLead({owner: rep});
+  const app = await openApp({user: rep});
+  await app.press(/^Notifications/);
+  await app.waitForText('No notifications yet');
+
+  await app.withAdapters(({pushService}) =>
+    pushService.emitOpen({recordType: 'lead', recordId: null}),
+  );
+
+  await expect(app.getByText('Ann Park')).toBeVisible();
+});

@@ -1,7 +1,8 @@
 import {selectHasSynced} from '../../sync/recordSelectors';
+import {selectCurrentUser} from '../../sync/sessionSlice';
 import {isSameValue} from '../../utils/getChangedFields';
 import {queueNotificationTask} from '../notifications/notificationQueue';
-import {planReminders, selectOwnFollowUps} from './reminderPlan';
+import {planReminders, selectLeadsByFollowUp} from './reminderPlan';
 
 /**
  * Brings the system's scheduled reminders in line with the cached leads, touching only those that
@@ -16,7 +17,8 @@ export function reconcileReminders({shouldRescheduleAll = false} = {}) {
 
     const scheduledReminders = await localNotifications.listScheduled();
     const reminders = planReminders({
-      followUps: selectOwnFollowUps(state),
+      sortedLeads: selectLeadsByFollowUp(state),
+      userId: selectCurrentUser(state).id,
       scheduledReminders,
       now: new Date(),
       isExact: await localNotifications.canScheduleExactAlarms(),

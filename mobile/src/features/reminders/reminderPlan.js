@@ -1,23 +1,19 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {getLeadName} from '@sunward/domain';
-import {selectCurrentUser} from '../../sync/sessionSlice';
+import {createSortedRecordsSelector} from '../../sync/recordSelectors';
 import {joinDetails} from '../../utils/formatText';
-import {selectLeads} from '../leads/leadSelectors';
 
 // Android holds at most 50 scheduled notifications, and iOS 64.
 const MAX_REMINDER_COUNT = 48;
 
 function compareFollowUps(left, right) {
-  if (left.nextFollowUpAt === right.nextFollowUpAt) return left.id < right.id ? -1 : 1;
-  return left.nextFollowUpAt < right.nextFollowUpAt ? -1 : 1;
+  const [leftTime, rightTime] = [left.nextFollowUpAt, right.nextFollowUpAt];
+  if (leftTime === rightTime) return 0;
+  if (!leftTime || !rightTime) return leftTime ? -1 : 1;
+  return leftTime < rightTime ? -1 : 1;
 }
 
-/** Returns the user's own leads that have a follow-up, earliest first. */
-export const selectOwnFollowUps = createSelector(
-  [selectLeads, state => selectCurrentUser(state).id],
-  (leads, userId) =>
-    leads.filter(lead => lead.nextFollowUpAt && lead.ownerId === userId).sort(compareFollowUps),
-);
+/** Returns every lead, earliest follow-up first and those without one last. */
+export const selectLeadsByFollowUp = createSortedRecordsSelector('leads', compareFollowUps);
 
 function buildReminder(lead, isExact) {
   const {id, ownerId, phone, company, address, nextFollowUpAt} = lead;
@@ -33,19 +29,23 @@ function buildReminder(lead, isExact) {
 }
 
 /**
- * Returns the reminders that the system should hold for the sorted `followUps`. One that is past
- * due stays while it is among `scheduledReminders`, since an inexact alarm can fire late.
+ * Returns the reminders that the system should hold for those of `sortedLeads` that `userId` owns.
+ * One that is past due stays while it is among `scheduledReminders`: an inexact alarm can be late.
  */
-export function planReminders({followUps, scheduledReminders, now, isExact}) {
+export function planReminders({sortedLeads, userId, scheduledReminders, now, isExact}) {
   const nowText = now.toISOString();
-  const timestampsByLeadId = new Map(
-    scheduledReminders.map(({data, timestamp}) => [data.recordId, timestamp]),
+  const scheduledTimesByLeadId = new Map(
+    scheduledReminders.map(({data, timestamp}) => [
+      data.recordId,
+      new Date(timestamp).toISOString(),
+    ]),
   );
-  const isAwaited = ({id, nextFollowUpAt}) =>
-    nextFollowUpAt > nowText ||
-    (timestampsByLeadId.has(id) && timestampsByLeadId.get(id) === Date.parse(nextFollowUpAt));
-  return followUps
-    .filter(isAwaited)
-    .slice(0, MAX_REMINDER_COUNT)
-    .map(lead => buildReminder(lead, isExact));
+  const reminders = [];
+  for (const lead of sortedLeads) {
+    const {id, ownerId, nextFollowUpAt} = lead;
+    if (!nextFollowUpAt || reminders.length === MAX_REMINDER_COUNT) break;
+    const isPending = nextFollowUpAt > nowText || nextFollowUpAt === scheduledTimesByLeadId.get(id);
+    if (ownerId === userId && isPending) reminders.push(buildReminder(lead, isExact));
+  }
+  return reminders;
 }

@@ -61,12 +61,12 @@ test('marks a new lead contacted and sets its follow-up in two taps', async () =
 test('logs the outcome and the note as a call', async () => {
   const {store} = await returnFromCall();
 
-  chooseOption('Left voicemail');
+  chooseOption('Voicemail');
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Try the office');
   await saveCall();
 
   expect(selectRecords(store.getState(), 'activities')).toMatchObject([
-    {type: 'call', text: 'Left voicemail – Try the office'},
+    {type: 'call', text: 'Voicemail – Try the office'},
   ]);
 });
 

@@ -93,7 +93,12 @@ export function CallOutcomeSheet({lead}) {
       }>
       <SubmitError form={form} />
       <FormChoiceField control={control} name="outcome" label="Outcome" options={OUTCOME_OPTIONS} />
-      <FormTextField control={control} name="note" label="Note (optional)" multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="What did you agree?"
+      />
       <Stack gap="xs">
         <FormDateField
           control={control}

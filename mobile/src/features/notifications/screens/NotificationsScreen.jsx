@@ -83,7 +83,7 @@ export function NotificationsScreen({navigation}) {
     <EmptyState
       icon={BellIcon}
       title="No notifications yet"
-      message="New leads and changes to your deals appear here."
+      message="New leads and deal updates appear here."
       actionLabel="Choose your alerts"
       onAction={() => navigation.navigate(ROUTES.settings)}
     />

@@ -32,7 +32,7 @@ export function AlertSettings() {
           icon={HandshakeIcon}
           tone="info"
           title="Deal updates"
-          subtitle={isManager ? 'Your deals, and team wins and losses' : 'Changes by someone else'}
+          subtitle={isManager ? 'Your deals, wins and losses' : 'Changes by someone else'}
         />
         {isAndroid ? (
           <SwitchRow

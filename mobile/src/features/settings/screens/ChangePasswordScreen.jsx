@@ -48,7 +48,7 @@ export function ChangePasswordScreen({navigation}) {
       />
       <Banner
         icon={SmartphoneIcon}
-        message="You stay signed in here. Your other devices are signed out."
+        message="Saving signs you out on your other devices. You stay signed in here."
       />
       <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
     </FormScreen>
