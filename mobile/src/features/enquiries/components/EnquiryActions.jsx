@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, OptionPickerSheet, Row, Stack, Text, useLayout} from '../../../design-system';
-import {RotateCcwIcon, UserPlusIcon} from '../../../design-system/icons';
+import {Button, Grid, OptionPickerSheet, Text} from '../../../design-system';
+import {RotateCcwIcon} from '../../../design-system/icons';
 import {selectIsConnected} from '../../../sync/connectionSlice';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {useOwnerOptions} from '../../team/useOwnerOptions';
@@ -9,7 +9,6 @@ import {convertEnquiry, updateEnquiryStatus} from '../enquiryChanges';
 
 /** The footer of an open or closed enquiry. */
 export function EnquiryActions({enquiry: {id, name, status}}) {
-  const {isLargeText} = useLayout();
   const saveAction = useSaveAction();
   const ownerOptions = useOwnerOptions();
   const isConnected = useSelector(selectIsConnected);
@@ -32,7 +31,6 @@ export function EnquiryActions({enquiry: {id, name, status}}) {
     return {isLoading, isDisabled: !isConnected || (pendingStatus !== null && !isLoading)};
   }
 
-  const ButtonGroup = isLargeText ? Stack : Row;
   return (
     <>
       {isConnected ? null : (
@@ -49,24 +47,21 @@ export function EnquiryActions({enquiry: {id, name, status}}) {
           onPress={() => saveChange('open', updateEnquiryStatus(id, 'open'), 'Enquiry reopened')}
         />
       ) : (
-        <ButtonGroup gap="sm">
+        <Grid gap="sm">
           <Button
             variant="outline"
-            label="Close"
-            aria-label="Close enquiry"
+            label="Close enquiry"
             {...getButtonState('closed')}
             onPress={() =>
               saveChange('closed', updateEnquiryStatus(id, 'closed'), 'Enquiry closed')
             }
           />
           <Button
-            flex={isLargeText ? undefined : 1}
-            icon={UserPlusIcon}
             label="Convert to lead"
             {...getButtonState('converted')}
             onPress={() => setIsPickingOwner(true)}
           />
-        </ButtonGroup>
+        </Grid>
       )}
       <OptionPickerSheet
         isOpen={isPickingOwner}

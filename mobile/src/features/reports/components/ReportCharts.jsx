@@ -67,7 +67,7 @@ export function ReportCharts({report}) {
           formatValue={formatAmount}
         />
         <Text variant="caption">
-          {`${formatAmount(report.openValue)} in ${formatCount(openCount, 'open deal')}, whenever they began`}
+          {`${formatAmount(report.openValue)} in ${formatCount(openCount, 'deal')} open now`}
         </Text>
       </ChartCard>
       <ChartCard

@@ -44,11 +44,11 @@ export function ReportTiles({report}) {
         label="Won versus lost"
         value={
           <>
-            {formatInteger(wonCount)}
+            {`${formatInteger(wonCount)} `}
             <Text variant="label" color="textSecondary">
-              {' to '}
+              to
             </Text>
-            {formatInteger(lostCount)}
+            {` ${formatInteger(lostCount)}`}
           </>
         }>
         <RatioBar

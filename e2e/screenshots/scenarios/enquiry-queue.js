@@ -1,0 +1,82 @@
+import {Enquiry} from '../../../server/src/models/index.js';
+
+async function openQueue(app) {
+  await app.openTab('More');
+  await app.press(/^Enquiries/);
+}
+
+async function openEnquiry(app, name) {
+  await openQueue(app);
+  await app.getByText(name).first().click();
+  await app.getByRole('heading', {name}).waitFor();
+}
+
+export const scenarios = [
+  {name: 'queue-dashboard', run: app => app.waitForText('4 enquiries waiting')},
+  {
+    name: 'queue-open',
+    async run(app) {
+      await openQueue(app);
+      await app.waitForText('Already a lead');
+    },
+  },
+  {name: 'queue-detail', run: app => openEnquiry(app, 'Hannah Brooks')},
+  {name: 'queue-existing-lead', run: app => openEnquiry(app, 'Tom Whelan')},
+  {
+    name: 'queue-owner-picker',
+    async run(app) {
+      await openEnquiry(app, 'Hannah Brooks');
+      await app.press('Convert to lead');
+      await app.waitForText('Who takes this lead?');
+    },
+  },
+  {
+    name: 'queue-converted',
+    async run(app) {
+      await openEnquiry(app, 'Hannah Brooks');
+      await app.press('Convert to lead');
+      await app.press(/^Mia Chen/);
+      await app.waitForText('Assigned to Mia Chen');
+    },
+  },
+  {
+    name: 'queue-closed',
+    async run(app) {
+      await openEnquiry(app, 'Leo Tanaka');
+      await app.press('Close enquiry');
+      await app.waitForText('Reopen enquiry');
+    },
+  },
+  {
+    name: 'queue-empty',
+    async run(app) {
+      await Enquiry.destroy({where: {status: 'open'}});
+      await openQueue(app);
+      await app.waitForText('No one is waiting');
+    },
+  },
+  {
+    name: 'queue-loading',
+    async run(app) {
+      const rule = app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/enquiries'});
+      await openQueue(app);
+      await rule.waitUntilApplied();
+    },
+  },
+  {
+    name: 'queue-error',
+    async run(app) {
+      app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/enquiries'});
+      await openQueue(app);
+      await app.waitForText('Could not load the enquiries');
+    },
+  },
+  {
+    name: 'queue-offline',
+    async run(app) {
+      await openEnquiry(app, 'Hannah Brooks');
+      await app.setOffline(true);
+      await app.waitForText(/^Last updated/);
+    },
+  },
+].map(scenario => ({...scenario, login: 'manager'}));
