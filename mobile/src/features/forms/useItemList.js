@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
+import {isSameValue} from '../../utils/getChangedFields';
 
 /**
  * Edits the array `name` of a form one item at a time. `editItem(item, index)` opens the
@@ -11,6 +12,9 @@ export function useItemList({control, name}) {
   const [isOpen, setIsOpen] = useState(false);
   const items = field.value;
   const isNewItem = selection?.index === undefined;
+  // A sync can replace the list under an open sheet. The edit must then not hit a different item.
+  const isSelectedItem = (item, index) =>
+    index === selection.index && isSameValue(item, selection.item);
 
   function editItem(item, index) {
     setSelection({item, index});
@@ -24,14 +28,14 @@ export function useItemList({control, name}) {
 
   function saveItem(savedItem) {
     changeItems(
-      isNewItem
-        ? [...items, savedItem]
-        : items.map((item, index) => (index === selection.index ? savedItem : item)),
+      items.some(isSelectedItem)
+        ? items.map((item, index) => (isSelectedItem(item, index) ? savedItem : item))
+        : [...items, savedItem],
     );
   }
 
   function removeItem() {
-    changeItems(items.filter((_item, index) => index !== selection.index));
+    changeItems(items.filter((item, index) => !isSelectedItem(item, index)));
   }
 
   return {

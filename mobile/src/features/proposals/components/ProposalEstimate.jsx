@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {ConfirmationSheet, IconButton, MenuRow, RowGroup} from '../../../design-system';
 import {CalculatorIcon, TrashIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
-import {formatSystemSize, joinDetails} from '../../../utils/formatText';
+import {formatSystemSize} from '../../../utils/formatText';
 import {useEstimatedMoney} from '../../estimate/formatEstimate';
 import {selectHasSolarRegion} from '../../estimate/solarSettings';
 import {useSaveAction} from '../../forms/useSaveAction';
@@ -22,10 +22,10 @@ export function ProposalEstimate({deal, proposal, draft}) {
 
   function describeEstimate() {
     const {annualSavings, paybackYears} = projectProposalSavings(draft);
-    return joinDetails(
-      `Saves about ${formatEstimatedMoney(annualSavings)} a year`,
-      draft.lines.length > 0 && `Payback: ${formatPayback(paybackYears)}`,
-    );
+    const savingText = `Saves about ${formatEstimatedMoney(annualSavings)} a year`;
+    return draft.lines.length > 0
+      ? `${savingText}\nPayback: ${formatPayback(paybackYears)}`
+      : savingText;
   }
 
   if (!estimate && !hasRegion) return null;

@@ -68,9 +68,7 @@ export function SitePhotos({deal}) {
     <Section title="Photos">
       {photos.length < MAX_SITE_PHOTO_COUNT ? (
         <>
-          <Text variant="secondary">
-            Choose what to photograph. Photos wait here without signal.
-          </Text>
+          <Text variant="secondary">Choose what to photograph. No signal needed.</Text>
           <CaptureButtons deal={deal} />
         </>
       ) : (

@@ -1,0 +1,76 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildDeal, buildLead} from '../../../../test/builders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {buildProposal, buildSolarSettings} from '../../../../test/solarBuilders';
+import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {pageReceived} from '../../../sync/syncActions';
+import {ProposalScreen} from './ProposalScreen';
+
+async function renderProposal(values) {
+  const lead = buildLead();
+  const deal = buildDeal({lead});
+  const proposal = buildProposal({deal, ...values});
+  const {store} = await renderWithProviders(ProposalScreen, {
+    params: {dealId: deal.id},
+    records: {leads: [lead], deals: [deal], proposals: [proposal]},
+    routes: {'GET /solar-settings': buildSolarSettings()},
+  });
+
+  async function receiveChange(fields) {
+    const changes = {proposals: [{...proposal, ...fields, updatedAt: '2999-01-01T00:00:00.000Z'}]};
+    await act(async () =>
+      store.dispatch(pageReceived({changes, cursor: 'next', receivedAt: null})),
+    );
+  }
+
+  async function saveForm() {
+    fireEvent.press(await screen.findByRole('button', {name: 'Save proposal'}));
+    await waitFor(() => expect(selectOutboxEntries(store.getState())).toHaveLength(1));
+    return selectOutboxEntries(store.getState())[0];
+  }
+
+  return {proposal, receiveChange, saveForm};
+}
+
+test('queues only the edited field', async () => {
+  const {saveForm} = await renderProposal();
+
+  fireEvent.changeText(screen.getByLabelText('Discount'), '50.25');
+
+  expect((await saveForm()).fields).toEqual({discount: 5025});
+});
+
+test('shows a synced change while nothing is edited', async () => {
+  const {receiveChange} = await renderProposal();
+
+  await receiveChange({discount: 85000});
+
+  expect(await screen.findByText('$1,100')).toBeOnTheScreen();
+});
+
+test('keeps its precondition when a change arrives during an edit', async () => {
+  const {proposal, receiveChange, saveForm} = await renderProposal();
+  fireEvent.changeText(screen.getByLabelText('Discount'), '50');
+  await screen.findByRole('button', {name: 'Save proposal'});
+
+  await receiveChange({discount: 85000});
+
+  expect((await saveForm()).baseUpdatedAt).toBe(proposal.updatedAt);
+});
+
+test("offers the organisation's tax rate when the proposal has an older one", async () => {
+  const {saveForm} = await renderProposal({taxPercent: 5});
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Use the current tax rate of 10%'}));
+
+  expect((await saveForm()).fields).toEqual({taxPercent: 10});
+});
+
+test('removes an item', async () => {
+  const {saveForm} = await renderProposal();
+
+  fireEvent.press(screen.getByText('Halo 440'));
+  fireEvent.press(await screen.findByRole('button', {name: 'Remove'}));
+
+  expect((await saveForm()).fields).toEqual({lines: []});
+});

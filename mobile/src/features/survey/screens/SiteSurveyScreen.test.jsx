@@ -1,0 +1,43 @@
+import {randomUUID} from 'node:crypto';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildDeal, buildLead} from '../../../../test/builders';
+import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {SiteSurveyScreen} from './SiteSurveyScreen';
+
+function renderSurvey(listPhotos = () => []) {
+  const lead = buildLead();
+  const deal = buildDeal({lead});
+  return renderWithProviders(SiteSurveyScreen, {
+    params: {dealId: deal.id},
+    records: {leads: [lead], deals: [deal], sitePhotos: listPhotos(deal)},
+    isOffline: true,
+  });
+}
+
+test('queues the answers of a new survey with a null precondition', async () => {
+  const {store} = await renderSurvey();
+
+  fireEvent.press(screen.getByRole('radio', {name: 'Three phase'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  await waitFor(() => expect(selectOutboxEntries(store.getState())).toHaveLength(1));
+  const [{fields, baseUpdatedAt}] = selectOutboxEntries(store.getState());
+  expect({fields, baseUpdatedAt}).toEqual({fields: {phaseCount: 3}, baseUpdatedAt: null});
+});
+
+test('deletes an uploaded photo offline after a confirmation', async () => {
+  const photoId = randomUUID();
+  const {store} = await renderSurvey(({id, createdAt}) => [
+    {id: photoId, dealId: id, label: 'meter', path: '/media/meter.jpg', createdAt},
+  ]);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Delete meter photo'}));
+  fireEvent.press(await screen.findByRole('button', {name: 'Delete photo'}));
+
+  await waitFor(() =>
+    expect(selectOutboxEntries(store.getState())).toMatchObject([
+      {operation: 'deleteSitePhoto', recordId: photoId},
+    ]),
+  );
+});
