@@ -58,7 +58,7 @@ export function ImportWizard({onBack, onStarted}) {
       onBack={onBack}
       banner={<ImportBanner error={upload.error} />}
       footer={
-        <Stack gap="sm" flex={1}>
+        <>
           {upload.isUploading ? <UploadStatus progress={upload.progress} /> : null}
           <Button
             label={actionLabel}
@@ -66,7 +66,7 @@ export function ImportWizard({onBack, onStarted}) {
             isDisabled={isOffline}
             onPress={onAction}
           />
-        </Stack>
+        </>
       }>
       <Content wizard={wizard} />
     </Screen>

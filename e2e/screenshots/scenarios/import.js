@@ -1,0 +1,93 @@
+import {INTERRUPTED_MESSAGE} from '../../../server/src/services/import/importJobs.js';
+import {chooseImportFile, openImportExport} from '../../support/importActions.js';
+
+const HOME_SHOW_CSV = [
+  'Home show, Sydney',
+  'Name;Company;Mobile;Email;Suburb;Postcode;Size;Follow up;Roof type',
+  'Zoë Hartley;Hartley Orchards;0412 000 101;zoe@hartley.example;Orange;2800;13,2;03/04/2027;Tin',
+  'Nguyen, Linh;;412000102;linh@nguyen.example;Darwin;0800;6,6;15/04/2027;Tile',
+  'Patrick Doyle;Doyle Joinery;6.14916E+10;;Penrith;2750;30;;Tin',
+  'Zoe Hartley;;+61 412 000 101;;Orange;2800;;;',
+  'Amara Singh;;0412 000 103;amara@singh.example;Epping;2121;8,8;;Tile',
+  'Ben Walsh;;;;Dural;2158;10;;',
+].join('\n');
+
+async function openFileStep(app) {
+  await openImportExport(app);
+  await app.press('Import leads');
+  await app.waitForText('Step 1 of 3');
+}
+
+async function openColumnsStep(app, content = HOME_SHOW_CSV) {
+  await openFileStep(app);
+  await chooseImportFile(app, content, 'Home show leads.csv');
+  await app.waitForText('Match columns');
+}
+
+async function openReviewStep(app, content) {
+  await openColumnsStep(app, content);
+  await app.press('Continue');
+  await app.waitForText('Step 3 of 3');
+}
+
+async function openReport(app) {
+  await openReviewStep(app);
+  await app.press('Import 6 rows');
+  await app.waitForText('Import complete');
+}
+
+/** Shows the report of a job in a state that a real import passes too quickly, or never reaches. */
+async function openJobState(app, jobValues) {
+  await app.page.route(/\/lead-imports\/[\da-f-]{36}$/, async route => {
+    const response = await route.fetch();
+    const counts = {rowCount: 4820, createdCount: 2904, duplicateCount: 96, failedCount: 0};
+    const job = {...(await response.json()), ...counts, rowErrors: [], duplicateRows: []};
+    await route.fulfill({response, json: {...job, ...jobValues}});
+  });
+  await openReviewStep(app);
+  await app.press('Import 6 rows');
+  await app.waitForText(/3,000 of 4,820 rows/);
+}
+
+export const scenarios = [
+  {
+    name: 'home',
+    async run(app) {
+      await openImportExport(app);
+      await app.waitForText('No recent imports');
+    },
+  },
+  {
+    name: 'offline',
+    async run(app) {
+      await app.setOffline(true);
+      await openImportExport(app);
+      await app.waitForText('No connection');
+    },
+  },
+  {name: 'file', run: openFileStep},
+  {
+    name: 'file-refused',
+    async run(app) {
+      await openFileStep(app);
+      await chooseImportFile(app, 'Name,Phone\n"Ann Park,0491570156');
+      await app.waitForText(/^Row 2 has a quotation mark/);
+    },
+  },
+  {name: 'columns', run: app => openColumnsStep(app)},
+  {name: 'review', run: app => openReviewStep(app)},
+  {name: 'report', run: openReport},
+  {
+    name: 'recent',
+    async run(app) {
+      await openReport(app);
+      await app.press('Done');
+      await app.waitForText(/2 rows failed/);
+    },
+  },
+  {name: 'running', run: app => openJobState(app, {status: 'running'})},
+  {
+    name: 'stopped',
+    run: app => openJobState(app, {status: 'failed', failureMessage: INTERRUPTED_MESSAGE}),
+  },
+].map(scenario => ({...scenario, login: 'manager'}));
