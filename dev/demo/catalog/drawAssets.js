@@ -19,7 +19,7 @@ async function drawVideo() {
     const svg = drawInstalledScene({shape: 'panel'}, 0.05 + (0.9 * index) / FRAME_COUNT);
     frames.push(await sharp(Buffer.from(svg)).jpeg({quality: 92}).toBuffer());
   }
-  const options = `-y -loglevel error -f mjpeg -r ${FRAME_RATE} -i - -vf crop=960:540:0:110,scale=out_range=tv ${ENCODER_OPTIONS}`;
+  const options = `-y -loglevel error -f mjpeg -r ${FRAME_RATE} -i - -vf scale=out_range=tv ${ENCODER_OPTIONS}`;
   execFileSync('ffmpeg', [...options.split(' '), VIDEO_FILE], {input: Buffer.concat(frames)});
 }
 

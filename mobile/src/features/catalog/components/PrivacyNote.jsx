@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {Button, Icon, Row, Text} from '../../../design-system';
+import {Button, Icon, Row, Stack, Text} from '../../../design-system';
 import {ShieldCheckIcon} from '../../../design-system/icons';
 import {useContactActions} from '../../contact/useContactActions';
 import {selectOrganization} from '../../organization/organization';
@@ -9,19 +9,19 @@ export function PrivacyNote() {
   const {openLink} = useContactActions();
 
   return (
-    <Row wrap justify="space-between">
-      <Row>
-        <Icon icon={ShieldCheckIcon} size={18} />
+    <Row align="flex-start">
+      <Icon icon={ShieldCheckIcon} size={18} />
+      <Stack gap="none" align="flex-start" flex={1}>
         <Text variant="secondary">We use your details to follow up on this request.</Text>
-      </Row>
-      {privacyUrl ? (
-        <Button
-          variant="text"
-          size="small"
-          label="Privacy policy"
-          onPress={() => openLink(privacyUrl)}
-        />
-      ) : null}
+        {privacyUrl ? (
+          <Button
+            variant="text"
+            size="small"
+            label="Privacy policy"
+            onPress={() => openLink(privacyUrl)}
+          />
+        ) : null}
+      </Stack>
     </Row>
   );
 }

@@ -25,9 +25,7 @@ export function ProductGallery({product: {name, imagePaths}}) {
 
   if (imagePaths.length === 0) return <ProductImage style={styles.frame} />;
   return (
-    <View
-      style={styles.frame}
-      onLayout={({nativeEvent: {layout}}) => setPageWidth(width => layout.width || width)}>
+    <View style={styles.frame} onLayout={({nativeEvent}) => setPageWidth(nativeEvent.layout.width)}>
       <ScrollView
         horizontal
         pagingEnabled

@@ -21,8 +21,10 @@ test('shows the products of every page', async () => {
 
 test('a category chip hides the other categories', async () => {
   await renderCatalog();
+  // The product's card, further down, also names its category.
+  const [chip] = await screen.findAllByRole('button', {name: 'Batteries'});
 
-  fireEvent.press(await screen.findByRole('button', {name: 'Batteries'}));
+  fireEvent.press(chip);
 
   expect(screen.getByText('Reserve 13')).toBeOnTheScreen();
   expect(screen.queryByText('Halo 440')).toBeNull();

@@ -1,0 +1,91 @@
+import {Product} from '../../../server/src/models/index.js';
+
+const openProduct = app => app.press(/Halo 440/);
+
+async function restartWithRule(app, rule) {
+  await app.waitForText('Halo 440');
+  await app.withAdapters(({keyValueStorage}) =>
+    keyValueStorage.openDatabase('sunward-device').removeMany(['value:products']),
+  );
+  app.proxy.addRule({path: '/products', ...rule});
+  await app.restart();
+}
+
+async function openVideo(app, rule) {
+  await openProduct(app);
+  if (rule) app.proxy.addRule({path: /\.mp4$/, ...rule});
+  await app.press(/Watch the video/);
+}
+
+export const scenarios = [
+  {name: 'catalog', run: app => app.waitForText('Halo 440')},
+  {
+    name: 'catalog-category',
+    async run(app) {
+      await app.press('Batteries');
+      await app.getByText('Not sure what you need?').scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'catalog-no-match', run: app => app.fill('Search products', 'wind turbine')},
+  {name: 'catalog-loading', run: app => restartWithRule(app, {fault: 'holdRequest'})},
+  {
+    name: 'catalog-error',
+    async run(app) {
+      await restartWithRule(app, {fault: 'serverError'});
+      await app.waitForText('Could not load the catalog');
+    },
+  },
+  {
+    name: 'catalog-empty',
+    async run(app) {
+      await Product.destroy({where: {}});
+      await app.restart();
+      await app.waitForText('No products yet');
+    },
+  },
+  {
+    name: 'catalog-offline',
+    async run(app) {
+      await app
+        .getByRole('button', {name: /Driveway 7/})
+        .locator('img')
+        .waitFor();
+      await app.setOffline(true);
+    },
+  },
+  {
+    name: 'catalog-first-launch-offline',
+    deviceOptions: {isOffline: true},
+    run: app => app.waitForText('No connection'),
+  },
+  {
+    name: 'product',
+    async run(app) {
+      await openProduct(app);
+      await app.waitForText('Documents');
+    },
+  },
+  {
+    name: 'product-media',
+    async run(app) {
+      await openProduct(app);
+      await app.getByRole('button', {name: /image 2 of 2/}).scrollIntoViewIfNeeded();
+      await app.getByText('Halo 440 datasheet').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'video',
+    async run(app) {
+      await openVideo(app);
+      await app.page.waitForFunction(() => document.querySelector('video')?.currentTime > 2);
+    },
+  },
+  {name: 'video-buffering', run: app => openVideo(app, {fault: 'holdRequest'})},
+  {
+    name: 'video-error',
+    async run(app) {
+      await openVideo(app, {fault: 'serverError'});
+      await app.waitForText('This video could not be played');
+    },
+  },
+];

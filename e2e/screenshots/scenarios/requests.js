@@ -1,0 +1,52 @@
+import {fillQuoteForm, openQuoteForm, refuseNextEnquiry} from '../../support/enquiryActions.js';
+
+async function sendQuoteRequest(app, {productName = 'Halo 440', beforeSend, expectedText}) {
+  await openQuoteForm(app, productName);
+  await fillQuoteForm(app);
+  await beforeSend?.(app);
+  await app.press('Send quote request');
+  await app.waitForText(expectedText);
+}
+
+const SENT = {expectedText: 'Your reference'};
+const OFFLINE = {beforeSend: app => app.setOffline(true), expectedText: 'Saved, not sent yet'};
+const REFUSED = {beforeSend: refuseNextEnquiry, expectedText: 'Edit and send again'};
+const SENDING = {
+  beforeSend: app => app.proxy.addRule({fault: 'holdRequest', method: 'POST', path: '/enquiries'}),
+  expectedText: 'Sending your request',
+};
+
+export const scenarios = [
+  {name: 'request-general-form', run: app => app.press('Send an enquiry')},
+  {
+    name: 'request-quote-form',
+    async run(app) {
+      await openQuoteForm(app, 'Halo 440');
+      await fillQuoteForm(app);
+    },
+  },
+  {
+    name: 'request-form-errors-offline',
+    async run(app) {
+      await openQuoteForm(app, 'Halo 440');
+      await app.setOffline(true);
+      await app.press('Send quote request');
+      await app.waitForText('Add your name');
+    },
+  },
+  {name: 'request-sending', run: app => sendQuoteRequest(app, SENDING)},
+  {name: 'request-sent', run: app => sendQuoteRequest(app, SENT)},
+  {name: 'request-saved-offline', run: app => sendQuoteRequest(app, OFFLINE)},
+  {name: 'request-refused', run: app => sendQuoteRequest(app, REFUSED)},
+  {
+    name: 'my-requests',
+    async run(app) {
+      await sendQuoteRequest(app, SENT);
+      await app.restart();
+      await sendQuoteRequest(app, {...REFUSED, productName: 'Current 8 Hybrid'});
+      await app.restart();
+      await sendQuoteRequest(app, {...OFFLINE, productName: 'Reserve 13'});
+      await app.press('My requests');
+    },
+  },
+];
