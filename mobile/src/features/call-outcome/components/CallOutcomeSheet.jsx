@@ -98,6 +98,7 @@ export function CallOutcomeSheet({lead}) {
         name="note"
         label="Note (optional)"
         placeholder="What did you agree?"
+        multiline
       />
       <Stack gap="xs">
         <FormDateField
