@@ -1,5 +1,4 @@
 import {remoteApi} from '../../api/remoteApi';
-import {compareText} from '../../utils/compareText';
 
 function defineUserMutation(builder, method, pathSuffix = '') {
   return builder.mutation({
@@ -13,7 +12,7 @@ const peopleApi = remoteApi.enhanceEndpoints({addTagTypes: ['People']}).injectEn
     listPeople: builder.query({
       query: () => ({url: '/admin/users'}),
       transformResponse: page =>
-        page.items.sort((left, right) => compareText(left.name, right.name)),
+        page.items.sort((left, right) => left.name.localeCompare(right.name)),
       providesTags: ['People'],
     }),
     getPerson: builder.query({
