@@ -40,7 +40,8 @@ export const scenarios = [
     await createLead({owner: users.rep, ...details, email: 'tom@example.com'});
     await scanAndWait(app, 'Tom Whelan');
     await app.press('Update existing');
-    await app.press(/Tom Wheelan/);
+    // A click during the opening animation would scroll the sheet's container.
+    await app.getByRole('radio', {name: /Tom Wheelan/}).dispatchEvent('click');
     await app.waitForText('Card photo');
   }),
   createScenario('failed', async app => {
