@@ -25,8 +25,8 @@ export const BoardCard = memo(function BoardCardContent({deal, now, onPickStage,
   const isSelecting = rowProps.isChecked !== undefined;
 
   return (
-    <Stack gap="none">
-      <Card gap="xs" {...getSelectableCardProps(deal.id, rowProps)}>
+    <Stack gap="none" style={styles.fill}>
+      <Card gap="xxs" style={styles.fill} {...getSelectableCardProps(deal.id, rowProps)}>
         <Row align="flex-start">
           <DealTitle deal={deal} />
           {isSelecting ? <SelectionMark isSelected={rowProps.isChecked} /> : null}
@@ -56,6 +56,12 @@ export const BoardCard = memo(function BoardCardContent({deal, now, onPickStage,
 
 // The stage button overlays the card, since a screen reader cannot reach a nested control.
 const styles = StyleSheet.create({
-  figures: {paddingRight: spacing.xxl + spacing.xs},
-  stageButton: {position: 'absolute', right: sizes.cardPadding, bottom: spacing.md},
+  fill: {flexGrow: 1},
+  figures: {
+    minHeight: 30,
+    marginTop: 'auto',
+    alignContent: 'center',
+    paddingRight: spacing.xxl + spacing.xs,
+  },
+  stageButton: {position: 'absolute', right: sizes.cardPadding, bottom: sizes.cardPadding},
 });

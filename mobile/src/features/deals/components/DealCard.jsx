@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
 import {Card, Row, SelectionMark, Text, useLayout} from '../../../design-system';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {getSelectableCardProps} from '../../reassignment/selectionProps';
@@ -8,39 +9,59 @@ import {DealStageBadge} from './DealStageBadge';
 import {DealTitle} from './DealTitle';
 import {StaleBadge} from './StaleBadge';
 
+/** The card's footer. A press beside the stage control acts as one on the card. */
+function DealStatus({deal, now, cardProps: {onPress, onLongPress}, onPickStage}) {
+  const {isLargeText} = useLayout();
+
+  return (
+    <Row wrap={isLargeText}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.details}>
+        <Row wrap>
+          <DealDate deal={deal} now={now} />
+          <StaleBadge deal={deal} now={now} />
+          <SyncBadge recordId={deal.id} />
+        </Row>
+      </Pressable>
+      <DealStageBadge deal={deal} onPress={onPickStage ? () => onPickStage(deal.id) : undefined} />
+    </Row>
+  );
+}
+
 /** One deal of a full-width list. With `onPickStage(dealId)` its stage is a control. */
 export const DealCard = memo(function DealCardContent({deal, now, onPickStage, ...rowProps}) {
   const {formatMoney} = useRegionalSettings();
   const {isLargeText} = useLayout();
+  const cardProps = getSelectableCardProps(deal.id, rowProps);
   const isSelecting = rowProps.isChecked !== undefined;
-  const hasStageControl = Boolean(onPickStage) && !isSelecting;
   const value = <Text variant="figureSmall">{formatMoney(deal.value, deal.currency)}</Text>;
-  const status = (
-    <Row wrap={isLargeText} justify="space-between">
-      <Row wrap flex={isLargeText ? undefined : 1}>
-        <DealDate deal={deal} now={now} />
-        <StaleBadge deal={deal} now={now} />
-        <SyncBadge recordId={deal.id} />
-      </Row>
-      <DealStageBadge
-        deal={deal}
-        onPress={hasStageControl ? () => onPickStage(deal.id) : undefined}
-      />
-    </Row>
-  );
 
   return (
     <Card
-      gap="sm"
-      footer={hasStageControl ? status : null}
-      {...getSelectableCardProps(deal.id, rowProps)}>
+      gap="xs"
+      footer={
+        <DealStatus
+          deal={deal}
+          now={now}
+          cardProps={cardProps}
+          onPickStage={isSelecting ? undefined : onPickStage}
+        />
+      }
+      {...cardProps}>
       <Row gap="md" align="flex-start">
         {isSelecting ? <SelectionMark isSelected={rowProps.isChecked} /> : null}
         <DealTitle deal={deal} />
         {isLargeText ? null : value}
       </Row>
       {isLargeText ? value : null}
-      {hasStageControl ? null : status}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  details: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center'},
 });

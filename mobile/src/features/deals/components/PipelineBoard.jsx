@@ -16,7 +16,8 @@ import {useDealTotals} from '../useDealTotals';
 import {BoardCard} from './BoardCard';
 import {StageList} from './StageList';
 
-const MIN_COLUMN_WIDTH = 230;
+// In portrait this leaves the edge of the fourth column in view, as a cue to scroll.
+const MIN_COLUMN_WIDTH = 214;
 
 function StageColumn({column: {stage, deals}, minWidth, ...listProps}) {
   const styles = useStyles();

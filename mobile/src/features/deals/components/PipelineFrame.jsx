@@ -23,7 +23,7 @@ export function PipelineFrame({pipeline, selection, children}) {
   const isClosedView = criteria.view === 'closed';
   const summary =
     criteria.view === 'open'
-      ? `${total} open · ${weightedTotal} weighted`
+      ? `${total} open · ${weightedTotal}\u00A0weighted`
       : formatCount(deals.length, 'closed deal');
 
   function toggleSearch() {

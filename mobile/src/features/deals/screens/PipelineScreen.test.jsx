@@ -1,6 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addDays, subDays} from 'date-fns';
-import {buildActivity, buildDeal, buildLead} from '../../../../test/builders';
+import {buildActivity, buildDeal, buildLead, buildUser} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {setWindowSize} from '../../../../test/setWindowSize';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
@@ -8,12 +9,12 @@ import {PipelineScreen} from './PipelineScreen';
 
 const getTimeDaysAgo = dayCount => subDays(new Date(), dayCount).toISOString();
 
-function renderPipeline(dealValuesList, {lead = buildLead(), activities = [], params} = {}) {
+function renderPipeline(dealValuesList, {lead = buildLead(), activities = [], ...options} = {}) {
   const deals = dealValuesList.map(values => buildDeal({lead, ...values}));
   return renderWithProviders(PipelineScreen, {
-    params,
     records: {leads: [lead], deals, activities},
     isOffline: true,
+    ...options,
   });
 }
 
@@ -139,4 +140,22 @@ test('offers a rep no multi-select', async () => {
 
   await screen.findByText('Shed');
   expect(screen.queryByRole('button', {name: 'Select deals'})).toBeNull();
+});
+
+test('starts a manager’s selection on a long press', async () => {
+  await renderPipeline([{title: 'Shed'}], {user: buildUser({role: 'manager'})});
+
+  fireEvent(await screen.findByText('Shed'), 'longPress');
+
+  expect(screen.getByRole('button', {name: 'Reassign 1 deal'})).toBeOnTheScreen();
+});
+
+test('filters a manager’s pipeline by owner', async () => {
+  await renderPipeline([{}, {ownerId: randomUUID()}], {user: buildUser({role: 'manager'})});
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Filter deals'}));
+  fireEvent.press(await screen.findByRole('button', {name: /^Owner/}));
+  fireEvent.press(await screen.findByRole('radio', {name: /Mia Chen/}));
+
+  expect(await screen.findByRole('button', {name: 'Show 1 deal'})).toBeOnTheScreen();
 });

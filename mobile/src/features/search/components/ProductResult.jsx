@@ -1,15 +1,15 @@
 import {getProductSummary} from '@sunward/domain';
 import {memo} from 'react';
-import {MenuRow, RowGroup} from '../../../design-system';
-import {SolarPanelIcon} from '../../../design-system/icons';
+import {StyleSheet} from 'react-native';
+import {MenuRow, radius, RowGroup} from '../../../design-system';
 import {joinDetails} from '../../../utils/formatText';
+import {ProductImage} from '../../catalog/components/ProductImage';
 
 export const ProductResult = memo(function ProductResultContent({product, onPress}) {
   return (
     <RowGroup>
       <MenuRow
-        icon={SolarPanelIcon}
-        tone="warning"
+        leading={<ProductImage path={product.imagePaths[0]} style={styles.thumbnail} />}
         title={product.name}
         subtitle={joinDetails(product.category, getProductSummary(product))}
         onPress={() => onPress(product.id)}
@@ -17,3 +17,5 @@ export const ProductResult = memo(function ProductResultContent({product, onPres
     </RowGroup>
   );
 });
+
+const styles = StyleSheet.create({thumbnail: {width: 64, borderRadius: radius.sm}});
