@@ -92,7 +92,7 @@ export const scenarios = [
     });
     await app.setOffline(false);
     await app.press('Review');
-    await app.waitForText('Their change');
+    await scrollTo(app, 'Their change');
   }),
   createScenario('proposal-pdf', 'rep', async app => {
     await openDealRow(app, STARTED_DEAL, 'Proposal');

@@ -1,5 +1,6 @@
-import {Card, FormTextField, Grid, Text} from '../../../design-system';
+import {Card, FormTextField, Text} from '../../../design-system';
 import {AmountField} from '../../forms/AmountField';
+import {FigureGrid} from './FigureGrid';
 import {PriceFields} from './PriceFields';
 
 export function AssumptionFields({form}) {
@@ -22,7 +23,7 @@ export function AssumptionFields({form}) {
           unit="kW"
         />
       </PriceFields>
-      <Grid>
+      <FigureGrid>
         <FormTextField
           {...getFieldProps('selfConsumptionPercent', 'degradationPercent')}
           label="Used on site"
@@ -35,7 +36,7 @@ export function AssumptionFields({form}) {
           suffix="%"
           hint="Output lost each year"
         />
-      </Grid>
+      </FigureGrid>
       <FormTextField
         {...getFieldProps('dailyYieldKwhPerKw')}
         label="Daily yield"

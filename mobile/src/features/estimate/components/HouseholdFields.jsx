@@ -1,8 +1,9 @@
 import {USAGE_SOURCE_LABELS} from '@sunward/domain';
-import {Card, FormSelectField, FormTextField, Grid, SelectField} from '../../../design-system';
+import {Card, FormSelectField, FormTextField, SelectField} from '../../../design-system';
 import {toOptions} from '../../forms/toOptions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {AmountField} from '../../forms/AmountField';
+import {FigureGrid} from './FigureGrid';
 
 const USAGE_SOURCE_OPTIONS = toOptions(USAGE_SOURCE_LABELS);
 
@@ -14,7 +15,7 @@ export function HouseholdFields({form, regions}) {
 
   return (
     <Card>
-      <Grid>
+      <FigureGrid>
         <SelectField
           label="Region"
           options={regions.map(({name}) => ({value: name, label: name}))}
@@ -52,7 +53,7 @@ export function HouseholdFields({form, regions}) {
           placeholder={suggestedSize || 'Auto'}
           hint={estimate ? `Suggested: ${suggestedSize} kW` : 'Blank for a suggestion'}
         />
-      </Grid>
+      </FigureGrid>
     </Card>
   );
 }

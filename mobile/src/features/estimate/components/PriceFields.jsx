@@ -1,5 +1,5 @@
-import {Grid} from '../../../design-system';
 import {AmountField} from '../../forms/AmountField';
+import {FigureGrid} from './FigureGrid';
 
 /** The tariffs and the price per kW, which the settings default and an estimate may override. */
 export function PriceFields({form: {control, setFocus, fieldErrors}, nextName, children}) {
@@ -12,7 +12,7 @@ export function PriceFields({form: {control, setFocus, fieldErrors}, nextName, c
   });
 
   return (
-    <Grid>
+    <FigureGrid>
       <AmountField
         {...getFieldProps('importTariff', 'exportTariff')}
         label="Import tariff"
@@ -25,6 +25,6 @@ export function PriceFields({form: {control, setFocus, fieldErrors}, nextName, c
       />
       <AmountField {...getFieldProps('pricePerKw', nextName)} label="Installed price" unit="kW" />
       {children}
-    </Grid>
+    </FigureGrid>
   );
 }

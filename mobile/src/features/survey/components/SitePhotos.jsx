@@ -20,16 +20,16 @@ import {SitePhotoTile} from './SitePhotoTile';
 
 function CaptureButtons({deal}) {
   const navigation = useNavigation();
-  const {isTablet} = useLayout();
+  const {isCompact} = useLayout();
 
   return (
-    <Grid columnCount={isTablet ? 4 : 2} gap="sm">
+    <Grid gap="sm">
       {Object.entries(SITE_PHOTO_LABELS).map(([label, title]) => (
         <Button
           key={label}
           variant="tonal"
           size="medium"
-          icon={SITE_PHOTO_APPEARANCE[label].icon}
+          icon={isCompact ? undefined : SITE_PHOTO_APPEARANCE[label].icon}
           label={title}
           aria-label={`Add ${title.toLowerCase()} photo`}
           onPress={() =>
