@@ -1,7 +1,6 @@
 import {formatConversionRate} from '@sunward/domain';
 import {StyleSheet} from 'react-native';
 import {Avatar, Row, RowGroup, Section, Stack, Text, useLayout} from '../../../design-system';
-import {joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {formatInteger} from '../formatReport';
 
@@ -9,7 +8,7 @@ const COLUMNS = [
   {title: 'Leads', flex: 2, isOnPhone: true, format: member => formatInteger(member.leadCount)},
   {
     title: 'Rate',
-    spokenTitle: 'Conversion rate',
+    fullTitle: 'Conversion rate',
     flex: 2,
     isOnPhone: true,
     format: member => formatConversionRate(member.conversionRate),
@@ -38,14 +37,19 @@ export function MemberTable({members, currency}) {
       format(member, amount => formatMoney(amount, currency)),
     );
     const details = columns.map(
-      ({title, spokenTitle = title}, index) => `${spokenTitle} ${values[index]}`,
+      ({title, fullTitle = title}, index) => `${fullTitle} ${values[index]}`,
     );
 
     if (!hasColumns) {
       return (
         <Stack key={member.userId} accessible gap="xxs" style={styles.row}>
           <Text variant="bodyBold">{member.name}</Text>
-          <Text variant="secondary">{joinDetails(...details)}</Text>
+          {columns.map(({title, fullTitle = title}, index) => (
+            <Row key={title} wrap justify="space-between">
+              <Text variant="secondary">{fullTitle}</Text>
+              <Text variant="label">{values[index]}</Text>
+            </Row>
+          ))}
         </Stack>
       );
     }
