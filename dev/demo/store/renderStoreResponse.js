@@ -15,7 +15,7 @@ function renderPage(title, content) {
   return `<!doctype html><html lang="en"><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title}</title><style>${STYLE}</style>
-    <header><a href="/">Sunward Solar Store</a><a href="${PHONE_LINK}">1300 975 707</a></header>
+    <header><a href="/">Sunward Store</a><a href="${PHONE_LINK}">1300 975 707</a></header>
     <main>${content}</main>
     <footer><a href="mailto:store@example.com">Email the store</a> · <a href="/privacy">Privacy</a></footer></html>`;
 }

@@ -71,7 +71,8 @@ export function CatalogScreen({navigation}) {
         renderItem={renderProduct}
         header={
           <>
-            <EstimatePromoCard />
+            {/* During a search the results need the room above the keyboard. */}
+            {filters.query ? null : <EstimatePromoCard />}
             {categories.length > 0 ? (
               <CatalogFilters categories={categories} filters={filters} onChange={setFilters} />
             ) : null}
