@@ -26,12 +26,15 @@ export function useImportUpload() {
     try {
       return await dispatch(createThunk(input, {signal, onProgress}));
     } catch (uploadError) {
-      setError(uploadError instanceof ApiError ? uploadError.message : UNREADABLE_FILE_MESSAGE);
+      const message =
+        uploadError instanceof ApiError ? uploadError.message : UNREADABLE_FILE_MESSAGE;
+      if (!signal.aborted) setError(message);
       return null;
     } finally {
       setProgress(null);
     }
   }
 
-  return {progress, isUploading: progress !== null, error, setError, send};
+  const cancel = () => abortControllerRef.current?.abort();
+  return {progress, isUploading: progress !== null, error, setError, send, cancel};
 }

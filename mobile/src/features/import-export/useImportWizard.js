@@ -80,7 +80,7 @@ export function useImportWizard(onStarted) {
   }
 
   function goToPreviousStep() {
-    if (upload.isUploading) return;
+    upload.cancel();
     upload.setError(null);
     setStep(IMPORT_STEPS[IMPORT_STEPS.indexOf(step) - 1]);
   }

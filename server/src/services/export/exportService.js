@@ -52,7 +52,7 @@ export async function createExportStream(context, type) {
   const stringifier = stringify({
     bom: true,
     record_delimiter: 'windows',
-    // A spreadsheet that splits on semicolons or tabs could otherwise start a formula mid-cell.
+    // A spreadsheet that also splits on semicolons or tabs could otherwise start a formula mid-cell.
     quoted_match: /[;\t\r\n]/,
     cast: {string: escapeFormula},
   });

@@ -23,7 +23,7 @@ function describeColumn({headers, rows}, index) {
 /** Resolves with the file's `summary`, as a preview shows it, and its `rows` with their `layout`. */
 async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZone}) {
   const table = await readTable(bytes);
-  const {rows, headers, maxCellCount, ...origin} = table;
+  const {rows, headers, maxCellCount, sheetName, skippedSheets, headerRowNumber} = table;
   if (chosenMapping && chosenMapping.length !== headers.length) {
     throw new ImportFileError(`Send one entry for each of the file’s ${headers.length} columns`, {
       fieldName: 'columnMapping',
@@ -42,7 +42,9 @@ async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZon
     });
 
   const summary = {
-    ...origin,
+    sheetName,
+    skippedSheets: skippedSheets.map(formatExcerpt),
+    headerRowNumber,
     rowCount: rows.length,
     columns,
     columnMapping,

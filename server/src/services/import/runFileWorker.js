@@ -5,7 +5,7 @@ import {ApiError} from '../../errors.js';
 
 const WORKER_PATH = fileURLToPath(new URL('fileWorker.js', import.meta.url));
 const MAX_HEAP_MEGABYTE_COUNT = 256;
-const TIMEOUT_MS = 90_000;
+const TIMEOUT_MS = 180_000;
 const TOO_COMPLEX_MESSAGE =
   'This file is too large to read. Remove the sheets and columns you do not need, or split it.';
 

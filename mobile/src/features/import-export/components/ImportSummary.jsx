@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Banner,
@@ -32,9 +31,9 @@ export function ImportSummary({job}) {
         </Card>
       ) : null}
       {status === 'completed' ? (
-        <HeroCard>
-          <Stack gap="xxs" style={styles.heroText}>
-            <Text variant="titleSmall" color="onHero">
+        <HeroCard sunPosition="center">
+          <Stack gap="xxs">
+            <Text variant="title" color="onHero">
               {createdCount > 0 ? `${formatCount(createdCount, 'lead')} created` : 'No new leads'}
             </Text>
             <Text variant="secondary" color="onHeroSecondary">
@@ -54,6 +53,3 @@ export function ImportSummary({job}) {
     </>
   );
 }
-
-// Keeps the text clear of the sun.
-const styles = StyleSheet.create({heroText: {paddingRight: 88, paddingVertical: 12}});

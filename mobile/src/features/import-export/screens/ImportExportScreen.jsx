@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, HeroCard, Row, Screen, Section, Stack, Text} from '../../../design-system';
 import {UploadIcon} from '../../../design-system/icons';
@@ -23,25 +22,27 @@ export function ImportExportScreen({navigation}) {
       onBack={navigation.goBack}
       banner={<ImportBanner />}
       {...refreshProps}>
-      <HeroCard>
-        <Stack gap="xs" style={styles.heroText}>
-          <Text variant="titleSmall" color="onHero">
-            Bring your leads along
-          </Text>
-          <Text variant="secondary" color="onHeroSecondary">
-            From a spreadsheet, HubSpot, Pipedrive, Zoho or Google Contacts.
-          </Text>
+      <HeroCard sunPosition="center">
+        <Stack>
+          <Stack gap="xs">
+            <Text variant="titleSmall" color="onHero">
+              Bring your leads along
+            </Text>
+            <Text variant="secondary" color="onHeroSecondary">
+              From a spreadsheet, HubSpot, Pipedrive, Zoho or Google Contacts.
+            </Text>
+          </Stack>
+          <Row>
+            <Button
+              variant="accent"
+              size="small"
+              icon={UploadIcon}
+              label="Import leads"
+              isDisabled={isOffline}
+              onPress={() => openImport(null)}
+            />
+          </Row>
         </Stack>
-        <Row>
-          <Button
-            variant="accent"
-            size="small"
-            icon={UploadIcon}
-            label="Import leads"
-            isDisabled={isOffline}
-            onPress={() => openImport(null)}
-          />
-        </Row>
       </HeroCard>
       <Section title="Export">
         <ExportRows isDisabled={isOffline} />
@@ -52,6 +53,3 @@ export function ImportExportScreen({navigation}) {
     </Screen>
   );
 }
-
-// Keeps the text clear of the sun.
-const styles = StyleSheet.create({heroText: {paddingRight: 88}});

@@ -1,6 +1,6 @@
 import {fileTypeFromBuffer} from 'file-type';
 import {ImportFileError} from './ImportFileError.js';
-import {readCsv, UNSUPPORTED_FILE_MESSAGE} from './readCsv.js';
+import {readCsv} from './readCsv.js';
 import {readWorkbook} from './readWorkbook.js';
 
 // Other signatures are so short that a CSV file can start with them.
@@ -8,7 +8,7 @@ const REFUSALS_BY_EXTENSION = {
   cfb: 'This is an old (.xls) or password-protected workbook. Save it as .xlsx or CSV, without a password.',
   ods: 'This is an OpenDocument spreadsheet. Save it as .xlsx or CSV.',
   zip: 'This is a ZIP archive or a damaged workbook. Choose a CSV or Excel (.xlsx) file.',
-  pdf: UNSUPPORTED_FILE_MESSAGE,
+  pdf: 'This is not a CSV or Excel (.xlsx) file',
 };
 
 /** Resolves with the `{name, rows}` of each sheet in `bytes`. A cell is a string or a number. */

@@ -38,7 +38,7 @@ export function readPhoneCell(cell, {region}) {
 export function readStatusCell(cell) {
   const text = String(cell)
     .toLowerCase()
-    .replace(/[\s_-]/g, '');
+    .replace(/[\s_.-]/g, '');
   const status = Object.keys(STATUS_PATTERNS).find(key => STATUS_PATTERNS[key].test(text));
   if (status) return status;
   throw new CellError(
