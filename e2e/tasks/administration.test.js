@@ -1,5 +1,11 @@
 import {expect, test} from 'vitest';
-import {createClient, createLead, createUser} from '../../server/test/index.js';
+import {
+  createClient,
+  createLead,
+  createProduct,
+  createTeam,
+  createUser,
+} from '../../server/test/index.js';
 import {chooseFile, openAdministration, openMoreRow} from '../support/administrationActions.js';
 import {openApp, useAppHarness} from '../support/harness.js';
 
@@ -65,4 +71,60 @@ test('a rep restores a deleted lead', async () => {
   await app.press('Back');
   await app.openTab('Leads');
   await expect(app.getByText('Ann Park')).toBeVisible();
+});
+
+test('on a tablet a new person opens beside the list', async () => {
+  const app = await openApp({user: await createUser({isAdmin: true}), device: 'tablet'});
+  await openAdministration(app, 'People');
+  await app.press('Add person');
+  await app.fill('Full name', 'Zara Ito');
+  await app.fill('Work email', 'zara@example.com');
+
+  await app.press('Save person');
+
+  await expect(app.getByText('They need one for their first sign-in')).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'People'})).toBeVisible();
+});
+
+test('a rep who changes team leaves their lead with the chosen teammate', async () => {
+  const {teamId} = (await createTeam()).manager;
+  const successor = await createUser({teamId, name: 'Bea Nolan'});
+  const lead = await createLead({owner: await createUser({teamId, name: 'Abe Moss'})});
+  const app = await openAdministrationAsAdmin('People');
+  await app.press(/Abe Moss/);
+  await app.press('Edit');
+  await app.fill('Team', 'South');
+  await app.press(/^Hand over to/);
+  await app.getByRole('radio', {name: /Bea Nolan/}).click();
+  await app.getByRole('button', {name: 'Hand over to, Bea Nolan'}).waitFor();
+
+  await app.press('Save person');
+
+  await app.getByRole('heading', {name: 'Account'}).waitFor();
+  expect((await createClient(successor).get('/leads')).body.items).toMatchObject([{id: lead.id}]);
+});
+
+test('an administrator links a video to a product', async () => {
+  const {id} = await createProduct({name: 'Halo 440'});
+  const app = await openAdministrationAsAdmin('Products');
+  await app.getByText('Halo 440').click();
+  await app.press('Link a video');
+  await app.fill('Video link', 'https://example.com/halo.mp4');
+  await app.press('Add video');
+
+  await app.press('Save product');
+
+  await app.waitForText('Halo 440 is in the catalog');
+  const {body} = await createClient().get(`/products/${id}`);
+  expect(body.videoUrls).toEqual(['https://example.com/halo.mp4']);
+});
+
+test('an administrator removes a product', async () => {
+  await createProduct({name: 'Ember 270'});
+  const app = await openAdministrationAsAdmin('Products');
+  await app.press('Remove Ember 270');
+
+  await app.press('Remove');
+
+  await expect(app.getByText('Ember 270')).toBeHidden();
 });

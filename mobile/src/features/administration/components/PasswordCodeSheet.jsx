@@ -38,11 +38,11 @@ export function PasswordCodeSheet({person, passwordCode, isOpen, onClose}) {
           {passwordCode.code}
         </Text>
         <Text variant="secondary" align="center">
-          {`Works once · Expires ${formatDateTime(passwordCode.expiresAt)}`}
+          {`Expires ${formatDateTime(passwordCode.expiresAt)}`}
         </Text>
       </Card>
       <Text color="textSecondary">{steps}</Text>
-      <Text variant="secondary">You cannot see this code again later.</Text>
+      <Text variant="secondary">It works once, and you cannot see it again later.</Text>
     </Sheet>
   );
 }

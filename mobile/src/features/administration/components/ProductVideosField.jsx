@@ -47,14 +47,16 @@ export function ProductVideosField({form, upload}) {
           <Grid gap="sm">
             <Button
               variant="tonal"
-              label="Upload video"
+              label="Upload"
+              aria-label="Upload a video"
               icon={UploadIcon}
               isDisabled={isFull}
               onPress={addVideo}
             />
             <Button
               variant="tonal"
-              label="Link a video"
+              label="Link"
+              aria-label="Link a video"
               icon={LinkIcon}
               isDisabled={isFull}
               onPress={() => setIsLinkSheetOpen(true)}
