@@ -38,6 +38,13 @@ describe('a file as people save it', () => {
     ]);
   });
 
+  test.each(['utf8', 'win1252'])('reads the only accent of a long %s file', async encoding => {
+    const filler = `Tom,0491570157,${'Wants a quote for the house and the shed. '.repeat(100)}\n`;
+    const csv = `Name,Phone,Notes\n${filler.repeat(100)}Zoë,0491570156,`;
+
+    expect((await readLeads(iconv.encode(csv, encoding))).at(-1).firstName).toBe('Zoë');
+  });
+
   test('numbers rows as a spreadsheet does', async () => {
     const {rows} = await readFile('Leads\n\nName,Phone,Notes\nAnn,0491570156,"One\nTwo"\n\nBo,,');
 

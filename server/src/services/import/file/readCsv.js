@@ -1,15 +1,30 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {ImportFileError} from './ImportFileError.js';
 
-const BINARY_FILE_MESSAGE =
-  'This file holds characters that are not text. Choose a CSV or Excel (.xlsx) file, or save it again as one.';
+// What spreadsheets save. Among all encodings, one accented letter is too little to go by.
+const ENCODINGS = [
+  'utf-8',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'cp1252',
+  'cp1251',
+  'cp932',
+  'gb18030',
+  'cp949',
+];
 
 function decodeText(bytes) {
-  const encoding = chardet.detect(bytes);
-  if (!iconv.encodingExists(encoding)) {
-    throw new ImportFileError('The text cannot be read. Save the file as “CSV UTF-8”.');
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: Math.max(1, bytes.length),
+  });
+  if (!encoding) {
+    throw new ImportFileError(
+      'This file holds characters that are not text. Choose a CSV or Excel (.xlsx) file, or save it again as one.',
+    );
   }
   return iconv.decode(bytes, encoding);
 }
@@ -17,7 +32,6 @@ function decodeText(bytes) {
 /** Returns the rows of the delimited text in `bytes`, including the empty ones. */
 export function readCsv(bytes) {
   const text = decodeText(bytes);
-  if (text.includes('\0')) throw new ImportFileError(BINARY_FILE_MESSAGE);
   // Empty rows mislead the parser's choice of delimiter, but the row numbers must count them.
   const {delimiter, linebreak} = Papa.parse(text, {preview: 1, skipEmptyLines: 'greedy'}).meta;
   // Splitting CRLF at its LF also reads a file with mixed line ends. Cells are trimmed later.
