@@ -1,3 +1,4 @@
+import {isClosedStage} from './deals.js';
 import {OPEN_DEAL_STAGES} from './enums.js';
 import {getPeriodRange, isInRange} from './periods.js';
 
@@ -53,4 +54,16 @@ export function calculatePipelineFigures(deals, currency) {
     weightedValue += (value * deal.probability) / 100;
   }
   return {stages, openCount, openValue, weightedValue: Math.round(weightedValue)};
+}
+
+/** Returns the total system size, in kW, of the leads that have an open deal. */
+export function sumOpenSystemSize(leads, deals) {
+  const leadIds = new Set(
+    deals.filter(deal => !isClosedStage(deal.stage)).map(deal => deal.leadId),
+  );
+  let totalKw = 0;
+  for (const lead of leads) {
+    if (lead.systemSizeKw && leadIds.has(lead.id)) totalKw += lead.systemSizeKw;
+  }
+  return totalKw;
 }

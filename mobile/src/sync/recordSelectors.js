@@ -1,5 +1,6 @@
 import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
+import {updateSortedArray} from '../utils/updateSortedArray';
 import {getOperation} from './operations';
 import {selectOutboxEntries} from './outboxSlice';
 import {applyChanges, diffTables, EMPTY_TABLE, findRecord, listRecords} from './recordTable';
@@ -38,20 +39,21 @@ export function selectRecord(state, type, id) {
 }
 
 /**
- * Returns a selector of every record of `type` in the order of `compareRecords`. It starts from
- * its previous result, so after one save the sort meets an almost sorted array.
+ * Returns a selector of the records of `type` that `isIncluded` accepts, in the order of
+ * `compareRecords`. It updates its previous result, so one save does not sort everything again.
  */
-export function createSortedRecordsSelector(type, compareRecords) {
+export function createSortedRecordsSelector(type, compareRecords, isIncluded = () => true) {
   let previousTable = EMPTY_TABLE;
   let sortedRecords = [];
   return state => {
     const table = selectTable(state, type);
     if (table !== previousTable) {
       const {removedRecords, addedRecords} = diffTables(previousTable, table);
-      sortedRecords = sortedRecords
-        .filter(record => !removedRecords.has(record))
-        .concat(addedRecords)
-        .sort(compareRecords);
+      sortedRecords = updateSortedArray(sortedRecords, {
+        removedItems: removedRecords,
+        addedItems: addedRecords.filter(isIncluded),
+        compareItems: compareRecords,
+      });
       previousTable = table;
     }
     return sortedRecords;

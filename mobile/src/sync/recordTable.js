@@ -56,6 +56,8 @@ export function growTable(table, addedCount, recordsPerBucket) {
 
 /** Returns the records that only `previousTable` holds and those that only `table` holds. */
 export function diffTables(previousTable, table) {
+  if (previousTable === EMPTY_TABLE)
+    return {removedRecords: new Set(), addedRecords: listRecords(table)};
   const isSameSize = previousTable.length === table.length;
   const listChanged = (source, other) =>
     listRecords(source.filter((bucket, index) => !isSameSize || bucket !== other[index]));

@@ -2,25 +2,13 @@ import {
   calculateLeadFigures,
   calculatePipelineFigures,
   createWonThisMonthFilter,
-  isClosedStage,
+  sumOpenSystemSize,
 } from '@sunward/domain';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {selectRecords} from '../../sync/recordSelectors';
 import {selectLeads} from '../leads/leadSelectors';
 import {useRegionalSettings} from '../organization/useRegionalSettings';
-
-/** Returns the total system size of the leads that have an open deal. */
-function sumOpenSystemSize(leads, deals) {
-  const leadIds = new Set(
-    deals.filter(deal => !isClosedStage(deal.stage)).map(deal => deal.leadId),
-  );
-  return leads.reduce(
-    (total, lead) =>
-      lead.systemSizeKw && leadIds.has(lead.id) ? total + lead.systemSizeKw : total,
-    0,
-  );
-}
 
 export function useDashboardFigures(now) {
   const {currency} = useRegionalSettings();

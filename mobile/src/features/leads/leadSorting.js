@@ -6,7 +6,8 @@ import {getLeadSearchText} from './leadSearch';
 const NO_FOLLOW_UP = 'none';
 
 function compareNewestFirst(left, right) {
-  return compareText(right.createdAt, left.createdAt) || compareText(left.id, right.id);
+  if (left.createdAt === right.createdAt) return compareText(left.id, right.id);
+  return left.createdAt > right.createdAt ? -1 : 1;
 }
 
 function createSortOrder(label, compareLeads) {
