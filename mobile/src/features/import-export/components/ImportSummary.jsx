@@ -2,10 +2,10 @@ import {useSelector} from 'react-redux';
 import {
   Banner,
   Card,
-  Grid,
+  DetailRow,
   HeroCard,
-  MetricTile,
   ProgressBar,
+  RowGroup,
   Stack,
   Text,
 } from '../../../design-system';
@@ -45,11 +45,11 @@ export function ImportSummary({job}) {
       {status === 'failed' ? (
         <Banner tone="error" title={`Stopped after ${progressText}`} message={job.failureMessage} />
       ) : null}
-      <Grid columnCount={3} gap="sm">
-        <MetricTile padding="compact" label="Created" value={formatNumber(createdCount)} />
-        <MetricTile padding="compact" label="Duplicates" value={formatNumber(duplicateCount)} />
-        <MetricTile padding="compact" label="Failed" value={formatNumber(failedCount)} />
-      </Grid>
+      <RowGroup>
+        <DetailRow label="Created" value={formatNumber(createdCount)} />
+        <DetailRow label="Duplicates" value={formatNumber(duplicateCount)} />
+        <DetailRow label="Failed" value={formatNumber(failedCount)} />
+      </RowGroup>
     </>
   );
 }

@@ -3,18 +3,8 @@ import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {ImportFileError} from './ImportFileError.js';
 
-// What spreadsheets save. Among all encodings, one accented letter is too little to go by.
-const ENCODINGS = [
-  'utf-8',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'cp1252',
-  'cp1251',
-  'cp932',
-  'gb18030',
-  'cp949',
-];
+// With more candidates, a short Windows-1252 file is taken for another code page: Zoë becomes Zoл.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 function decodeText(bytes) {
   const {encoding} = chardet.detect(bytes, {
