@@ -35,10 +35,13 @@ export function resolveConflict(entry, keptFieldNames) {
 export function selectDependents(state, entry) {
   if (!getOperation(entry).isCreate) return {entries: [], uploads: []};
   const refersToRecord = ids => ids.includes(entry.recordId);
+  // A reassignment of several leads still applies to the others: the server skips an unknown id.
+  const isDependent = ({recordId, leadIds, fields}) =>
+    refersToRecord([recordId, fields.parentId, fields.dealId]) ||
+    (leadIds.length === 1 && refersToRecord(leadIds));
   return {
     entries: selectOutboxEntries(state).filter(
-      ({id, recordId, leadIds, fields}) =>
-        id !== entry.id && refersToRecord([recordId, ...leadIds, fields.parentId, fields.dealId]),
+      otherEntry => otherEntry.id !== entry.id && isDependent(otherEntry),
     ),
     uploads: selectUploads(state).filter(({leadId, parentId}) =>
       refersToRecord([leadId, parentId]),
