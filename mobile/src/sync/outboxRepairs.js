@@ -81,8 +81,8 @@ export function isLeadGone(entry) {
   return entry.error?.status === 404 && entry.lead !== null && isOnLead;
 }
 
-function buildLeadCopy(lead, leadEntries) {
-  const editedLead = Object.assign({...lead}, ...leadEntries.map(entry => entry.fields));
+function buildLeadCopy(lead, edits) {
+  const editedLead = Object.assign({...lead}, ...edits);
   const {cardImagePath, ...copiedDefaults} = LEAD_DEFAULTS;
   const fields = Object.fromEntries(
     Object.keys(copiedDefaults).map(name => [name, editedLead[name]]),
@@ -91,20 +91,20 @@ function buildLeadCopy(lead, leadEntries) {
 }
 
 /**
- * Replaces the edits to the lost lead of `entry` with one new lead that has them applied, and
- * moves its other unsent changes and photos to that lead. Resolves with the new lead's id.
+ * Replaces the queued edits to the lost `lead` with one new lead that has them and `editedFields`
+ * applied, and moves its other unsent changes and photos to that lead. Resolves with the new id.
  */
-export function saveAsNewLead(entry) {
+export function saveAsNewLead({lead}, editedFields = {}) {
   return async (dispatch, getState) => {
     const state = getState();
-    const lostLeadId = entry.lead.id;
+    const lostLeadId = lead.id;
     const leadId = createUuid();
     const replaceId = id => (id === lostLeadId ? leadId : id);
     const entries = selectOutboxEntries(state).filter(
       ({leadIds}) => leadIds.length === 1 && leadIds[0] === lostLeadId,
     );
     const leadEntries = entries.filter(({recordType}) => recordType === 'leads');
-    const fields = buildLeadCopy(entry.lead, leadEntries);
+    const fields = buildLeadCopy(lead, [...leadEntries.map(entry => entry.fields), editedFields]);
     const movedEntries = entries
       .filter(({recordType}) => recordType !== 'leads')
       .map(movedEntry => ({

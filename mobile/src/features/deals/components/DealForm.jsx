@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {Banner, Button, FormDateField, FormScreen, FormTextField} from '../../../design-system';
-import {HistoryIcon} from '../../../design-system/icons';
+import {Button, FormDateField, FormScreen, FormTextField} from '../../../design-system';
 import {formatDay} from '../../../utils/formatDate';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
 import {useFormDraft} from '../../forms/useFormDraft';
 
@@ -17,7 +17,7 @@ export function DealForm({
   ...headerProps
 }) {
   const navigation = useNavigation();
-  const isDraftRestored = useFormDraft(draftName, form);
+  const draft = useFormDraft(draftName, form);
   const {control, setFocus} = form;
 
   return (
@@ -26,9 +26,7 @@ export function DealForm({
       banner={<SubmitError form={form} />}
       footer={<Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />}
       {...headerProps}>
-      {isDraftRestored ? (
-        <Banner isCompact icon={HistoryIcon} title="Your unsaved draft is back" />
-      ) : null}
+      <DraftBanner draft={draft} />
       <FormTextField
         control={control}
         name="title"
