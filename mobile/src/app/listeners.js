@@ -1,6 +1,7 @@
 import {authListeners} from '../features/auth/listeners';
 import {callOutcomeListeners} from '../features/call-outcome/listeners';
 import {cameraListeners} from '../features/camera/listeners';
+import {catalogListeners} from '../features/catalog/listeners';
 import {enquiryQueueListeners} from '../features/enquiries/listeners';
 import {estimateListeners} from '../features/estimate/listeners';
 import {mediaListeners} from '../features/media/listeners';
@@ -22,5 +23,6 @@ export const LISTENERS = [
   ...callOutcomeListeners,
   ...reportListeners,
   ...enquiryQueueListeners,
+  ...catalogListeners,
   ...requestListeners,
 ];

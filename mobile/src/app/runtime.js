@@ -21,13 +21,16 @@ export function createRuntime(adapters) {
     tasks: {},
   };
   const store = createStore(services);
-  const {onOnline, onOffline} = remoteApi.internalActions;
+  const {onOnline, onOffline, onFocus, onFocusLost} = remoteApi.internalActions;
   const unsubscribers = [
     adapters.network.subscribe(isConnected => {
       store.dispatch(networkChanged(isConnected));
       store.dispatch(isConnected ? onOnline() : onOffline());
     }),
-    adapters.appState.subscribe(isActive => store.dispatch(appStateChanged(isActive))),
+    adapters.appState.subscribe(isActive => {
+      store.dispatch(appStateChanged(isActive));
+      store.dispatch(isActive ? onFocus() : onFocusLost());
+    }),
   ];
 
   return {
