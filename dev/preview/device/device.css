@@ -3,11 +3,16 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 
 #root {
   display: flex;
+}
+
+/* A browser scrolls a clipping view to reveal a focused element, which displaces an opening sheet. */
+#root [style*='overflow: hidden'] {
+  overflow: clip !important;
 }
 
 /* A phone shows no focus ring, scrollbar track or tap highlight. */
@@ -65,8 +70,11 @@ body > [style*='safe-area-inset-top'] {
   background: currentColor;
 }
 
+#status-bar[data-bar-style='light-content'] {
+  color: #f1f3fa;
+}
+
 @media (prefers-color-scheme: dark) {
-  #status-bar,
   #home-indicator {
     color: #f1f3fa;
   }

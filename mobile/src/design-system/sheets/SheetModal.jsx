@@ -1,14 +1,10 @@
-import {BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {BottomSheetBackdrop, BottomSheetModal} from '@gorhom/bottom-sheet';
 import {useCallback} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../components/IconButton';
-import {Text} from '../components/Text';
-import {XIcon} from '../icons';
-import {Row} from '../layout/Row';
-import {Stack} from '../layout/Stack';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useLayout} from '../theme/useLayout';
 import {spacing} from '../tokens/spacing';
+import {SheetContent} from './SheetContent';
 import {InsideSheetContext} from './sheetContexts';
 import {useSheetLifecycle} from './useSheetLifecycle';
 
@@ -20,12 +16,9 @@ export function SheetModal({
   isOpen,
   onClose,
   onClosed,
-  title,
-  subtitle,
-  footer,
   isDismissible = true,
   isFullHeight = false,
-  children,
+  ...contentProps
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -73,44 +66,14 @@ export function SheetModal({
       handleIndicatorStyle={styles.handle}
       onChange={handleChange}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <InsideSheetContext.Provider value={true}>
-          <Stack
-            role="dialog"
-            aria-label={title}
-            style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
-            <Row>
-              <Stack gap="xxs" flex={1}>
-                {title ? (
-                  <Text variant="titleSmall" role="heading">
-                    {title}
-                  </Text>
-                ) : null}
-                {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-              </Stack>
-              <IconButton
-                icon={XIcon}
-                label="Close"
-                variant="plain"
-                isDisabled={!isDismissible}
-                onPress={() => onClose()}
-                style={styles.closeButton}
-              />
-            </Row>
-            {children}
-            {footer ? (
-              <Stack gap="sm" style={styles.footer}>
-                {footer}
-              </Stack>
-            ) : null}
-          </Stack>
-        </InsideSheetContext.Provider>
-      </BottomSheetScrollView>
+      <InsideSheetContext.Provider value={true}>
+        <SheetContent isDismissible={isDismissible} onClose={onClose} {...contentProps} />
+      </InsideSheetContext.Provider>
     </BottomSheetModal>
   );
 }
 
-const useStyles = createThemedStyles(({colors, radius, sizes}) => ({
+const useStyles = createThemedStyles(({colors, radius}) => ({
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radius.sheet,
@@ -118,7 +81,4 @@ const useStyles = createThemedStyles(({colors, radius, sizes}) => ({
     backgroundColor: colors.surface,
   },
   handle: {width: 36, backgroundColor: colors.outline, opacity: 0.5},
-  content: {paddingHorizontal: sizes.gutter},
-  closeButton: {alignSelf: 'flex-start', marginRight: -spacing.sm},
-  footer: {paddingTop: spacing.sm},
 }));
