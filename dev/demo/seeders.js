@@ -1,3 +1,4 @@
+import {seedCardPhotos} from './seedCardPhotos.js';
 import {seedCatalog} from './seedCatalog.js';
 import {seedEnquiries} from './seedEnquiries.js';
 import {seedNotifications} from './seedNotifications.js';
@@ -18,4 +19,5 @@ export const SEEDERS = [
   seedNotifications,
   seedEnquiries,
   seedSolar,
+  seedCardPhotos,
 ];

@@ -16,6 +16,7 @@ export async function createDemoTemplate() {
       DATABASE_URL: database.url,
       MEDIA_DIRECTORY: mediaDirectory,
       PORT: '0',
+      SCAN_TIMEOUT_SECONDS: '120',
     });
   }
 

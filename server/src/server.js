@@ -43,7 +43,7 @@ export async function startServer(configuration) {
     await assertDatabaseIsMigrated();
 
     const app = createApp(configuration);
-    app.locals.scanPool = createScanPool();
+    app.locals.scanPool = createScanPool({timeoutMs: configuration.scanTimeoutMs});
     cleanupSteps.push(app.locals.scanPool.close);
     app.locals.importRunner = createImportRunner();
     cleanupSteps.push(app.locals.importRunner.close);

@@ -19,6 +19,7 @@ export function useTestServer(environmentOverrides = {}) {
       TRUSTED_PROXY_COUNT: '0',
       PORT: '0',
       REQUEST_LOG: 'off',
+      SCAN_TIMEOUT_SECONDS: '120',
       ...environmentOverrides,
     };
     Object.assign(testServer, {database, environment});

@@ -8,6 +8,7 @@ import {Viewfinder} from './Viewfinder.jsx';
 /** The camera points at one image: the first of `sampleImages` until `selectImage` is called. */
 export function createFakeCamera({sampleImages = []} = {}) {
   const scene = createObservableValue({uri: sampleImages[0]?.uri});
+  const errorListeners = new Set();
   let hasCamera = true;
   let shouldFailNextCapture = false;
 
@@ -22,7 +23,7 @@ export function createFakeCamera({sampleImages = []} = {}) {
     return {uri: createBlobUri(blob ?? (await fetchBlob(uri)))};
   }
 
-  function FakeCameraView({ref, isActive, isTorchOn, onReady, style}) {
+  function FakeCameraView({ref, isActive, isTorchOn, onReady, onError, style}) {
     const {uri} = useSyncExternalStore(scene.subscribe, scene.getValue);
     const reportReady = useEffectEvent(() => onReady?.({hasTorch: true}));
 
@@ -30,6 +31,10 @@ export function createFakeCamera({sampleImages = []} = {}) {
     useEffect(() => {
       if (isActive) reportReady();
     }, [isActive]);
+    useEffect(() => {
+      errorListeners.add(onError);
+      return () => errorListeners.delete(onError);
+    }, [onError]);
 
     return <Viewfinder uri={isActive ? uri : null} isTorchOn={isTorchOn} style={style} />;
   }
@@ -47,6 +52,9 @@ export function createFakeCamera({sampleImages = []} = {}) {
     },
     setHasCamera(nextHasCamera) {
       hasCamera = nextHasCamera;
+    },
+    failSession() {
+      errorListeners.forEach(listener => listener?.(new Error('Simulated camera failure')));
     },
     failNextCapture() {
       shouldFailNextCapture = true;

@@ -42,6 +42,10 @@ export function createFakeFiles({openBackingDatabase = openMemoryDatabase} = {})
       revokeBlobUri(uri);
       return fileName;
     },
+    async hasPhoto(fileName) {
+      await loaded;
+      return uriByPath.has(getPhotoPath(fileName));
+    },
     removePhoto: fileName => removeFiles(path => path === getPhotoPath(fileName)),
     removeTemporaryFile: async uri => revokeBlobUri(uri),
     getPhotoUri: fileName => uriByPath.get(getPhotoPath(fileName)) ?? `blob:missing/${fileName}`,
@@ -57,6 +61,8 @@ export function createFakeFiles({openBackingDatabase = openMemoryDatabase} = {})
       onProgress?.(1);
       return writeFile(path, new File([blob], path.split('/').at(-1), {type: blob.type}));
     },
+    copyToDownloads: async ({uri, area, fileName}) =>
+      writeFile(getDownloadPath({area, fileName}), getBlob(uri)),
     async findDownload({area, fileName}) {
       await loaded;
       return uriByPath.get(getDownloadPath({area, fileName})) ?? null;

@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import {v4 as createUuid} from 'uuid';
 import {DownloadError} from './DownloadError';
-import {getDownloadDirectory, getDownloadPath, toFileUri} from './filePaths';
+import {getDownloadDirectory, getDownloadPath, toFilePath, toFileUri} from './filePaths';
 import {ensureDirectory, removeIfPresent} from './fileSystem';
 
 const TIMEOUT_MS = 30_000;
@@ -26,27 +26,34 @@ async function fetchToFile({url, headers, path, onProgress}) {
 export function createDownloads() {
   const clearCountByArea = {public: 0, private: 0};
 
-  return {
-    async downloadFile({url, area, fileName, headers = {}, onProgress}) {
-      const directory = resolveCachePath(getDownloadDirectory(area));
-      const path = resolveCachePath(getDownloadPath({area, fileName}));
-      const temporaryPath = `${directory}/.${createUuid()}`;
-      const initialClearCount = clearCountByArea[area];
+  /** Replaces the download with the file that `writeFile(temporaryPath)` creates. Returns its URI. */
+  async function storeDownload({area, fileName}, writeFile) {
+    const directory = resolveCachePath(getDownloadDirectory(area));
+    const path = resolveCachePath(getDownloadPath({area, fileName}));
+    const temporaryPath = `${directory}/.${createUuid()}`;
+    const initialClearCount = clearCountByArea[area];
 
-      await ensureDirectory(directory);
-      try {
-        await fetchToFile({url, headers, path: temporaryPath, onProgress});
-        if (clearCountByArea[area] !== initialClearCount) {
-          throw new Error(`Area "${area}" was cleared during the download`);
-        }
-        // mv does not overwrite on iOS.
-        await removeIfPresent(path);
-        await BlobUtil.fs.mv(temporaryPath, path);
-      } finally {
-        await removeIfPresent(temporaryPath);
+    await ensureDirectory(directory);
+    try {
+      await writeFile(temporaryPath);
+      if (clearCountByArea[area] !== initialClearCount) {
+        throw new Error(`Area "${area}" was cleared during the download`);
       }
-      return toFileUri(path);
-    },
+      // mv does not overwrite on iOS.
+      await removeIfPresent(path);
+      await BlobUtil.fs.mv(temporaryPath, path);
+    } finally {
+      await removeIfPresent(temporaryPath);
+    }
+    return toFileUri(path);
+  }
+
+  return {
+    downloadFile: ({url, area, fileName, headers = {}, onProgress}) =>
+      storeDownload({area, fileName}, path => fetchToFile({url, headers, path, onProgress})),
+
+    copyToDownloads: ({uri, area, fileName}) =>
+      storeDownload({area, fileName}, path => BlobUtil.fs.cp(toFilePath(uri), path)),
 
     async findDownload({area, fileName}) {
       const path = resolveCachePath(getDownloadPath({area, fileName}));

@@ -18,6 +18,7 @@ jest.mock('react-native-blob-util', () => {
       async mkdir(path) {
         if (listPaths(path).length > 0) throw new Error('EEXIST');
       },
+      cp: async (source, target) => mockContentByPath.set(target, mockContentByPath.get(source)),
       async mv(source, target) {
         if (mockContentByPath.has(target)) throw new Error('EEXIST');
         mockContentByPath.set(target, mockContentByPath.get(source));
@@ -57,6 +58,15 @@ test('moves a photo to the documents directory and returns its file name', async
 
 test('resolves a photo file name against the documents directory', () => {
   expect(createFiles().getPhotoUri('card.jpg')).toBe('file:///documents/photos/card.jpg');
+});
+
+test.each([
+  ['card.jpg', true],
+  ['roof.jpg', false],
+])('reports the presence of photo %s as %s', async (fileName, expected) => {
+  mockContentByPath.set('/documents/photos/card.jpg', 'card');
+
+  expect(await createFiles().hasPhoto(fileName)).toBe(expected);
 });
 
 test('removes only the named photo', async () => {
@@ -111,6 +121,18 @@ test('keeps a file name with separators inside its area', async () => {
   const uri = await createFiles().downloadFile({...DOWNLOAD, fileName: '../Café 1/2.pdf'});
 
   expect(uri).toBe('file:///cache/downloads/private/__Caf%C3%A9%201_2.pdf');
+});
+
+test('copies a local file into the downloads', async () => {
+  mockContentByPath.set('/documents/photos/card.jpg', 'card');
+  const uri = 'file:///documents/photos/card.jpg';
+
+  await createFiles().copyToDownloads({uri, area: 'private', fileName: '1.jpg'});
+
+  expect(getDiskContent()).toEqual({
+    '/documents/photos/card.jpg': 'card',
+    '/cache/downloads/private/1.jpg': 'card',
+  });
 });
 
 test('finds a download only in its own area', async () => {

@@ -4,11 +4,13 @@ import {number, object, string, ValidationError} from 'yup';
 
 const DEFAULT_HOST = '127.0.0.1';
 const DEFAULT_PORT = 4000;
+// Below the 30 s after which the app stops waiting for a scan.
+const DEFAULT_SCAN_TIMEOUT_SECONDS = 12;
 const MIN_JWT_SECRET_LENGTH = 32;
 
-function createWholeNumberVariable(name, max) {
-  const message = `${name} must be a whole number from 0 to ${max}`;
-  return number().typeError(message).integer(message).min(0, message).max(max, message);
+function createWholeNumberVariable(name, max, min = 0) {
+  const message = `${name} must be a whole number from ${min} to ${max}`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message);
 }
 
 const databaseSchema = object({
@@ -27,6 +29,9 @@ const serverSchema = databaseSchema.shape({
   ),
   HOST: string().min(1, 'HOST must not be empty').default(DEFAULT_HOST),
   PORT: createWholeNumberVariable('PORT', 65535).default(DEFAULT_PORT),
+  SCAN_TIMEOUT_SECONDS: createWholeNumberVariable('SCAN_TIMEOUT_SECONDS', 120, 1).default(
+    DEFAULT_SCAN_TIMEOUT_SECONDS,
+  ),
   REQUEST_LOG: string().oneOf(['on', 'off'], 'REQUEST_LOG must be on or off').default('on'),
 });
 
@@ -56,6 +61,7 @@ export function loadConfiguration(environment) {
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     host: variables.HOST,
     port: variables.PORT,
+    scanTimeoutMs: variables.SCAN_TIMEOUT_SECONDS * 1000,
     shouldLogRequests: variables.REQUEST_LOG === 'on',
   };
 }
