@@ -12,11 +12,12 @@ const Stack = createNativeStackNavigator();
 
 /**
  * Renders `content`, an element or a screen component, as the only screen of a stack with the
- * route `params`. Other options go to `startTestRuntime`. Returns its result and
- * `navigationActions`, the actions that tried to leave the screen.
+ * route `params`, after `beforeRender(runtime)`. Other options go to `startTestRuntime`. Returns
+ * its result and `navigationActions`, the actions that tried to leave the screen.
  */
-export async function renderWithProviders(content, {params, ...options} = {}) {
+export async function renderWithProviders(content, {params, beforeRender, ...options} = {}) {
   const runtime = await startTestRuntime(options);
+  await beforeRender?.(runtime);
   const navigationActions = [];
   const component = typeof content === 'function' ? content : () => content;
 

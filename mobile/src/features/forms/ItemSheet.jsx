@@ -1,8 +1,14 @@
 import {Button, Grid, Sheet} from '../../design-system';
 import {useValidatedForm} from './useValidatedForm';
 
-function ItemForm({schema, defaultValues, submitLabel, renderFields, onSave, onRemove}) {
-  const form = useValidatedForm({schema, defaultValues, onSubmit: item => item, onSaved: onSave});
+function ItemForm({schema, context, defaultValues, submitLabel, renderFields, onSave, onRemove}) {
+  const form = useValidatedForm({
+    schema,
+    context,
+    defaultValues,
+    onSubmit: item => item,
+    onSaved: onSave,
+  });
   const saveButton = <Button label={submitLabel} onPress={form.submit} />;
 
   return (

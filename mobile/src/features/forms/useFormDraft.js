@@ -1,57 +1,57 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
-import {selectIsSignedIn} from '../../sync/sessionSlice';
-import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
-import {getChangedFields} from '../../utils/getChangedFields';
-import {logError} from '../../utils/logError';
+import {buildDraft, saveDraft, selectDraft} from './formDrafts';
 
 const SAVE_DELAY_MS = 400;
 
-function saveDraft(name, draft) {
-  return async (dispatch, getState) => {
-    if (!selectIsSignedIn(getState())) return;
-    await dispatch(
-      updateStoredValue('user', 'formDrafts', ({[name]: previousDraft, ...otherDrafts} = {}) =>
-        draft ? {...otherDrafts, [name]: draft} : otherDrafts,
-      ),
-    ).catch(error => logError('save a form draft', error));
-  };
-}
-
 /**
- * Keeps what a signed-in user types into `form` on disk under `name`, and restores it if the system
- * ends the app first. Leaving the form removes the draft. Returns true when one was restored.
+ * Keeps what a signed-in user types into `form` on disk under `name`, and restores it when the form
+ * next opens. A stale draft would hide a newer value, so it waits for `restore()`. Unmounting
+ * removes the draft unless `shouldKeepOnUnmount` is true.
+ *
+ * Returns the `draft` prop of `DraftBanner`: `{isRestored, restore}`, or null without a draft or
+ * after a save.
  */
-export function useFormDraft(name, {setValue, subscribe}) {
+export function useFormDraft(name, form, {shouldKeepOnUnmount = false} = {}) {
+  const {setValue, subscribe} = form;
   const dispatch = useDispatch();
   const store = useStore();
-  const [restoredDraft] = useState(
-    () => selectStoredValue(store.getState(), 'user', 'formDrafts')?.[name],
+  const [draft] = useState(() => selectDraft(store.getState(), name, form.formState.defaultValues));
+  const [isRestored, setIsRestored] = useState(!draft?.isStale);
+  const isStoredRef = useRef(draft !== null);
+
+  const storeDraft = useEffectEvent(nextDraft => {
+    if (nextDraft || isStoredRef.current) dispatch(saveDraft(name, nextDraft));
+    isStoredRef.current = nextDraft !== null;
+  });
+  const storeFormValues = useEffectEvent(() =>
+    storeDraft(buildDraft(form.formState.defaultValues, form.getValues())),
   );
-  const hasDraftRef = useRef(Boolean(restoredDraft));
 
   useEffect(() => {
-    Object.entries(restoredDraft ?? {}).forEach(([fieldName, value]) =>
-      setValue(fieldName, value, {shouldDirty: true}),
-    );
     let timer;
     const unsubscribe = subscribe({
       formState: {values: true},
-      callback: ({values, defaultValues}) => {
+      callback: () => {
         clearTimeout(timer);
-        timer = setTimeout(() => {
-          const draft = getChangedFields(defaultValues, values);
-          hasDraftRef.current = Object.keys(draft).length > 0;
-          dispatch(saveDraft(name, hasDraftRef.current ? draft : null));
-        }, SAVE_DELAY_MS);
+        timer = setTimeout(() => storeFormValues(), SAVE_DELAY_MS);
       },
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
-      if (hasDraftRef.current) dispatch(saveDraft(name, null));
+      if (shouldKeepOnUnmount) storeFormValues();
+      else storeDraft(null);
     };
-  }, [dispatch, name, restoredDraft, setValue, subscribe]);
+  }, [shouldKeepOnUnmount, subscribe]);
 
-  return Boolean(restoredDraft);
+  useEffect(() => {
+    if (!draft || !isRestored) return;
+    Object.entries(draft.values).forEach(([fieldName, value]) =>
+      setValue(fieldName, value, {shouldDirty: true}),
+    );
+  }, [draft, isRestored, setValue]);
+
+  if (!draft || form.hasSaved) return null;
+  return {isRestored, restore: () => setIsRestored(true)};
 }

@@ -5,19 +5,28 @@ import {useValidatedForm} from './useValidatedForm';
 
 /**
  * Returns the form of a synced `record` whose screen stays open after a save, with
- * `isDraftRestored` added. It follows `record` until the user edits. From then on it keeps that
+ * `draft` added. It follows `record` until the user edits. From then on it keeps that
  * version as the `baseRecord` of `saveRecord(baseRecord, fields)`, so a later change is detected.
  */
-export function useLiveRecordForm({record, draftName, schema, toFormValues, saveRecord, onSaved}) {
+export function useLiveRecordForm({
+  record,
+  draftName,
+  schema,
+  context,
+  toFormValues,
+  saveRecord,
+  onSaved,
+}) {
   const dispatch = useDispatch();
   const [baseRecord, setBaseRecord] = useState(record);
   const form = useValidatedForm({
     schema,
+    context,
     defaultValues: toFormValues(baseRecord),
     onSubmit: fields => dispatch(saveRecord(baseRecord, fields)),
     onSaved,
   });
-  const wasDraftRestored = useFormDraft(draftName, form);
+  const draft = useFormDraft(draftName, form);
   const isEditing = form.hasUnsavedChanges || form.isSubmitting;
   if (!isEditing && record !== baseRecord) setBaseRecord(record);
 
@@ -30,5 +39,5 @@ export function useLiveRecordForm({record, draftName, schema, toFormValues, save
     resetForm();
   }, [baseRecord]);
 
-  return {...form, isDraftRestored: wasDraftRestored && form.hasUnsavedChanges};
+  return {...form, draft};
 }

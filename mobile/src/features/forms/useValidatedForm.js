@@ -7,7 +7,7 @@ import {getErrorMessage} from './getErrorMessage';
 
 /**
  * Returns a react-hook-form form that validates with a domain `schema`, and these additions:
- * `submit`, `isSubmitting`, `submitError` and `hasUnsavedChanges`.
+ * `submit`, `isSubmitting`, `submitError`, `hasSaved` and `hasUnsavedChanges`.
  *
  * `onSubmit(values)` saves the normalised values. If it rejects, the form keeps what was typed and
  * shows the error. `onSaved(result)` runs once `hasUnsavedChanges` is false, so it may navigate.
@@ -66,5 +66,12 @@ export function useValidatedForm({schema, context, defaultValues, onSubmit, onSa
     await form.handleSubmit(saveValues, endFailedSubmit)();
   }
 
-  return {...form, submit, isSubmitting, submitError, hasUnsavedChanges: isDirty};
+  return {
+    ...form,
+    submit,
+    isSubmitting,
+    submitError,
+    hasSaved: completedSave !== null,
+    hasUnsavedChanges: isDirty,
+  };
 }

@@ -1,7 +1,9 @@
 import {ACTIVITY_TYPE_LABELS, activityContentSchema} from '@sunward/domain';
 import {Button, FormChoiceField, FormTextField, Sheet} from '../../../design-system';
+import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
 import {toOptions} from '../../forms/toOptions';
+import {useFormDraft} from '../../forms/useFormDraft';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {ACTIVITY_APPEARANCE} from '../activityAppearance';
 
@@ -11,10 +13,11 @@ const TYPE_OPTIONS = toOptions(ACTIVITY_TYPE_LABELS).map(option => ({
 }));
 const EMPTY_VALUES = {type: 'call', text: ''};
 
-/** Collects `{type, text}` for `onSubmit`. Closing it without saving keeps what was typed. */
+/** Collects `{type, text}` for `onSubmit`. Unsaved text stays on the device under `draftName`. */
 export function ActivitySheet({
   isOpen,
   title = 'Log activity',
+  draftName,
   defaultValues = EMPTY_VALUES,
   onSubmit,
   onClose,
@@ -28,6 +31,7 @@ export function ActivitySheet({
       form.reset(defaultValues);
     },
   });
+  const draft = useFormDraft(draftName, form, {shouldKeepOnUnmount: true});
 
   return (
     <Sheet
@@ -36,6 +40,7 @@ export function ActivitySheet({
       onClose={onClose}
       footer={<Button label="Save activity" isLoading={form.isSubmitting} onPress={form.submit} />}>
       <SubmitError form={form} />
+      <DraftBanner draft={draft} />
       <FormChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} />
       <FormTextField control={form.control} name="text" label="What happened" multiline />
     </Sheet>

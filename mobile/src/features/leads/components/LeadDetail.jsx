@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useDispatch} from 'react-redux';
 import {Button, IconButton, Screen, Section} from '../../../design-system';
 import {HandshakeIcon, PencilIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
-import {logActivity} from '../../activities/activityChanges';
-import {ActivitySheet} from '../../activities/components/ActivitySheet';
+import {LogActivitySheet} from '../../activities/components/LogActivitySheet';
 import {CardPhotoSection} from '../../card-scan/components/CardPhotoSection';
 import {LeadDealsSection} from '../../deals/components/LeadDealsSection';
 import {EstimateMenuRow} from '../../estimate/EstimateMenuRow';
@@ -22,7 +20,6 @@ import {LeadTimeline} from './LeadTimeline';
 /** A lead's page. Without `onBack` it is the detail pane beside a tablet's list. */
 export function LeadDetail({lead, onBack}) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const refreshProps = useSyncRefresh();
   const [isLoggingActivity, setIsLoggingActivity] = useState(false);
   const leadId = lead.id;
@@ -63,9 +60,9 @@ export function LeadDetail({lead, onBack}) {
         <LeadTimeline lead={lead} />
       </Section>
       <CardPhotoSection lead={lead} />
-      <ActivitySheet
+      <LogActivitySheet
+        parent={{type: 'lead', id: leadId, leadId}}
         isOpen={isLoggingActivity}
-        onSubmit={fields => dispatch(logActivity({type: 'lead', id: leadId, leadId}, fields))}
         onClose={() => setIsLoggingActivity(false)}
       />
     </Screen>

@@ -16,7 +16,8 @@ export function LeadsScreen({navigation, route}) {
   const [chosenLeadId, setChosenLeadId] = useState(null);
   const openLead = useSelector(state => (isTablet ? selectLead(state, chosenLeadId) : undefined));
   // A tablet starts on the first lead and stays on it, whatever a sync adds above it.
-  if (isTablet && !openLead && leadList.leads.length > 0) setChosenLeadId(leadList.leads[0].id);
+  const firstLeadId = leadList.leads[0]?.id ?? null;
+  if (isTablet && !openLead && chosenLeadId !== firstLeadId) setChosenLeadId(firstLeadId);
 
   const handleOpenLead = useCallback(
     leadId =>

@@ -31,6 +31,7 @@ function ActivityEditButton({entry}) {
       <ActivitySheet
         isOpen={isOpen}
         title="Edit activity"
+        draftName={`activity ${entry.recordId}`}
         defaultValues={{type, text}}
         onSubmit={fields => dispatch(retryEntry(entry, {...entry.fields, ...fields}))}
         onClose={() => setIsOpen(false)}
@@ -59,6 +60,7 @@ export function EntryActions({entry}) {
   const navigation = useNavigation();
   const saveAction = useSaveAction();
   const dependentCount = useSelector(state => selectDependentCount(state, entry));
+  const [isCopying, setIsCopying] = useState(false);
   const isConflict = entry.status === 'conflict';
   const isRecordGone = entry.error?.status === 404;
   const dependentWarning =
@@ -67,7 +69,9 @@ export function EntryActions({entry}) {
       : '';
 
   async function handleSaveAsNewLead() {
+    setIsCopying(true);
     const saved = await saveAction(saveAsNewLead(entry));
+    setIsCopying(false);
     if (saved) navigation.navigate(ROUTES.leadDetail, {leadId: saved.result});
   }
 
@@ -81,7 +85,12 @@ export function EntryActions({entry}) {
         />
       ) : null}
       {isLeadGone(entry) ? (
-        <Button size="small" label="Save as new lead" onPress={handleSaveAsNewLead} />
+        <Button
+          size="small"
+          label="Save as new lead"
+          isLoading={isCopying}
+          onPress={handleSaveAsNewLead}
+        />
       ) : null}
       {isConflict ? null : (
         <Button

@@ -1,0 +1,18 @@
+import {useDispatch} from 'react-redux';
+import {logActivity} from '../activityChanges';
+import {ActivitySheet} from './ActivitySheet';
+
+/** Logs a new activity on `parent`, which is `{type, id, leadId}`. */
+export function LogActivitySheet({parent, isOpen, onClose}) {
+  const dispatch = useDispatch();
+  return (
+    <ActivitySheet
+      key={parent.id}
+      isOpen={isOpen}
+      title="Log activity"
+      draftName={`new activity ${parent.id}`}
+      onSubmit={fields => dispatch(logActivity(parent, fields))}
+      onClose={onClose}
+    />
+  );
+}
