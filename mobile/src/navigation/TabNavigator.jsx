@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSelector} from 'react-redux';
 import {TabBar, useLayout} from '../design-system';
 import {selectOrganization} from '../features/organization/organization';
+import {CatalogPreloader} from '../features/proposals/CatalogPreloader';
 import {selectProblemCount} from '../sync/outboxSelectors';
 import {selectIsSignedIn} from '../sync/sessionSlice';
 import {renderScreenLayout} from './renderScreenLayout';
@@ -42,17 +43,20 @@ export function TabNavigator() {
   }
 
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{
-        headerShown: false,
-        freezeOnBlur: true,
-        tabBarPosition: isTablet ? 'left' : 'bottom',
-      }}>
-      {tabs.map(({name, component}) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      {isSignedIn ? <CatalogPreloader /> : null}
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          freezeOnBlur: true,
+          tabBarPosition: isTablet ? 'left' : 'bottom',
+        }}>
+        {tabs.map(({name, component}) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

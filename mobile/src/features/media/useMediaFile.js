@@ -8,7 +8,7 @@ import {loadMediaFile} from './mediaRequests';
  * A file that has loaded once is available offline; a private one until sign-out.
  * The options are those of `loadMediaFile`; keep `onProgress` stable.
  */
-export function useMediaFile(path, {area, fileName, onProgress} = {}) {
+export function useMediaFile(path, {area, fileName, onProgress, shouldReplace} = {}) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const [retryCount, setRetryCount] = useState(0);
@@ -18,14 +18,14 @@ export function useMediaFile(path, {area, fileName, onProgress} = {}) {
   useEffect(() => {
     if (!path) return undefined;
     let isCurrent = true;
-    dispatch(loadMediaFile(path, {area, fileName, onProgress})).then(
+    dispatch(loadMediaFile(path, {area, fileName, onProgress, shouldReplace})).then(
       uri => isCurrent && setResult({path, uri}),
       error => isCurrent && setResult({path, error}),
     );
     return () => {
       isCurrent = false;
     };
-  }, [area, dispatch, fileName, isOffline, onProgress, path, retryCount]);
+  }, [area, dispatch, fileName, isOffline, onProgress, path, retryCount, shouldReplace]);
 
   function retry() {
     setResult(null);
