@@ -6,6 +6,7 @@ import {dealRoutes} from '../features/deals/routes';
 import {enquiryQueueRoutes} from '../features/enquiries/routes';
 import {estimateRoutes} from '../features/estimate/routes';
 import {importExportRoutes} from '../features/import-export/routes';
+import {leadDetailRoutes} from '../features/lead-detail/routes';
 import {leadRoutes} from '../features/leads/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {pendingChangeRoutes} from '../features/pending-changes/routes';
@@ -26,6 +27,7 @@ import {surveyRoutes} from '../features/survey/routes';
 export const STACK_ROUTES = [
   ...authRoutes,
   ...leadRoutes,
+  ...leadDetailRoutes,
   ...pendingChangeRoutes,
   ...dealRoutes,
   ...searchRoutes,

@@ -10,7 +10,7 @@ import {
 import {CatalogScreen} from '../features/catalog/screens/CatalogScreen';
 import {DashboardScreen} from '../features/dashboard/screens/DashboardScreen';
 import {PipelineScreen} from '../features/deals/screens/PipelineScreen';
-import {LeadsScreen} from '../features/leads/screens/LeadsScreen';
+import {LeadsScreen} from '../features/lead-list/screens/LeadsScreen';
 import {MoreScreen} from '../features/more/screens/MoreScreen';
 import {ResourcesScreen} from '../features/resources/screens/ResourcesScreen';
 import {StoreScreen} from '../features/storefront/screens/StoreScreen';
