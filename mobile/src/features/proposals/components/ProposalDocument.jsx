@@ -1,12 +1,13 @@
 import {calculateProposalTotals} from '@sunward/domain';
 import {useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {useAdapters} from '../../../adapters/AdaptersContext';
 import {Button, showToast} from '../../../design-system';
 import {ShareIcon} from '../../../design-system/icons';
+import {selectIsOffline} from '../../../sync/connectionSlice';
+import {logError} from '../../../utils/logError';
 import {logActivity} from '../../activities/activityChanges';
 import {useSaveAction} from '../../forms/useSaveAction';
-import {loadMediaFile} from '../../media/mediaRequests';
 import {useMediaFile} from '../../media/useMediaFile';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {PdfViewer} from '../../resources/components/PdfViewer';
@@ -14,20 +15,15 @@ import {LoadFailure} from '../../sync-status/LoadFailure';
 import {PreviewFrame, PreviewSkeleton} from './PreviewFrame';
 
 /** Downloads the PDF of a synced `proposal` as `fileName`, shows it, and shares it. */
-export function ProposalDocument({deal, proposal, fileName, onBack}) {
-  const dispatch = useDispatch();
+export function ProposalDocument({deal, proposal, fileName, banner, onBack}) {
   const saveAction = useSaveAction();
   const {share} = useAdapters();
   const {formatMoney} = useRegionalSettings();
   const [isSharing, setIsSharing] = useState(false);
   const path = `/deals/${deal.id}/proposal/pdf`;
-  const {uri, error, retry} = useMediaFile(path, {fileName});
-
-  function replaceFile() {
-    return dispatch(loadMediaFile(path, {fileName, shouldReplace: true})).catch(() =>
-      showToast({message: 'Could not download the proposal again', tone: 'error'}),
-    );
-  }
+  const isOffline = useSelector(selectIsOffline);
+  // The PDF also prints the organisation and the owner, whose changes `fileName` does not reflect.
+  const {uri, error, retry} = useMediaFile(path, {fileName, shouldReplace: !isOffline});
 
   function logShare() {
     const {total} = calculateProposalTotals(proposal);
@@ -39,9 +35,10 @@ export function ProposalDocument({deal, proposal, fileName, onBack}) {
   async function handleShare() {
     setIsSharing(true);
     try {
-      if (await share.shareFile({uri, type: 'application/pdf', title: deal.title}))
-        await logShare();
-    } catch {
+      const isShared = await share.shareFile({uri, type: 'application/pdf', title: deal.title});
+      if (isShared) await logShare();
+    } catch (shareError) {
+      logError('share a proposal', shareError);
       showToast({message: 'Could not share the proposal', tone: 'error'});
     }
     setIsSharing(false);
@@ -52,9 +49,9 @@ export function ProposalDocument({deal, proposal, fileName, onBack}) {
   ) : null;
 
   return (
-    <PreviewFrame deal={deal} footer={footer} onBack={onBack}>
-      {uri ? <PdfViewer uri={uri} onRetry={replaceFile} /> : null}
-      {!uri && error ? <LoadFailure subject="the PDF" onRetry={retry} /> : null}
+    <PreviewFrame deal={deal} banner={banner} footer={footer} onBack={onBack}>
+      {uri ? <PdfViewer uri={uri} onRetry={retry} /> : null}
+      {!uri && error ? <LoadFailure subject="the PDF" error={error} onRetry={retry} /> : null}
       {!uri && !error ? <PreviewSkeleton /> : null}
     </PreviewFrame>
   );
