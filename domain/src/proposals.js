@@ -1,5 +1,6 @@
 import {addDays, format} from 'date-fns';
 import {array, object} from 'yup';
+import {getLeadName} from './leads.js';
 import {MAX_MONEY_AMOUNT} from './money.js';
 import {
   createDateField,
@@ -110,4 +111,20 @@ export function isProposalExpired({expiresOn}, now) {
 /** Returns the projection of a proposal's estimate, with the proposal's total as the price. */
 export function projectProposalSavings(proposal) {
   return projectSavings(proposal.estimate, {quotedPrice: calculateProposalTotals(proposal).total});
+}
+
+// A letter outside the scripts of the PDF's fonts.
+const UNPRINTABLE_LETTER_PATTERN =
+  /[^\P{L}\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script=Devanagari}\p{Script=Common}]/u;
+
+/** Returns the first text of a proposal's PDF that would print with boxes for letters, or null. */
+export function findUnprintableText({organization, deal, lead, proposal}) {
+  const texts = [
+    ...(lead ? [getLeadName(lead), lead.company, lead.address] : []),
+    deal.title,
+    ...proposal.lines.map(line => line.description),
+    proposal.estimate?.regionName,
+    organization.name,
+  ];
+  return texts.find(text => text && UNPRINTABLE_LETTER_PATTERN.test(text)) ?? null;
 }

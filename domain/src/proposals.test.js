@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {
   calculateLineTotal,
   calculateProposalTotals,
+  findUnprintableText,
   getProposalRuleErrors,
   isProposalExpired,
   listProposalTotalRows,
@@ -73,4 +74,16 @@ test.each([
   [new Date(2027, 2, 16, 0, 0), true],
 ])('at %s, a proposal valid until 15 March is expired: %s', (now, isExpired) => {
   expect(isProposalExpired({expiresOn: '2027-03-15'}, now)).toBe(isExpired);
+});
+
+test.each([
+  ['李明 Trading', '李明 Trading'],
+  ['محمد', 'محمد'],
+  ['Thảo Łącka, Kaʻahumanu', null],
+  ['Ольга Παππάς प्रिया', null],
+  ['6.6 kW ☀️ × 2', null],
+])('for a deal titled %s, the unprintable text is %s', (title, expectedText) => {
+  const content = {organization: {name: 'Acme'}, deal: {title}, proposal: buildProposal(1000)};
+
+  expect(findUnprintableText(content)).toBe(expectedText);
 });

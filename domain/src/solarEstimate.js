@@ -1,4 +1,4 @@
-import {getCurrencyExponent} from './money.js';
+import {roundToMajorUnit} from './deals.js';
 
 export const DEFAULT_SELF_CONSUMPTION_PERCENT = 30;
 export const DEFAULT_DEGRADATION_PERCENT = 0.5;
@@ -86,7 +86,6 @@ export function formatPayback(paybackYears) {
 
 /** Returns `amount` rounded to whole major units, since cents would overstate an estimate's precision. */
 export function roundEstimatedAmount(amount, currency) {
-  const majorUnit = 10 ** getCurrencyExponent(currency);
   // Adding 0 turns a negative zero into 0.
-  return Math.round(amount / majorUnit) * majorUnit + 0;
+  return roundToMajorUnit(amount, currency) + 0;
 }

@@ -20,6 +20,7 @@ export const USAGE_SOURCE_LABELS = {
 };
 
 const MAX_ANNUAL_USAGE_KWH = 10_000_000;
+const MAX_SYSTEM_SIZE_KW = 100_000;
 
 // Scaling by a power of ten leaves binary rounding noise in the last digits.
 const removeRoundingNoise = number => Number(number.toPrecision(12));
@@ -56,7 +57,7 @@ const PRICE_FIELDS = {
 };
 
 const createRegionNameField = message => requireValue(createTextField(80), message);
-const createSystemSizeField = () => createNumberField({min: 0.1, max: 100_000});
+const createSystemSizeField = () => createNumberField({min: 0.1, max: MAX_SYSTEM_SIZE_KW});
 const createUsageField = () => createNumberField({min: 0, max: MAX_ANNUAL_USAGE_KWH});
 
 export const solarRegionSchema = object({
@@ -112,5 +113,10 @@ export function parseEstimateForm(typedValues, context) {
   );
   const suggestedSizeKw = suggestSystemSize({...values, annualUsageKwh});
   const systemSizeKw = values.systemSizeKw ?? suggestedSizeKw;
+  assertNoFieldErrors(
+    systemSizeKw > MAX_SYSTEM_SIZE_KW
+      ? {systemSizeKw: 'The suggested size is too large. Enter one'}
+      : {},
+  );
   return {assumptions: {...values, annualUsageKwh, systemSizeKw}, suggestedSizeKw};
 }

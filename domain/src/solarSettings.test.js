@@ -50,3 +50,8 @@ test('refuses an import tariff of 0, from which no usage follows', () => {
 test('formats a tariff without rounding noise', () => {
   expect(formatTariffInput(28.7, CONTEXT)).toBe('0.287');
 });
+
+test('refuses a suggested size above the largest that a record holds', () => {
+  const values = {usageSource: 'annualUsage', annualUsageKwh: '9000000', dailyYieldKwhPerKw: '0.1'};
+  expect(() => parseAssumptions(values)).toThrow('Invalid value for systemSizeKw');
+});

@@ -19,7 +19,10 @@ useAppHarness();
 
 async function configureSolar() {
   await replaceSolarSettings({
-    regions: [{name: 'Sydney', dailyYieldKwhPerKw: 3.9, rebatePerKw: 20000}],
+    regions: [
+      {name: 'Sydney', dailyYieldKwhPerKw: 3.9, rebatePerKw: 20000},
+      {name: 'Perth', dailyYieldKwhPerKw: 4.4, rebatePerKw: 0},
+    ],
     importTariff: 34,
     exportTariff: 5,
     pricePerKw: 110000,
@@ -140,6 +143,52 @@ test('sharing a proposal is recorded on the timeline', async () => {
   expect((await pullRecords(rep)).activities).toMatchObject([
     {parentId: deal.id, text: 'Shared a proposal for $3,052.50'},
   ]);
+});
+
+test('a proposal PDF is downloaded again on each opening', async () => {
+  const {rep, deal} = await createOwnDeal();
+  await createProposal({user: rep, deal});
+  const app = await openApp({user: rep});
+  await openDealRow(app, deal, 'Proposal');
+  await app.press('Preview and share');
+  await app.waitForText('Page 1 of 1');
+  await app.press('Back');
+
+  await app.press('Preview and share');
+  await app.waitForText('Page 1 of 1');
+
+  expect(
+    app.proxy.requests.filter(({method, path}) => method === 'GET' && path.endsWith('/pdf')),
+  ).toHaveLength(2);
+});
+
+test('a proposal PDF that was opened once is shown offline', async () => {
+  const {rep, deal} = await createOwnDeal();
+  await createProposal({user: rep, deal});
+  const app = await openApp({user: rep});
+  await openDealRow(app, deal, 'Proposal');
+  await app.press('Preview and share');
+  await app.waitForText('Page 1 of 1');
+  await app.press('Back');
+
+  await app.setOffline(true);
+  await app.press('Preview and share');
+
+  await expect(app.getByText('Page 1 of 1')).toBeVisible();
+});
+
+test('an estimate starts in the region that was last chosen', async () => {
+  await configureSolar();
+  const app = await openApp();
+  await app.press('Get an estimate');
+  await app.press(/^Region/);
+  await app.press('Perth');
+  await expect(app.getByRole('textbox', {name: /^Daily yield/})).toHaveValue('4.4');
+  await app.press('Back');
+
+  await app.press('Get an estimate');
+
+  await expect(app.getByRole('textbox', {name: /^Daily yield/})).toHaveValue('4.4');
 });
 
 test("a visitor's estimate works offline and prefills their quote request", async () => {

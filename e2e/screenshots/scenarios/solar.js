@@ -1,9 +1,11 @@
-import {Deal} from '../../../server/src/models/index.js';
+import {Deal, Organization, SolarSettings} from '../../../server/src/models/index.js';
 import {createProposal} from '../../../server/test/solarFactories.js';
 import {addProposalItem, openDealRow, takeSitePhoto} from '../../support/solarActions.js';
 
 const STARTED_DEAL = {title: 'Home 10 kW + battery', query: 'Ana Costa'};
 const BLANK_DEAL = {title: 'Townhouse 8 kW'};
+
+const PDF_PATH_PATTERN = /\/proposal\/pdf$/;
 
 const scrollTo = (app, text) =>
   app
@@ -23,11 +25,39 @@ async function openSettings(app) {
   await app.press(/^Solar settings/);
 }
 
+async function openPdf(app, deal) {
+  await openDealRow(app, deal, 'Proposal');
+  await app.press('Preview and share');
+}
+
+/** Gives the blank deal a proposal with `values`, which the device pulls as it restarts. */
+async function addProposal(app, user, values) {
+  await createProposal({user, deal: await Deal.findOne({where: BLANK_DEAL}), ...values});
+  await app.restart();
+}
+
+const removeRegions = () => SolarSettings.update({regions: []}, {where: {}});
+
 function createScenario(name, login, run) {
   return {name: `solar-${name}`, login, run};
 }
 
 export const scenarios = [
+  createScenario('catalog-card', undefined, app => app.waitForText('Get an estimate')),
+  createScenario('catalog-no-region', undefined, async app => {
+    await app.waitForText('Get an estimate');
+    await removeRegions();
+    await app.restart();
+    await app.waitForText('Halo 440');
+    await app.getByText('Get an estimate').waitFor({state: 'hidden'});
+  }),
+  createScenario('estimate-no-region', undefined, async app => {
+    await app.press('Get an estimate');
+    await removeRegions();
+    await app.setActive(false);
+    await app.setActive(true);
+    await app.waitForText('Estimates are not available yet');
+  }),
   createScenario('estimate-empty', undefined, async app => {
     await app.press('Get an estimate');
     await app.waitForText('Start with a power bill');
@@ -52,6 +82,35 @@ export const scenarios = [
     await app.setOffline(true);
     await takeSitePhoto(app, 'bill');
     await scrollTo(app, 'Photos');
+  }),
+  createScenario('survey-empty', 'rep', async app => {
+    await openDealRow(app, BLANK_DEAL, 'Site survey');
+    await scrollTo(app, 'Photos');
+  }),
+  createScenario('survey-upload-failed', 'rep', async app => {
+    await openDealRow(app, BLANK_DEAL, 'Site survey');
+    app.proxy.addRule({
+      fault: 'serverError',
+      status: 413,
+      method: 'POST',
+      path: '/media',
+      count: 1,
+    });
+    await takeSitePhoto(app, 'roof');
+    await app.waitForText('Not uploaded');
+    app.proxy.addRule({fault: 'holdRequest', method: 'POST', path: '/media'});
+    await takeSitePhoto(app, 'meter');
+    await scrollTo(app, 'Not uploaded');
+  }),
+  createScenario('proposal-items', 'rep', async app => {
+    await openDealRow(app, STARTED_DEAL, 'Proposal');
+    await scrollTo(app, 'Items');
+  }),
+  createScenario('proposal-other-currency', 'rep', async app => {
+    await Organization.update({currency: 'NZD'}, {where: {}});
+    await app.restart();
+    await openDealRow(app, STARTED_DEAL, 'Proposal');
+    await app.waitForText('This deal is in AUD');
   }),
   createScenario('proposal', 'rep', async app => {
     await openDealRow(app, STARTED_DEAL, 'Proposal');
@@ -95,8 +154,28 @@ export const scenarios = [
     await scrollTo(app, 'Their change');
   }),
   createScenario('proposal-pdf', 'rep', async app => {
-    await openDealRow(app, STARTED_DEAL, 'Proposal');
-    await app.press('Preview and share');
+    await openPdf(app, STARTED_DEAL);
+    await app.waitForText(/^Page 1 of/);
+  }),
+  createScenario('proposal-pdf-loading', 'rep', async app => {
+    const rule = app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: PDF_PATH_PATTERN});
+    await openPdf(app, STARTED_DEAL);
+    await rule.waitUntilApplied();
+  }),
+  createScenario('proposal-pdf-error', 'rep', async app => {
+    app.proxy.addRule({fault: 'serverError', method: 'GET', path: PDF_PATH_PATTERN});
+    await openPdf(app, STARTED_DEAL);
+    await app.waitForText('Could not load the PDF');
+  }),
+  createScenario('proposal-pdf-expired', 'rep', async (app, {users}) => {
+    await addProposal(app, users.rep, {expiresOn: '2026-03-15'});
+    await openPdf(app, BLANK_DEAL);
+    await app.waitForText(/^Page 1 of/);
+  }),
+  createScenario('proposal-pdf-unprintable', 'rep', async (app, {users}) => {
+    const lines = [{description: '隆基 440 W', quantity: 18, unitPrice: 18500}];
+    await addProposal(app, users.rep, {lines});
+    await openPdf(app, BLANK_DEAL);
     await app.waitForText(/^Page 1 of/);
   }),
   createScenario('proposal-pdf-offline', 'rep', async app => {
@@ -116,9 +195,19 @@ export const scenarios = [
     await app.press(/^Sydney/);
     await app.waitForText('Edit region');
   }),
+  createScenario('settings-loading', 'manager', async app => {
+    const rule = app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/solar-settings'});
+    await openSettings(app);
+    await rule.waitUntilApplied();
+  }),
+  createScenario('settings-no-region', 'manager', async app => {
+    await removeRegions();
+    await openSettings(app);
+    await scrollTo(app, 'No regions yet');
+  }),
   createScenario('settings-offline', 'manager', async app => {
     await app.setOffline(true);
     await openSettings(app);
-    await app.waitForText('The settings did not load');
+    await app.waitForText('Connect to load the settings.');
   }),
 ];

@@ -32,6 +32,23 @@ test('prints accented names', async () => {
   expect(text).toContain('Thảo Zoë Łącka');
 });
 
+test.each([
+  ['Greek', 'Νίκος', 'Παππάς'],
+  ['Cyrillic', 'Ольга', 'Іваненко'],
+])('prints a %s name', async (_script, firstName, lastName) => {
+  const [text] = await renderPages({leadValues: {firstName, lastName}});
+
+  expect(text).toContain(`${firstName} ${lastName}`);
+});
+
+test('omits emoji', async () => {
+  const [text] = await renderPages({
+    lines: [{description: 'Halo ☀️ panel', quantity: 1, unitPrice: 100}],
+  });
+
+  expect(text).toContain('Halo panel');
+});
+
 test('continues 40 lines on a second page, with its headings and the total', async () => {
   const lines = Array.from({length: 40}, (_line, index) => ({
     description: `Part ${index + 1}`,

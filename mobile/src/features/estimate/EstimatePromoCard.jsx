@@ -15,7 +15,7 @@ export function EstimatePromoCard() {
     <HeroCard sunPosition="center">
       <Stack gap="sm">
         <Text variant="titleSmall" color="onHero">
-          {'What could solar\nsave you?'}
+          What could solar save&nbsp;you?
         </Text>
         <Row>
           <Button

@@ -10,6 +10,17 @@ export function selectHasSolarRegion(state) {
   return selectSolarSettings(state)?.regions.length > 0;
 }
 
+/** Returns the region last chosen on this device, or the first if that one no longer exists. */
+export function selectDefaultRegion(state) {
+  const {regions} = selectSolarSettings(state);
+  const regionName = selectStoredValue(state, 'device', 'solarRegionName');
+  return regions.find(({name}) => name === regionName) ?? regions[0];
+}
+
+export function storeDefaultRegion(regionName) {
+  return updateStoredValue('device', 'solarRegionName', () => regionName);
+}
+
 function storeSolarSettings(settings) {
   return updateStoredValue('device', 'solarSettings', () => settings);
 }

@@ -6,19 +6,21 @@ import {
   projectSavings,
 } from '@sunward/domain';
 import {useForm, useWatch} from 'react-hook-form';
+import {useDispatch, useSelector} from 'react-redux';
+import {logError} from '../../utils/logError';
 import {useRegionalSettings} from '../organization/useRegionalSettings';
+import {selectDefaultRegion, selectSolarSettings, storeDefaultRegion} from './solarSettings';
 import {formatPriceInputs, formatRegionInputs} from './typedValues';
 
 // These start blank, so a blank one is a question that is still open, not an error.
 const QUESTION_NAMES = ['billAmount', 'annualUsageKwh'];
 
-function buildDefaultValues({settings, systemSizeKw, savedEstimate}, regionalSettings) {
+function buildDefaultValues({settings, region, systemSizeKw, savedEstimate}, regionalSettings) {
   const {formatDecimalInput} = regionalSettings;
-  const [firstRegion] = settings.regions;
   const assumptions = savedEstimate ?? {
     ...settings,
-    ...firstRegion,
-    regionName: firstRegion.name,
+    ...region,
+    regionName: region.name,
     systemSizeKw: systemSizeKw || null,
     selfConsumptionPercent: DEFAULT_SELF_CONSUMPTION_PERCENT,
     degradationPercent: DEFAULT_DEGRADATION_PERCENT,
@@ -52,24 +54,34 @@ function evaluateValues(typedValues, validationContext) {
 
 /**
  * Returns the estimate form, which recomputes on each keystroke, with these additions:
- * `typedValues`, `fieldErrors`, `selectRegion(name)`, and `estimate`, which is
+ * `typedValues`, `fieldErrors`, `regions`, `selectRegion(name)`, and `estimate`, which is
  * `{assumptions, suggestedSizeKw, projection}` or null while an input is missing or invalid.
  */
-export function useEstimateForm(initialData) {
+export function useEstimateForm({savedEstimate, systemSizeKw}) {
+  const dispatch = useDispatch();
   const regionalSettings = useRegionalSettings();
-  const form = useForm({defaultValues: buildDefaultValues(initialData, regionalSettings)});
+  const settings = useSelector(selectSolarSettings);
+  const defaultRegion = useSelector(selectDefaultRegion);
+  const form = useForm({
+    defaultValues: buildDefaultValues(
+      {settings, region: defaultRegion, systemSizeKw, savedEstimate},
+      regionalSettings,
+    ),
+  });
   const typedValues = useWatch({control: form.control});
 
   function selectRegion(regionName) {
-    const region = initialData.settings.regions.find(({name}) => name === regionName);
+    const region = settings.regions.find(({name}) => name === regionName);
     const values = {regionName, ...formatRegionInputs(region, regionalSettings)};
     Object.entries(values).forEach(([name, value]) => form.setValue(name, value));
+    dispatch(storeDefaultRegion(regionName)).catch(error => logError('store the region', error));
   }
 
   return {
     ...form,
     ...evaluateValues(typedValues, regionalSettings.validationContext),
     typedValues,
+    regions: settings.regions,
     selectRegion,
   };
 }

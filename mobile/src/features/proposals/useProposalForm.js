@@ -9,18 +9,20 @@ import {saveProposal} from './proposalChanges';
 
 /**
  * Returns the form of a deal's `proposal`, with `draft` added: the proposal as it is typed so far,
- * in which an unreadable amount counts as 0.
+ * in which an unreadable amount counts as 0. Amounts are in the deal's currency.
  */
 export function useProposalForm(deal, proposal) {
   const {formatMoneyInput, validationContext} = useRegionalSettings();
   const settings = useSelector(selectSolarSettings);
-  const formatAdjustment = amount => (amount > 0 ? formatMoneyInput(amount) : '');
-  const parseAdjustment = text => parseMoney(text, validationContext) ?? 0;
+  const {currency} = deal;
+  const formatAdjustment = amount => (amount > 0 ? formatMoneyInput(amount, currency) : '');
+  const parseAdjustment = text => parseMoney(text, {...validationContext, currency}) ?? 0;
 
   const form = useLiveRecordForm({
     record: proposal,
     draftName: `proposal ${deal.id}`,
     schema: proposalFormSchema,
+    context: {currency},
     toFormValues: ({lines, discount, rebate, taxPercent, expiresOn}) => ({
       lines,
       discount: formatAdjustment(discount),

@@ -1,5 +1,6 @@
-import {fileURLToPath} from 'node:url';
+import {removeInvisibleCharacters} from '@sunward/domain';
 import PDFDocument from 'pdfkit';
+import {registerFonts, selectFont} from './pdfFonts.js';
 
 export const PAGE = {width: 595.28, height: 841.89, margin: 48, bottomMargin: 64};
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -15,8 +16,7 @@ export const COLORS = {
   onHero: '#FFFFFF',
 };
 
-// The standard PDF fonts lack most accented letters.
-const FONT_FILE_NAMES = {body: 'PlusJakartaSans-Regular.ttf', display: 'SpaceGrotesk-Bold.ttf'};
+const EMOJI_PATTERN = /\p{RGI_Emoji}/gv;
 
 const TEXT_STYLES = {
   title: {font: 'display', size: 24, color: COLORS.onHero},
@@ -35,32 +35,34 @@ export function createDocument(info) {
     bufferPages: true,
     info,
   });
-  for (const [name, fileName] of Object.entries(FONT_FILE_NAMES)) {
-    const fontUrl = new URL(`../../../assets/fonts/${fileName}`, import.meta.url);
-    document.registerFont(name, fileURLToPath(fontUrl));
-  }
+  registerFonts(document);
   return document;
 }
 
-function applyStyle(document, {style = 'body', color}) {
+function applyStyle(document, text, {style = 'body', color}) {
   const textStyle = TEXT_STYLES[style];
   return document
-    .font(textStyle.font)
+    .font(selectFont(textStyle.font, text))
     .fontSize(textStyle.size)
     .fillColor(color ?? textStyle.color);
 }
 
-/** Line breaks in users' text could make one block taller than a page, so they become spaces. */
-const normalizeText = text => text.normalize('NFC').replace(/\s+/g, ' ');
+/** No font has emoji, and line breaks in users' text could make one block taller than a page. */
+function normalizeText(text) {
+  const singleLineText = text.replace(EMOJI_PATTERN, '').replace(/\s+/g, ' ');
+  return removeInvisibleCharacters(singleLineText).trim().normalize('NFC');
+}
 
 export function measureText(document, text, {width = CONTENT_WIDTH, ...options}) {
-  return applyStyle(document, options).heightOfString(normalizeText(text), {width});
+  const printedText = normalizeText(text);
+  return applyStyle(document, printedText, options).heightOfString(printedText, {width});
 }
 
 /** Draws wrapped `text`, by default at the cursor, and leaves the cursor below it. */
 export function drawText(document, text, options = {}) {
   const {x = PAGE.margin, y = document.y, width = CONTENT_WIDTH, align, height} = options;
-  applyStyle(document, options).text(normalizeText(text), x, y, {
+  const printedText = normalizeText(text);
+  applyStyle(document, printedText, options).text(printedText, x, y, {
     width,
     align,
     ...(height && {height, ellipsis: true}),

@@ -6,11 +6,11 @@ import {ROUTES} from '../../../navigation/routeNames';
 import {formatSystemSize} from '../../../utils/formatText';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {saveEstimate} from '../estimateChanges';
-import {formatEnergy, useEstimatedMoney} from '../formatEstimate';
+import {useEstimateFormatters} from '../useEstimateFormatters';
 
 function QuoteRequestButton({estimate}) {
   const navigation = useNavigation();
-  const formatEstimatedMoney = useEstimatedMoney();
+  const {formatEnergy, formatEstimatedMoney} = useEstimateFormatters();
 
   function openQuoteForm() {
     const {assumptions, projection} = estimate;

@@ -1,10 +1,10 @@
 import {ESTIMATE_DISCLAIMER, formatPayback, PROJECTION_YEAR_COUNT} from '@sunward/domain';
 import {Card, Grid, HeroCard, LineChart, MetricTile, Text} from '../../../design-system';
 import {formatSystemSize} from '../../../utils/formatText';
-import {formatEnergy, useEstimatedMoney} from '../formatEstimate';
+import {useEstimateFormatters} from '../useEstimateFormatters';
 
 export function EstimateResult({estimate: {assumptions, projection}}) {
-  const formatEstimatedMoney = useEstimatedMoney();
+  const {formatEnergy, formatEstimatedMoney} = useEstimateFormatters();
 
   return (
     <>
@@ -33,7 +33,7 @@ export function EstimateResult({estimate: {assumptions, projection}}) {
           label="Cumulative savings less the net price"
           points={projection.cumulativeSavings.map((amount, year) => ({x: year, y: amount}))}
           formatX={year => (year === 0 ? 'Today' : `Year ${year}`)}
-          formatY={formatEstimatedMoney}
+          formatY={amount => formatEstimatedMoney(amount)}
           crossingLabel="Paid off"
         />
         <Text variant="caption">{ESTIMATE_DISCLAIMER}</Text>

@@ -1,15 +1,15 @@
 import {USAGE_SOURCE_LABELS} from '@sunward/domain';
 import {Card, FormSelectField, FormTextField, SelectField} from '../../../design-system';
+import {AmountField} from '../../forms/AmountField';
 import {toOptions} from '../../forms/toOptions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
-import {AmountField} from '../../forms/AmountField';
 import {FigureGrid} from './FigureGrid';
 
 const USAGE_SOURCE_OPTIONS = toOptions(USAGE_SOURCE_LABELS);
 
-export function HouseholdFields({form, regions}) {
+export function HouseholdFields({form}) {
   const {formatDecimalInput} = useRegionalSettings();
-  const {control, typedValues, fieldErrors, estimate} = form;
+  const {control, typedValues, fieldErrors, regions, estimate} = form;
   const getFieldProps = name => ({control, name, error: fieldErrors[name]});
   const suggestedSize = formatDecimalInput(estimate?.suggestedSizeKw);
 

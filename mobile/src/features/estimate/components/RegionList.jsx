@@ -11,11 +11,11 @@ import {
 } from '../../../design-system';
 import {MapPinIcon, SunIcon} from '../../../design-system/icons';
 import {joinDetails} from '../../../utils/formatText';
+import {AmountField} from '../../forms/AmountField';
 import {ItemSheet} from '../../forms/ItemSheet';
 import {useItemList} from '../../forms/useItemList';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {formatRegionInputs} from '../typedValues';
-import {AmountField} from '../../forms/AmountField';
 
 const NEW_REGION = {name: '', dailyYieldKwhPerKw: null, rebatePerKw: 0};
 

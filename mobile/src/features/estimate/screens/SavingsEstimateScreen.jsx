@@ -9,7 +9,7 @@ import {AssumptionFields} from '../components/AssumptionFields';
 import {EstimateAction} from '../components/EstimateAction';
 import {EstimateResult} from '../components/EstimateResult';
 import {HouseholdFields} from '../components/HouseholdFields';
-import {selectHasSolarRegion, selectSolarSettings} from '../solarSettings';
+import {selectHasSolarRegion} from '../solarSettings';
 import {useEstimateForm} from '../useEstimateForm';
 
 const TITLE = 'Savings estimate';
@@ -33,9 +33,8 @@ function MissingResult({hasErrors}) {
 }
 
 function EstimateCalculator({lead, deal, onBack}) {
-  const settings = useSelector(selectSolarSettings);
   const savedEstimate = useSelector(state => selectRecord(state, 'proposals', deal?.id)?.estimate);
-  const form = useEstimateForm({settings, savedEstimate, systemSizeKw: lead?.systemSizeKw});
+  const form = useEstimateForm({savedEstimate, systemSizeKw: lead?.systemSizeKw});
   const {estimate, fieldErrors} = form;
 
   return (
@@ -44,7 +43,7 @@ function EstimateCalculator({lead, deal, onBack}) {
       subtitle={deal?.title ?? (lead && getLeadName(lead))}
       onBack={onBack}
       footer={<EstimateAction estimate={estimate} lead={lead} deal={deal} />}>
-      <HouseholdFields form={form} regions={settings.regions} />
+      <HouseholdFields form={form} />
       {estimate ? (
         <EstimateResult estimate={estimate} />
       ) : (

@@ -4,11 +4,11 @@ import {joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {selectProductPrice} from '../productPrices';
 
-/** `onSelect(line)` receives one of the chosen product, with a null price if it has none. */
-export function ProductPickerSheet({products, onSelect, ...sheetProps}) {
+/** `onSelect(line)` receives a line for the chosen product. Its `unitPrice` may be null. */
+export function ProductPickerSheet({products, canUseDefaultPrices, onSelect, ...sheetProps}) {
   const {formatMoney} = useRegionalSettings();
   const prices = useSelector(
-    state => products.map(({id}) => selectProductPrice(state, id)),
+    state => products.map(({id}) => (canUseDefaultPrices ? selectProductPrice(state, id) : null)),
     shallowEqual,
   );
 

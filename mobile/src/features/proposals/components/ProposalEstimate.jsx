@@ -6,29 +6,31 @@ import {ConfirmationSheet, IconButton, MenuRow, RowGroup} from '../../../design-
 import {CalculatorIcon, TrashIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatSystemSize} from '../../../utils/formatText';
-import {useEstimatedMoney} from '../../estimate/formatEstimate';
 import {selectHasSolarRegion} from '../../estimate/solarSettings';
+import {useEstimateFormatters} from '../../estimate/useEstimateFormatters';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {saveProposal} from '../proposalChanges';
 
 /** The estimate that the PDF includes. It is saved at once, apart from the form's `draft`. */
-export function ProposalEstimate({deal, proposal, draft}) {
+export function ProposalEstimate({deal, proposal, draft, canUseDefaultPrices}) {
   const navigation = useNavigation();
   const saveAction = useSaveAction();
-  const formatEstimatedMoney = useEstimatedMoney();
+  const {formatEstimatedMoney} = useEstimateFormatters();
   const hasRegion = useSelector(selectHasSolarRegion);
   const [isConfirming, setIsConfirming] = useState(false);
   const {estimate} = proposal;
+  const canEdit = hasRegion && canUseDefaultPrices;
+  const openEstimate = () => navigation.navigate(ROUTES.savingsEstimate, {dealId: deal.id});
 
   function describeEstimate() {
     const {annualSavings, paybackYears} = projectProposalSavings(draft);
-    const savingText = `Saves about ${formatEstimatedMoney(annualSavings)} a year`;
+    const savingText = `Saves about ${formatEstimatedMoney(annualSavings, deal.currency)} a year`;
     return draft.lines.length > 0
       ? `${savingText}\nPayback: ${formatPayback(paybackYears)}`
       : savingText;
   }
 
-  if (!estimate && !hasRegion) return null;
+  if (!estimate && !canEdit) return null;
   return (
     <>
       <RowGroup>
@@ -52,7 +54,7 @@ export function ProposalEstimate({deal, proposal, draft}) {
               />
             ) : null
           }
-          onPress={() => navigation.navigate(ROUTES.savingsEstimate, {dealId: deal.id})}
+          onPress={canEdit ? openEstimate : undefined}
         />
       </RowGroup>
       <ConfirmationSheet

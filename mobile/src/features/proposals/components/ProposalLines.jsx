@@ -1,33 +1,28 @@
 import {
-  calculateLineTotal,
   MAX_PROPOSAL_LINE_COUNT,
   PROPOSAL_LINE_LIMIT_MESSAGE,
   proposalLineSchema,
 } from '@sunward/domain';
-import {useState} from 'react';
 import {
   Banner,
-  Button,
   Card,
   EmptyState,
   FormTextField,
   Grid,
-  MenuRow,
   RowGroup,
   Section,
-  Text,
 } from '../../../design-system';
-import {FileTextIcon, PlusIcon, SolarPanelIcon} from '../../../design-system/icons';
-import {useProducts} from '../../catalog/api';
+import {FileTextIcon} from '../../../design-system/icons';
 import {AmountField} from '../../forms/AmountField';
 import {ItemSheet} from '../../forms/ItemSheet';
 import {useItemList} from '../../forms/useItemList';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
-import {ProductPickerSheet} from './ProductPickerSheet';
+import {AddLineButtons} from './AddLineButtons';
+import {ProposalLineRow} from './ProposalLineRow';
 
 const NEW_LINE = {description: '', quantity: 1, unitPrice: null};
 
-function renderLineFields({control, setFocus, submit}) {
+function renderLineFields({control, setFocus, submit}, currency) {
   return (
     <>
       <FormTextField
@@ -49,6 +44,7 @@ function renderLineFields({control, setFocus, submit}) {
           control={control}
           name="unitPrice"
           label="Unit price"
+          currency={currency}
           hint="Before tax"
           onDone={submit}
         />
@@ -57,44 +53,8 @@ function renderLineFields({control, setFocus, submit}) {
   );
 }
 
-function AddLineButtons({onAdd}) {
-  const {data: products = []} = useProducts();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  return (
-    <>
-      <Grid columnCount={products.length > 0 ? 2 : 1} gap="sm">
-        {products.length > 0 ? (
-          <Button
-            variant="tonal"
-            size="medium"
-            icon={SolarPanelIcon}
-            label="Product"
-            aria-label="Add a product"
-            onPress={() => setIsPickerOpen(true)}
-          />
-        ) : null}
-        <Button
-          variant="tonal"
-          size="medium"
-          icon={PlusIcon}
-          label="Other item"
-          aria-label="Add another item"
-          onPress={() => onAdd(NEW_LINE)}
-        />
-      </Grid>
-      <ProductPickerSheet
-        isOpen={isPickerOpen}
-        products={products}
-        onSelect={onAdd}
-        onClose={() => setIsPickerOpen(false)}
-      />
-    </>
-  );
-}
-
-export function ProposalLines({control}) {
-  const {formatMoney, formatMoneyInput} = useRegionalSettings();
+export function ProposalLines({control, currency, canUseDefaultPrices}) {
+  const {formatMoneyInput} = useRegionalSettings();
   const list = useItemList({control, name: 'lines'});
   const selectedLine = list.selectedItem ?? NEW_LINE;
 
@@ -113,18 +73,21 @@ export function ProposalLines({control}) {
       ) : (
         <RowGroup>
           {list.items.map((line, index) => (
-            <MenuRow
+            <ProposalLineRow
               key={index}
-              title={line.description}
-              subtitle={`${line.quantity} × ${formatMoney(line.unitPrice)}`}
-              trailing={<Text variant="bodyBold">{formatMoney(calculateLineTotal(line))}</Text>}
+              line={line}
+              currency={currency}
               onPress={() => list.editItem(line, index)}
             />
           ))}
         </RowGroup>
       )}
       {list.items.length < MAX_PROPOSAL_LINE_COUNT ? (
-        <AddLineButtons onAdd={line => list.editItem(line)} />
+        <AddLineButtons
+          canUseDefaultPrices={canUseDefaultPrices}
+          onAddProduct={line => list.editItem(line)}
+          onAddOther={() => list.editItem(NEW_LINE)}
+        />
       ) : (
         <Banner isCompact title={PROPOSAL_LINE_LIMIT_MESSAGE} />
       )}
@@ -133,8 +96,12 @@ export function ProposalLines({control}) {
         title={list.isNewItem ? 'New item' : 'Edit item'}
         submitLabel={list.isNewItem ? 'Add item' : 'Done'}
         schema={proposalLineSchema}
-        defaultValues={{...selectedLine, unitPrice: formatMoneyInput(selectedLine.unitPrice)}}
-        renderFields={renderLineFields}
+        context={{currency}}
+        defaultValues={{
+          ...selectedLine,
+          unitPrice: formatMoneyInput(selectedLine.unitPrice, currency),
+        }}
+        renderFields={form => renderLineFields(form, currency)}
       />
     </Section>
   );

@@ -19,7 +19,7 @@ export function ProposalSummary({deal, draft, isSaved}) {
             {label}
           </Text>
           <Text variant="label" color="onHero">
-            {formatMoney(amount)}
+            {formatMoney(amount, deal.currency)}
           </Text>
         </Row>
       ))}
@@ -47,7 +47,7 @@ export function ProposalSummary({deal, draft, isSaved}) {
         Total
       </Text>
       <Text variant="hero" color="onHero">
-        {formatMoney(total)}
+        {formatMoney(total, deal.currency)}
       </Text>
       <Text variant="secondary" color="onHeroSecondary">
         {describeExpiry(draft)}

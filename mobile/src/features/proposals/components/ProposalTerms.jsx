@@ -6,7 +6,7 @@ import {selectSolarSettings} from '../../estimate/solarSettings';
 import {AmountField} from '../../forms/AmountField';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 
-export function ProposalTerms({form: {control, draft, setFocus, setValue}}) {
+export function ProposalTerms({form: {control, draft, setFocus, setValue}, currency}) {
   const {formatMoney, formatMoneyInput} = useRegionalSettings();
   const currentTaxPercent = useSelector(selectSolarSettings)?.taxPercent ?? draft.taxPercent;
   const estimatedRebate = draft.estimate ? calculateRebate(draft.estimate) : 0;
@@ -29,6 +29,7 @@ export function ProposalTerms({form: {control, draft, setFocus, setValue}}) {
           control={control}
           name="discount"
           label="Discount"
+          currency={currency}
           placeholder="0"
           hint="Before tax"
           onNext={() => setFocus('rebate')}
@@ -37,15 +38,16 @@ export function ProposalTerms({form: {control, draft, setFocus, setValue}}) {
           control={control}
           name="rebate"
           label="Rebate"
+          currency={currency}
           placeholder="0"
           hint="After tax"
         />
       </Grid>
       {estimatedRebate > 0 && draft.rebate === 0
         ? renderSuggestion(
-            `Use the estimated rebate of ${formatMoney(estimatedRebate)}`,
+            `Use the estimated rebate of ${formatMoney(estimatedRebate, currency)}`,
             'rebate',
-            formatMoneyInput(estimatedRebate),
+            formatMoneyInput(estimatedRebate, currency),
           )
         : null}
       {currentTaxPercent === draft.taxPercent

@@ -10,6 +10,7 @@ import {selectProposal} from '../../../sync/proposalRecords';
 import {selectRecord} from '../../../sync/recordSelectors';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {PreviewFrame, PreviewSkeleton} from '../components/PreviewFrame';
+import {PreviewWarning} from '../components/PreviewWarning';
 import {ProposalDocument} from '../components/ProposalDocument';
 
 const PRINTED_RECORD_TYPES = ['proposals', 'deals', 'leads'];
@@ -22,7 +23,7 @@ function selectHasUnsentContent(state, deal) {
   );
 }
 
-/** The name is also the key of the downloaded copy, so it changes with each of the `records`. */
+/** The name is also the key of the downloaded copy, so an outdated copy is never shown offline. */
 function buildFileName(deal, records) {
   const changedAt = max(records.filter(Boolean).map(({updatedAt}) => parseISO(updatedAt)));
   return `Proposal-${deal.id.slice(0, 8)}-${format(changedAt, 'yyyyMMdd-HHmmssSSS')}.pdf`;
@@ -77,7 +78,13 @@ function ProposalPreview({deal, navigation}) {
   }
   const fileName = buildFileName(deal, [proposal, deal, lead]);
   return (
-    <ProposalDocument key={fileName} {...frameProps} proposal={proposal} fileName={fileName} />
+    <ProposalDocument
+      key={fileName}
+      {...frameProps}
+      proposal={proposal}
+      fileName={fileName}
+      banner={<PreviewWarning deal={deal} lead={lead} proposal={proposal} />}
+    />
   );
 }
 

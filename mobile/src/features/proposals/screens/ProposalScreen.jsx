@@ -1,11 +1,12 @@
 import {useSelector} from 'react-redux';
-import {Button, FormScreen} from '../../../design-system';
+import {Banner, Button, FormScreen} from '../../../design-system';
 import {ShareIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectProposal} from '../../../sync/proposalRecords';
 import {selectRecord} from '../../../sync/recordSelectors';
 import {LiveFormNotices} from '../../forms/LiveFormNotices';
 import {SubmitError} from '../../forms/SubmitError';
+import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {ProposalEstimate} from '../components/ProposalEstimate';
@@ -19,6 +20,8 @@ function ProposalEditor({deal, navigation}) {
   const form = useProposalForm(deal, proposal);
   const {draft, hasUnsavedChanges} = form;
   const hasLines = draft.lines.length > 0;
+  // Product prices and solar settings are in the organisation's currency.
+  const canUseDefaultPrices = useRegionalSettings().currency === deal.currency;
 
   const footer = hasUnsavedChanges ? (
     <Button label="Save proposal" isLoading={form.isSubmitting} onPress={form.submit} />
@@ -39,10 +42,25 @@ function ProposalEditor({deal, navigation}) {
       banner={form.submitError ? <SubmitError form={form} /> : <SyncBanner />}
       footer={footer}>
       <LiveFormNotices form={form} recordId={deal.id} />
+      {canUseDefaultPrices ? null : (
+        <Banner
+          title={`This deal is in ${deal.currency}`}
+          message="Catalog prices and new estimates use another currency, so enter each price yourself."
+        />
+      )}
       {hasLines ? <ProposalSummary deal={deal} draft={draft} isSaved={!hasUnsavedChanges} /> : null}
-      <ProposalEstimate deal={deal} proposal={proposal} draft={draft} />
-      <ProposalLines control={form.control} />
-      <ProposalTerms form={form} />
+      <ProposalEstimate
+        deal={deal}
+        proposal={proposal}
+        draft={draft}
+        canUseDefaultPrices={canUseDefaultPrices}
+      />
+      <ProposalLines
+        control={form.control}
+        currency={deal.currency}
+        canUseDefaultPrices={canUseDefaultPrices}
+      />
+      <ProposalTerms form={form} currency={deal.currency} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
@@ -6,14 +7,24 @@ import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {pageReceived} from '../../../sync/syncActions';
 import {ProposalScreen} from './ProposalScreen';
 
-async function renderProposal(values) {
+const PRODUCT = {id: randomUUID(), name: 'Current 8', category: 'Inverters'};
+
+async function renderProposal({dealValues, ...values} = {}) {
   const lead = buildLead();
-  const deal = buildDeal({lead});
+  const deal = buildDeal({lead, ...dealValues});
   const proposal = buildProposal({deal, ...values});
   const {store} = await renderWithProviders(ProposalScreen, {
     params: {dealId: deal.id},
-    records: {leads: [lead], deals: [deal], proposals: [proposal]},
-    routes: {'GET /solar-settings': buildSolarSettings()},
+    records: {
+      leads: [lead],
+      deals: [deal],
+      proposals: [proposal],
+      productPrices: [{id: PRODUCT.id, price: 245000}],
+    },
+    routes: {
+      'GET /solar-settings': buildSolarSettings(),
+      'GET /products': {items: [PRODUCT], nextCursor: null},
+    },
   });
 
   async function receiveChange(fields) {
@@ -73,4 +84,48 @@ test('removes an item', async () => {
   fireEvent.press(await screen.findByRole('button', {name: 'Remove'}));
 
   expect((await saveForm()).fields).toEqual({lines: []});
+});
+
+test('offers a product at its price', async () => {
+  await renderProposal();
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Add a product'}));
+
+  expect(await screen.findByText('Inverters · $2,450')).toBeOnTheScreen();
+});
+
+describe("a deal in a currency other than the organisation's", () => {
+  const dealValues = {currency: 'JPY'};
+
+  test('shows its total in that currency', async () => {
+    await renderProposal({dealValues});
+
+    expect(await screen.findByText(/^(JPY\s|¥)203,500$/)).toBeOnTheScreen();
+  });
+
+  test('reads a discount in that currency', async () => {
+    const {saveForm} = await renderProposal({dealValues});
+
+    fireEvent.changeText(screen.getByLabelText('Discount'), '500');
+
+    expect((await saveForm()).fields).toEqual({discount: 500});
+  });
+
+  test('reads a unit price in that currency', async () => {
+    const {saveForm} = await renderProposal({dealValues});
+
+    fireEvent.press(screen.getByText('Halo 440'));
+    fireEvent.changeText(await screen.findByLabelText('Unit price'), '19000');
+    fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+
+    expect((await saveForm()).fields.lines[0].unitPrice).toBe(19000);
+  });
+
+  test('takes no price from the catalog', async () => {
+    await renderProposal({dealValues});
+
+    fireEvent.press(await screen.findByRole('button', {name: 'Add a product'}));
+
+    expect(await screen.findByText('Inverters · No price')).toBeOnTheScreen();
+  });
 });

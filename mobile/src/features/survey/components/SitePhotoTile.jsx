@@ -33,21 +33,27 @@ export function SitePhotoTile({photo, onDelete}) {
           onPress={onDelete}
         />
       </Row>
-      <Row wrap>
+      <Row>
         {upload ? (
           <UploadBadge upload={upload} />
         ) : (
           <Badge tone="success" icon={CloudCheckIcon} label="Uploaded" />
         )}
-        {upload?.status === 'failed' ? (
+      </Row>
+      {upload?.status === 'failed' ? (
+        <Stack gap="sm">
+          <Text variant="secondary" color="error">
+            {upload.error.message}
+          </Text>
           <Button
             variant="tonal"
             size="small"
-            label="Retry"
+            label="Try again"
+            aria-label={`Upload ${label.toLowerCase()} photo again`}
             onPress={() => saveAction(retryUpload(upload))}
           />
-        ) : null}
-      </Row>
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
