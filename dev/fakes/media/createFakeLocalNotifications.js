@@ -45,6 +45,7 @@ export function createFakeLocalNotifications() {
       return true;
     },
     listScheduled: async () => [...scheduledById.values()],
+    listDelivered: async () => displayed.getValue(),
     async cancel(id) {
       scheduledById.delete(id);
       displayed.setValue(listDisplayedExcept(id));

@@ -1,6 +1,8 @@
+import {launchApp} from '../features/auth/launchApp';
 import {deliverAlerts, registerDevice} from '../features/notifications/alertDelivery';
 import {reconcileReminders} from '../features/reminders/reconcileReminders';
 import {sendQueuedRequests} from '../features/requests/requestOutbox';
+import {selectSessionStatus} from '../sync/sessionSlice';
 import {syncNow} from '../sync/syncThunks';
 import {getRuntime} from './runtime';
 
@@ -11,6 +13,8 @@ import {getRuntime} from './runtime';
 export async function runBackgroundSync(adapters) {
   const {store, launched} = getRuntime(adapters);
   await launched;
+  // The process can outlive a launch that found the storage locked.
+  if (selectSessionStatus(store.getState()) === 'launchFailed') await store.dispatch(launchApp());
   await Promise.all([
     store.dispatch(syncNow()),
     store.dispatch(registerDevice()),

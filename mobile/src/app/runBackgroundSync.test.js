@@ -1,7 +1,9 @@
 import {buildLead, buildUser} from '../../test/builders';
 import {buildNotification} from '../../test/buildNotification';
 import {startTestRuntime} from '../../test/startTestRuntime';
+import {launchApp} from '../features/auth/launchApp';
 import {registerDevice} from '../features/notifications/alertDelivery';
+import {selectSessionStatus} from '../sync/sessionSlice';
 import {runBackgroundSync} from './runBackgroundSync';
 
 test('has shown the alerts and scheduled the reminders when it resolves', async () => {
@@ -24,4 +26,16 @@ test('has shown the alerts and scheduled the reminders when it resolves', async 
   expect(await localNotifications.listScheduled()).toMatchObject([
     {title: 'Follow up with Tom Whelan'},
   ]);
+});
+
+test('repeats a launch that could not read the storage', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const {store, adapters} = await startTestRuntime({user: null});
+  adapters.secureStorage.setReadsFailing(true);
+  await store.dispatch(launchApp());
+  adapters.secureStorage.setReadsFailing(false);
+
+  await runBackgroundSync(adapters);
+
+  expect(selectSessionStatus(store.getState())).toBe('signedOut');
 });

@@ -1,6 +1,19 @@
 import {AppState} from 'react-native';
 import {appState} from './appState';
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+test('reports a start in the background at once', () => {
+  AppState.currentState = 'background';
+  const listener = jest.fn();
+
+  appState.subscribe(listener);
+
+  expect(listener.mock.calls).toEqual([[false]]);
+});
+
 test('reports only the active state as active', () => {
   const listener = jest.fn();
   appState.subscribe(listener);

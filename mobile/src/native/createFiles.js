@@ -19,6 +19,8 @@ export function createFiles() {
       return fileName;
     },
 
+    hasPhoto: fileName => BlobUtil.fs.exists(getPhotoPath(fileName)),
+
     async removePhoto(fileName) {
       await removeIfPresent(getPhotoPath(fileName));
     },

@@ -12,7 +12,21 @@ test.each([
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
-test('rejects when no app handles the URL', async () => {
+test('gives true for an opened URL', async () => {
+  expect(await links.openUrl('tel:+61491570156')).toBe(true);
+});
+
+test('gives false when the user cancels the call prompt of iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValue(true);
+
+  expect(await links.openUrl('tel:+61491570156')).toBe(false);
+});
+
+test.each(['android', 'ios'])('rejects on %s when no app handles the URL', async platform => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  Linking.canOpenURL.mockResolvedValue(false);
   Linking.openURL.mockRejectedValueOnce(new Error('No dialer'));
 
   await expect(links.openUrl('tel:+61491570156')).rejects.toThrow('No dialer');

@@ -2,8 +2,8 @@ import {io} from 'socket.io-client';
 
 /**
  * Connects to the server's socket and calls `onHint` whenever there may be something to pull.
- * The server does not let a refused or expelled socket retry by itself. The pull that `onHint`
- * starts then refreshes the token or ends the session, and `reconnect` opens the socket again.
+ * A socket that the server refuses or disconnects does not retry by itself. The next pull refreshes
+ * the token or ends the session, and `reconnect` then opens the socket again.
  */
 export function connectSocket({apiUrl, getAccessToken, onHint}) {
   const {origin, pathPrefix} = splitApiUrl(apiUrl);

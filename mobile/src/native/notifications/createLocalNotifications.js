@@ -20,6 +20,12 @@ function toPermissionStatus({authorizationStatus}) {
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+/** Android also lets the user turn off the alerts' channel alone. */
+async function getPermissionStatus() {
+  if (await notifee.isChannelBlocked(ALERT_CHANNEL.id)) return 'denied';
+  return toPermissionStatus(await notifee.getNotificationSettings());
+}
+
 /** Both calls are idempotent. */
 async function registerChannel(channel) {
   if (Platform.OS === 'android') await notifee.createChannel(channel);
@@ -36,7 +42,7 @@ export function createLocalNotifications() {
     ...createForegroundService(),
     onPress: listenForPresses(),
 
-    getPermissionStatus: async () => toPermissionStatus(await notifee.getNotificationSettings()),
+    getPermissionStatus,
     requestPermission: async () => toPermissionStatus(await notifee.requestPermission()),
     openSettings: () =>
       Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
@@ -72,6 +78,14 @@ export function createLocalNotifications() {
     async listScheduled() {
       const triggers = await notifee.getTriggerNotifications();
       return triggers.map(({notification}) => fromNotifeeNotification(notification));
+    },
+
+    async listDelivered() {
+      const deliveries = await notifee.getDisplayedNotifications();
+      // The foreground service's notification and Android's group summary map to null.
+      return deliveries
+        .map(({notification}) => fromNotifeeNotification(notification))
+        .filter(Boolean);
     },
 
     cancel: id => notifee.cancelNotification(id),

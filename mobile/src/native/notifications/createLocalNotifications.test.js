@@ -7,6 +7,7 @@ jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-moc
 
 beforeEach(() => {
   jest.clearAllMocks();
+  notifee.isChannelBlocked.mockResolvedValue(false);
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 
@@ -88,6 +89,21 @@ test('lists a scheduled notification as it was passed in', async () => {
   notifee.getTriggerNotifications.mockResolvedValueOnce([{notification, trigger}]);
 
   expect(await localNotifications.listScheduled()).toEqual([REMINDER]);
+});
+
+test('lists a delivered notification as it was passed in, and no foreign one', async () => {
+  notifee.getDisplayedNotifications.mockResolvedValueOnce([
+    {notification: await displayAlert()},
+    {notification: {id: 'connection'}},
+  ]);
+
+  expect(await createLocalNotifications().listDelivered()).toEqual([ALERT]);
+});
+
+test('reports a blocked alert channel as denied', async () => {
+  notifee.isChannelBlocked.mockResolvedValue(true);
+
+  expect(await createLocalNotifications().getPermissionStatus()).toBe('denied');
 });
 
 test('starts the foreground service with the special-use type', async () => {

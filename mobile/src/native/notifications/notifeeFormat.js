@@ -25,6 +25,8 @@ const ANDROID_CALL_ACTION = {
 export const ANDROID_DEFAULTS = {
   smallIcon: 'ic_notification',
   color: '#2443C4',
+  // Displaying an id again replaces its notification without a second sound.
+  onlyAlertOnce: true,
   pressAction: {id: 'default', launchActivity: 'default'},
 };
 
