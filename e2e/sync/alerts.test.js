@@ -74,6 +74,20 @@ test('delivers an alert once, across later syncs and a restart', async () => {
   expect(device.payloads).toHaveLength(1);
 });
 
+test('delivers an alert again that the system failed to display', async () => {
+  const team = await createTeam();
+  const device = await createAlertDevice(team.rep);
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const display = vi.spyOn(device.adapters.localNotifications, 'display');
+  display.mockRejectedValueOnce(new Error('The notification service is unavailable'));
+  await assignLead(team);
+  await vi.waitUntil(() => display.mock.calls.length > 0, WAIT_OPTIONS);
+
+  await device.catchUp();
+
+  expect(device.listTitles()).toEqual(['New lead: Sam']);
+});
+
 test('lists the history at first sign-in without alerting', async () => {
   const {rep} = await createTeam();
   await createNotification({user: rep});

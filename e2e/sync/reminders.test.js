@@ -44,6 +44,20 @@ async function createRemindedDevice() {
   return {...team, lead, device};
 }
 
+/** Returns a device that displays the reminder of its user's one `lead`. */
+async function createDeviceWithDeliveredReminder() {
+  const fixture = await createRemindedDevice();
+  const {localNotifications} = fixture.device.adapters;
+  localNotifications.setPermissionStatus('granted');
+  await localNotifications.deliverScheduled(`reminder-${fixture.lead.id}`);
+  return {...fixture, listDelivered: localNotifications.listDelivered};
+}
+
+function advanceClock(hourCount) {
+  vi.useFakeTimers({toFake: ['Date'], now: addHours(new Date(), hourCount)});
+  onTestFinished(() => vi.useRealTimers());
+}
+
 test('schedules a reminder with a Call action at the follow-up time', async () => {
   const {device, lead} = await createRemindedDevice();
 
@@ -138,10 +152,51 @@ test('leaves an unchanged reminder alone', async () => {
 test('keeps a reminder that is due and that the system has yet to show', async () => {
   const {device, lead} = await createRemindedDevice();
   device.setOffline(true);
-  vi.useFakeTimers({toFake: ['Date'], now: addHours(new Date(), 2)});
-  onTestFinished(() => vi.useRealTimers());
+  advanceClock(2);
 
   await device.dispatch(reconcileReminders());
 
   expect(await listRemindedLeadIds(device)).toEqual([lead.id]);
+});
+
+test('frees the slot of a reminder whose alarm never fired', async () => {
+  const {device} = await createRemindedDevice();
+  device.setOffline(true);
+  advanceClock(5);
+
+  await device.dispatch(reconcileReminders());
+
+  expect(await listRemindedLeadIds(device)).toEqual([]);
+});
+
+test('keeps a delivered reminder while its follow-up stands', async () => {
+  const {device, listDelivered} = await createDeviceWithDeliveredReminder();
+
+  await device.dispatch(reconcileReminders());
+
+  expect(await listDelivered()).toHaveLength(1);
+});
+
+test('withdraws the delivered reminder of a lead that is reassigned', async () => {
+  const {lead, manager, otherRep, listDelivered} = await createDeviceWithDeliveredReminder();
+
+  await createClient(manager).patch(`/leads/${lead.id}`, {
+    updatedAt: lead.updatedAt,
+    ownerId: otherRep.id,
+  });
+
+  await expect.poll(listDelivered, WAIT_OPTIONS).toEqual([]);
+});
+
+test('replaces a delivered reminder with a scheduled one when it is snoozed', async () => {
+  const {device, lead, listDelivered} = await createDeviceWithDeliveredReminder();
+  const nextFollowUpAt = getTimeInHours(24);
+
+  await device.dispatch(updateLead(lead, {nextFollowUpAt}));
+  await device.dispatch(reconcileReminders());
+
+  expect(await listDelivered()).toEqual([]);
+  expect(await device.adapters.localNotifications.listScheduled()).toMatchObject([
+    {timestamp: Date.parse(nextFollowUpAt)},
+  ]);
 });

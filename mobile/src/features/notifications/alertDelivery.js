@@ -59,7 +59,8 @@ function listAlerts(notifications, userId) {
  * that have been read, on any device. Both times come from the server's clock.
  */
 export function deliverAlerts() {
-  return queueNotificationTask(async (dispatch, getState, {session, adapters}) => {
+  return queueNotificationTask(async (dispatch, getState, services) => {
+    const {session, adapters} = services;
     const state = getState();
     const registration = selectDeviceRegistration(state);
     if (!session || !registration || !selectHasSynced(state)) return;
@@ -73,12 +74,14 @@ export function deliverAlerts() {
     const staleIds = [...shownIds].filter(id => !unreadIds.has(id));
     if (newNotifications.length === 0 && staleIds.length === 0) return;
 
-    await dispatch(updateStoredValue('user', 'shownAlertIds', () => [...unreadIds]));
     for (const alert of listAlerts(newNotifications, selectCurrentUser(state).id)) {
       await adapters.pushService.showAlert(alert);
     }
     if (unreadIds.size === 0) staleIds.push(SUMMARY_ALERT_ID);
     for (const id of staleIds) await adapters.localNotifications.cancel(id);
+    if (services.session !== session) return;
+    // Stored last, so that a failure repeats an alert, under the same id, and never loses it.
+    await dispatch(updateStoredValue('user', 'shownAlertIds', () => [...unreadIds]));
   });
 }
 

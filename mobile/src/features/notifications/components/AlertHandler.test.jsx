@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildLead, buildUser} from '../../../../test/builders';
 import {renderApp} from '../../../../test/renderApp';
 import {signOut} from '../../auth/authThunks';
@@ -27,6 +27,20 @@ test('opens the record of the press that started the app', async () => {
   });
 
   expect(await screen.findByText(LEAD_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+test('keeps the lead that was open below the lead of the alert', async () => {
+  const leads = [buildLead({lastName: 'Park'}), buildLead({lastName: 'Rossi'})];
+  const {adapters} = await renderApp({records: {leads}});
+  for (const lead of leads) {
+    act(() => adapters.pushService.emitOpen(buildPayload(lead)));
+    await screen.findByText(`Tom ${lead.lastName}`);
+  }
+
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+
+  expect(await screen.findByText(LEAD_SCREEN_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText('Tom Park')).toBeOnTheScreen();
 });
 
 test('fetches a record that is not cached', async () => {
