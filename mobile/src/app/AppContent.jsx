@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {useAdapters} from '../adapters/AdaptersContext';
-import {DesignSystemProvider, ErrorBoundary} from '../design-system';
+import {DesignSystemProvider, ErrorBoundary, hideToast} from '../design-system';
 import {LaunchFailedScreen} from '../features/auth/screens/LaunchFailedScreen';
 import {LaunchScreen} from '../features/auth/screens/LaunchScreen';
 import {selectColorScheme} from '../features/settings/colorScheme';
@@ -25,6 +25,11 @@ export function AppContent() {
   useEffect(() => {
     if (isLaunched) splashScreen.hide();
   }, [isLaunched, splashScreen]);
+
+  // A toast may name a record of the user who has just signed out.
+  useEffect(() => {
+    if (status === 'signedOut') hideToast();
+  }, [status]);
 
   return (
     <DesignSystemProvider colorScheme={colorScheme}>
