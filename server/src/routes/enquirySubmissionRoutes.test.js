@@ -10,7 +10,7 @@ vi.mock('../services/enquiryReferences.js', {spy: true});
 useTestServer();
 const visitor = createClient();
 const ENQUIRY = {kind: 'enquiry', name: 'Ann Park', phone: '0491 570 156'};
-const HOURLY_LIMIT = 60;
+const HOURLY_LIMIT = 600;
 
 beforeEach(() => queryRows('TRUNCATE rate_limits, enquiries CASCADE'));
 
@@ -22,8 +22,10 @@ function findEnquiry({body: {reference}}) {
   return Enquiry.findOne({where: {reference}, raw: true});
 }
 
-async function exhaustRateLimit() {
-  await Promise.all(Array.from({length: HOURLY_LIMIT}, () => postEnquiry({name: ''})));
+/** Leaves the visitor's address with `requestCount` counted requests in the current hour. */
+async function setRequestCount(requestCount) {
+  await postEnquiry();
+  await queryRows('UPDATE rate_limits SET points = $requestCount', {bind: {requestCount}});
 }
 
 test('returns only a short reference', async () => {
@@ -101,8 +103,14 @@ test('draws another reference when the first is taken', async () => {
   expect((await postEnquiry()).body).toEqual({reference: 'K7RW-4H2X'});
 });
 
+test('accepts the last request within the hourly limit', async () => {
+  await setRequestCount(HOURLY_LIMIT - 1);
+
+  expect((await postEnquiry()).status).toBe(201);
+});
+
 test('answers 429 with Retry-After past the hourly limit', async () => {
-  await exhaustRateLimit();
+  await setRequestCount(HOURLY_LIMIT);
 
   const response = await postEnquiry();
 
@@ -113,7 +121,7 @@ test('answers 429 with Retry-After past the hourly limit', async () => {
 test('a resend gets its reference past the hourly limit', async () => {
   const key = randomUUID();
   const firstResponse = await postEnquiry({}, key);
-  await exhaustRateLimit();
+  await setRequestCount(HOURLY_LIMIT);
 
   expect((await postEnquiry({}, key)).body).toEqual(firstResponse.body);
 });

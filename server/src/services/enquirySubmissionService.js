@@ -11,8 +11,8 @@ import {createReference} from './enquiryReferences.js';
 import {getOrganization} from './organizationService.js';
 import {createRateLimiter} from './rateLimiter.js';
 
-// A stand at a trade show, where every visitor shares one address, stays below this.
-const enquiryLimiter = createRateLimiter({name: 'enquiry', maxCount: 60, windowSeconds: 3600});
+// One address can be a trade show's Wi-Fi or a carrier's NAT, or a device with a day's backlog.
+const enquiryLimiter = createRateLimiter({name: 'enquiry', maxCount: 600, windowSeconds: 3600});
 const MAX_ATTEMPT_COUNT = 3;
 
 /** Returns the reference of the enquiry that is stored under `idempotency.key`, or undefined. */
@@ -54,8 +54,9 @@ async function insertEnquiryOnce(fields, idempotency, attemptCount = 1) {
   try {
     return await insertEnquiry(fields, idempotency);
   } catch (error) {
-    if (!(error instanceof UniqueConstraintError) || attemptCount === MAX_ATTEMPT_COUNT)
+    if (!(error instanceof UniqueConstraintError) || attemptCount === MAX_ATTEMPT_COUNT) {
       throw error;
+    }
     const storedReference = await findStoredReference(idempotency);
     return storedReference ?? insertEnquiryOnce(fields, idempotency, attemptCount + 1);
   }
