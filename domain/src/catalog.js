@@ -143,10 +143,22 @@ export function groupResources(resources, query = '') {
   })).filter(section => section.resources.length > 0);
 }
 
-/** Returns the resources of the Products group whose title begins with the name of `product`. */
-export function findProductResources(resources, product) {
-  const prefix = `${normalizeSearchText(product.name)} `;
+function startsWithWords(text, words) {
+  return `${normalizeSearchText(text)} `.startsWith(`${normalizeSearchText(words)} `);
+}
+
+/**
+ * Returns the resources of the Products group whose title begins with the name of `product`, and
+ * not with a longer name in `products`: "Halo 440 Pro datasheet" belongs only to "Halo 440 Pro".
+ */
+export function findProductResources(resources, product, products) {
+  const longerNames = products
+    .map(({name}) => name)
+    .filter(name => startsWithWords(name, product.name) && !startsWithWords(product.name, name));
   return resources.filter(
-    ({group, title}) => group === 'products' && normalizeSearchText(title).startsWith(prefix),
+    ({group, title}) =>
+      group === 'products' &&
+      startsWithWords(title, product.name) &&
+      !longerNames.some(name => startsWithWords(title, name)),
   );
 }

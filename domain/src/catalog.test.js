@@ -56,7 +56,17 @@ test('a product does not get the resources of a longer model number', () => {
     group: 'products',
   }));
 
-  expect(findProductResources(resources, {name: 'Reserve 1'})).toEqual([resources[0]]);
+  expect(findProductResources(resources, {name: 'Reserve 1'}, [])).toEqual([resources[0]]);
+});
+
+test('a product does not get the resources of a product whose name extends its own', () => {
+  const products = [{name: 'Halo 440'}, {name: 'Halo 440 Pro'}];
+  const resources = ['Halo 440 datasheet', 'Halo 440 Pro datasheet'].map(title => ({
+    title,
+    group: 'products',
+  }));
+
+  expect(findProductResources(resources, products[0], products)).toEqual([resources[0]]);
 });
 
 describe('productSchema', () => {

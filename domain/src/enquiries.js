@@ -1,3 +1,4 @@
+import {isValidPhoneNumber} from 'libphonenumber-js/max';
 import {object} from 'yup';
 import {MAX_PRODUCT_NAME_LENGTH} from './catalog.js';
 import {ENQUIRY_KINDS} from './enums.js';
@@ -52,3 +53,11 @@ export const enquirySchema = object({
   quantity: allowEmpty(createIntegerField({min: 1, max: MAX_QUOTE_QUANTITY})),
   postcode: allowEmpty(createTextField(20)),
 }).test('rules', createCrossFieldTest(getEnquiryRuleErrors));
+
+/**
+ * Returns the phone that a device sends. Without `organizationRegion`, the device read `typedPhone`
+ * in its own region only; if `phone` is not valid there, the server has to read the typed text.
+ */
+export function chooseEnquiryPhone({phone, typedPhone, organizationRegion}) {
+  return !phone || organizationRegion || isValidPhoneNumber(phone) ? phone : typedPhone;
+}

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {enquirySchema} from './enquiries.js';
+import {chooseEnquiryPhone, enquirySchema} from './enquiries.js';
 import {validateFields} from './validation.js';
 
 const ENQUIRY = {kind: 'enquiry', name: 'Ann Park', email: 'ann@example.com'};
@@ -23,4 +23,14 @@ test.each([
   expect(() => validateFields(enquirySchema, {...QUOTE, ...changes})).toThrow(
     expect.objectContaining({fieldErrors}),
   );
+});
+
+test.each([
+  ['as typed when no known region fits it', '+10491570156', undefined, '0491 570 156'],
+  ["in E.164 when it is valid in the device's region", '+61491570156', undefined, '+61491570156'],
+  ["in E.164 when the organisation's region is known", '+10491570156', 'NZ', '+10491570156'],
+])('a phone is sent %s', (_description, phone, organizationRegion, expectedPhone) => {
+  const typedPhone = '0491 570 156';
+
+  expect(chooseEnquiryPhone({phone, typedPhone, organizationRegion})).toBe(expectedPhone);
 });

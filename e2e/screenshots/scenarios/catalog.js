@@ -74,6 +74,15 @@ export const scenarios = [
     },
   },
   {
+    name: 'product-removed',
+    async run(app) {
+      await app.waitForText('Halo 440');
+      await Product.destroy({where: {name: 'Halo 440'}});
+      await openProduct(app);
+      await app.waitForText('This product is no longer listed');
+    },
+  },
+  {
     name: 'video',
     async run(app) {
       await openVideo(app);

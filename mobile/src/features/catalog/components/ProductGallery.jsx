@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createThemedStyles, Touchable} from '../../../design-system';
 import {PhotoViewer} from '../../media/PhotoViewer';
@@ -15,6 +15,7 @@ function EnlargedImage({path, label, onClose}) {
 /** The images of `product`, one page each. A press opens an image full screen. */
 export function ProductGallery({product: {name, imagePaths}}) {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
   const [pageWidth, setPageWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [enlargedPath, setEnlargedPath] = useState(null);
@@ -23,14 +24,21 @@ export function ProductGallery({product: {name, imagePaths}}) {
     setPageIndex(Math.round(contentOffset.x / layoutMeasurement.width));
   }
 
+  // A rotation changes the page width, which would leave the offset between two images.
+  function alignCurrentPage() {
+    scrollViewRef.current.scrollTo({x: pageIndex * pageWidth, animated: false});
+  }
+
   if (imagePaths.length === 0) return <ProductImage style={styles.frame} />;
   return (
     <View style={styles.frame} onLayout={({nativeEvent}) => setPageWidth(nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onContentSizeChange={alignCurrentPage}
         onScroll={handleScroll}>
         {imagePaths.map((path, index) => (
           <Touchable

@@ -13,7 +13,11 @@ export function ProductImage({path, style}) {
   return (
     <View style={[styles.frame, style]}>
       {uri ? <Image source={{uri}} resizeMode="cover" style={StyleSheet.absoluteFill} /> : null}
-      {!path || error ? <Icon icon={SolarPanelIcon} size={36} color="primary" /> : null}
+      {!path || error ? (
+        <View testID="product-image-placeholder">
+          <Icon icon={SolarPanelIcon} size={36} color="primary" />
+        </View>
+      ) : null}
     </View>
   );
 }

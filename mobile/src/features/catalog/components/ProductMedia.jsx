@@ -4,10 +4,10 @@ import {useResources} from '../../resources/api';
 import {ResourceRow} from '../../resources/components/ResourceRow';
 import {ProductVideoRow} from './ProductVideoRow';
 
-/** The videos of `product`, and the resources that are named after it. */
-export function ProductMedia({product}) {
+/** The videos of `product`, and the resources that are named after it among `products`. */
+export function ProductMedia({product, products}) {
   const {data: allResources = []} = useResources();
-  const resources = findProductResources(allResources, product);
+  const resources = findProductResources(allResources, product, products);
 
   return (
     <>

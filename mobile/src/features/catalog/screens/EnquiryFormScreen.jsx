@@ -1,4 +1,4 @@
-import {ENQUIRY_DEFAULTS, enquirySchema} from '@sunward/domain';
+import {chooseEnquiryPhone, ENQUIRY_DEFAULTS, enquirySchema} from '@sunward/domain';
 import {useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {Banner, Button, FormScreen} from '../../../design-system';
@@ -8,6 +8,7 @@ import {selectIsConnected} from '../../../sync/connectionSlice';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {SubmitError} from '../../forms/SubmitError';
 import {useValidatedForm} from '../../forms/useValidatedForm';
+import {selectOrganization} from '../../organization/organization';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {getRefusalMessage} from '../../requests/getRefusalMessage';
 import {queueRequest, selectRequest} from '../../requests/requestOutbox';
@@ -35,6 +36,7 @@ export function EnquiryFormScreen({navigation, route: {params = {}}}) {
   const dispatch = useDispatch();
   const store = useStore();
   const isConnected = useSelector(selectIsConnected);
+  const {region: organizationRegion} = useSelector(selectOrganization);
   const regionalSettings = useRegionalSettings();
   const [refusedRequest] = useState(() => selectRequest(store.getState(), params.requestId));
   const initialFields = refusedRequest?.fields ?? buildNewFields(params);
@@ -43,7 +45,10 @@ export function EnquiryFormScreen({navigation, route: {params = {}}}) {
 
   function saveRequest(values) {
     const productName = productOptions.find(({value}) => value === values.productId)?.label ?? null;
-    return dispatch(queueRequest({...values, productName}, {replacedRequestId: params.requestId}));
+    const typedPhone = form.getValues('phone');
+    const phone = chooseEnquiryPhone({phone: values.phone, typedPhone, organizationRegion});
+    const fields = {...values, phone, productName};
+    return dispatch(queueRequest(fields, {replacedRequestId: params.requestId}));
   }
 
   const form = useValidatedForm({

@@ -6,11 +6,12 @@ import {EnquiryFormScreen} from './EnquiryFormScreen';
 
 const PRODUCT = buildProduct({name: 'Halo 440'});
 
-async function renderForm(params) {
+async function renderForm(params, options) {
   const runtime = await renderWithProviders(EnquiryFormScreen, {
     user: null,
     params,
     routes: {'GET /products': buildPage([PRODUCT])},
+    ...options,
   });
   await screen.findByRole('button', {name: /^Product/});
   return runtime;
@@ -61,4 +62,20 @@ test('keeps the typed text when the device cannot store the request', async () =
 
   expect(await screen.findByText(/^Could not save on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ann Park');
+});
+
+test('a US device that has never reached the server sends a local phone as typed', async () => {
+  const {store} = await renderForm(
+    {kind: 'enquiry'},
+    {
+      organization: {},
+      beforeLaunch: ({locale}) => jest.spyOn(locale, 'getRegion').mockReturnValue('US'),
+    },
+  );
+  fillContactFields();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+
+  await waitFor(() => expect(selectRequests(store.getState())).toHaveLength(1));
+  expect(selectRequests(store.getState())[0].fields.phone).toBe('0491 570 156');
 });

@@ -37,7 +37,7 @@ export function ProductDetailScreen({navigation, route}) {
         <Row gap="xl" align="flex-start">
           <Stack flex={1}>
             <ProductGallery product={product} />
-            <ProductMedia product={product} />
+            <ProductMedia product={product} products={productQuery.data} />
           </Stack>
           <Stack flex={1}>
             <ProductFacts product={product} />
@@ -47,7 +47,7 @@ export function ProductDetailScreen({navigation, route}) {
         <>
           <ProductGallery product={product} />
           <ProductFacts product={product} />
-          <ProductMedia product={product} />
+          <ProductMedia product={product} products={productQuery.data} />
         </>
       )}
     </Screen>
