@@ -39,6 +39,14 @@ export const scenarios = [
   {name: 'request-saved-offline', run: app => sendQuoteRequest(app, OFFLINE)},
   {name: 'request-refused', run: app => sendQuoteRequest(app, REFUSED)},
   {
+    name: 'request-refused-banner',
+    async run(app) {
+      await sendQuoteRequest(app, REFUSED);
+      await app.restart();
+      await app.waitForText('Halo 440');
+    },
+  },
+  {
     name: 'my-requests',
     async run(app) {
       await sendQuoteRequest(app, SENT);

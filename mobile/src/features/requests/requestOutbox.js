@@ -1,22 +1,31 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
 import {ApiError, serializeError} from '../../api/ApiError';
 import {selectIsConnected} from '../../sync/connectionSlice';
+import {selectCurrentUser} from '../../sync/sessionSlice';
 import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
 import {createRetryingTask} from '../../utils/createRetryingTask';
 import {logError} from '../../utils/logError';
 
 /*
  * The enquiries made on this device, newest first, as
- * `{id, fields, createdAt, status, reference, error}`. `status` is 'queued', 'sent' or 'refused'.
+ * `{id, userId, fields, createdAt, status, reference, error}`.
+ * `userId` is null for a visitor. `status` is 'queued', 'sent' or 'refused'.
  * `id` is the idempotency key, so `fields` never change: an edit is a new request.
  */
 
 const VALUE_NAME = 'visitorRequests';
 const NO_REQUESTS = [];
 
-export function selectRequests(state) {
+function selectDeviceRequests(state) {
   return selectStoredValue(state, 'device', VALUE_NAME) ?? NO_REQUESTS;
 }
+
+/** The requests to show. One that a user made holds a customer's details, so only they see it. */
+export const selectRequests = createSelector(
+  [selectDeviceRequests, selectCurrentUser],
+  (requests, user) => requests.filter(({userId}) => userId === null || userId === user?.id),
+);
 
 export function selectRequest(state, requestId) {
   return selectRequests(state).find(request => request.id === requestId);
@@ -62,7 +71,7 @@ function sendRequest(request) {
 /** Attempts every queued request, oldest first, so that one failure does not block the rest. */
 async function attemptQueuedRequests(dispatch, getState) {
   if (!selectIsConnected(getState())) return;
-  const queuedRequests = selectRequests(getState()).filter(({status}) => status === 'queued');
+  const queuedRequests = selectDeviceRequests(getState()).filter(({status}) => status === 'queued');
   let lastError = null;
   for (const request of queuedRequests.reverse()) {
     try {
@@ -88,9 +97,10 @@ export function sendQueuedRequests() {
  * to send it. Resolves with its id once it is on disk.
  */
 export function queueRequest(fields, {replacedRequestId} = {}) {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const request = {
       id: createUuid(),
+      userId: selectCurrentUser(getState())?.id ?? null,
       fields,
       createdAt: new Date().toISOString(),
       status: 'queued',

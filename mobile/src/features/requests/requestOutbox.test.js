@@ -1,5 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
+import {buildUser} from '../../../test/builders';
 import {startTestRuntime} from '../../../test/startTestRuntime';
+import {closeSession} from '../auth/sessionLifecycle';
 import {queueRequest, selectRequest, selectRequests, sendQueuedRequests} from './requestOutbox';
 
 const FIELDS = {kind: 'enquiry', name: 'Ann Park', email: 'ann@example.com'};
@@ -84,4 +86,26 @@ test('sends a request that was made offline when the network returns', async () 
   adapters.network.setConnected(true);
 
   await waitFor(() => expect(selectRequest(store.getState(), id).status).toBe('sent'));
+});
+
+test("a user's request for a customer is hidden after sign-out", async () => {
+  const {store, submit} = await startOutbox(() => ACCEPTED, {user: buildUser()});
+  expect((await submit()).status).toBe('sent');
+
+  await store.dispatch(closeSession());
+
+  expect(selectRequests(store.getState())).toEqual([]);
+});
+
+test("a user's queued request is still sent after sign-out", async () => {
+  const {store, adapters, submit, listPosts} = await startOutbox(() => ACCEPTED, {
+    user: buildUser(),
+    isOffline: true,
+  });
+  await submit();
+  await store.dispatch(closeSession());
+
+  adapters.network.setConnected(true);
+
+  await waitFor(() => expect(listPosts()).toMatchObject([{body: FIELDS}]));
 });

@@ -2,9 +2,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState, List, Screen} from '../../../design-system';
 import {ClipboardListIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
-import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {RequestCard} from '../components/RequestCard';
+import {UnsentRequestsBanner} from '../components/UnsentRequestsBanner';
 import {selectRequests, sendQueuedRequests} from '../requestOutbox';
 
 export function MyRequestsScreen({navigation}) {
@@ -28,7 +28,7 @@ export function MyRequestsScreen({navigation}) {
       width="narrow"
       isScrollable={false}
       onBack={navigation.goBack}
-      banner={<SyncBanner />}>
+      banner={<UnsentRequestsBanner requests={requests} />}>
       <List
         data={requests}
         renderItem={renderRequest}

@@ -2,8 +2,10 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
 import {selectRequests} from '../requestOutbox';
 
+/** Without an `answer`, the server drops the request. */
 async function sendEnquiry(answer) {
-  const runtime = await renderApp({user: null, routes: {'POST /enquiries': () => answer}});
+  const routes = answer ? {'POST /enquiries': () => answer} : {};
+  const runtime = await renderApp({user: null, routes});
   fireEvent.press(await screen.findByRole('button', {name: 'Send an enquiry'}));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Ann Park');
   fireEvent.changeText(screen.getByLabelText('Email'), 'ann@example.com');
@@ -28,4 +30,13 @@ test('a visitor removes a sent request from the device', async () => {
   fireEvent.press(await screen.findByRole('button', {name: 'Remove'}));
 
   await waitFor(() => expect(selectRequests(store.getState())).toEqual([]));
+});
+
+test('a request with no reply counts as offline although the device has a network', async () => {
+  await sendEnquiry();
+  await screen.findByText(/^The app will send it/);
+
+  fireEvent.press(screen.getByRole('button', {name: 'My requests'}));
+
+  expect(await screen.findByText(/1 request will be sent later/)).toBeOnTheScreen();
 });
