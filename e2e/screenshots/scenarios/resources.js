@@ -60,6 +60,23 @@ export const scenarios = [
     },
   },
   {
+    name: 'resource-pdf-loading',
+    async run(app) {
+      await openResources(app);
+      app.proxy.addRule({fault: 'holdRequest', path: /\.pdf$/});
+      await app.press(/Halo 440 datasheet/);
+    },
+  },
+  {
+    name: 'resource-withdrawn',
+    async run(app) {
+      await openResources(app);
+      await Resource.update({public: false}, {where: {title: 'Halo 440 datasheet'}});
+      await app.press(/Halo 440 datasheet/);
+      await app.waitForText('This resource is no longer available');
+    },
+  },
+  {
     name: 'resource-pdf-offline',
     async run(app) {
       await openResources(app);

@@ -20,6 +20,9 @@ const resourceApi = remoteApi.enhanceEndpoints({addTagTypes: ['Resources']}).inj
  */
 export function useResources() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const queryResult = resourceApi.useListResourcesQuery({isPublic: !isSignedIn});
+  const queryResult = resourceApi.useListResourcesQuery(
+    {isPublic: !isSignedIn},
+    {refetchOnFocus: true},
+  );
   return useStoredQuery(queryResult, isSignedIn ? 'user' : 'device', 'resources');
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useAdapters} from '../../../adapters/AdaptersContext';
 import {
@@ -15,17 +15,23 @@ import {loadMediaFile} from '../../media/mediaRequests';
 import {useMediaFile} from '../../media/useMediaFile';
 import {LoadFailure} from '../../sync-status/LoadFailure';
 import {getDownloadOptions} from '../getDownloadOptions';
+import {refreshStoredPdf} from '../refreshStoredPdf';
 import {PdfViewer} from './PdfViewer';
 
 export function PdfResourceScreen({resource, onBack}) {
   const dispatch = useDispatch();
   const {share} = useAdapters();
   const [progress, setProgress] = useState(0);
-  const options = getDownloadOptions(resource);
-  const {uri, error, retry} = useMediaFile(resource.url, {...options, onProgress: setProgress});
+  const {url} = resource;
+  const {area, fileName} = getDownloadOptions(resource);
+  const {uri, error, retry} = useMediaFile(url, {area, fileName, onProgress: setProgress});
+
+  useEffect(() => {
+    dispatch(refreshStoredPdf(url, {area, fileName}));
+  }, [area, dispatch, fileName, url]);
 
   function replaceFile() {
-    return dispatch(loadMediaFile(resource.url, {...options, shouldReplace: true})).catch(() =>
+    return dispatch(loadMediaFile(url, {area, fileName, shouldReplace: true})).catch(() =>
       showToast({message: 'Could not download the document again', tone: 'error'}),
     );
   }
@@ -38,7 +44,7 @@ export function PdfResourceScreen({resource, onBack}) {
 
   function renderContent() {
     if (uri) return <PdfViewer uri={uri} onRetry={replaceFile} />;
-    if (error) return <LoadFailure subject="this document" onRetry={retry} />;
+    if (error) return <LoadFailure subject="this document" error={error} onRetry={retry} />;
     return (
       <Stack padding="lg">
         <ProgressBar label="Downloading the document" progress={progress} />

@@ -13,12 +13,7 @@ const APPEARANCE_BY_KIND = {
 
 export function ResourceRow({resource}) {
   const navigation = useNavigation();
-  const {title, kind, url} = resource;
-
-  function openResource() {
-    if (kind === 'video') navigation.navigate(ROUTES.videoPlayer, {title, url});
-    else navigation.navigate(ROUTES.resourceViewer, {resource});
-  }
+  const {title, kind} = resource;
 
   return (
     <MenuRow
@@ -26,7 +21,7 @@ export function ResourceRow({resource}) {
       title={title}
       subtitle={joinDetails(RESOURCE_KIND_LABELS[kind], resource.public ? null : 'Team only')}
       trailing={resource.public ? null : <Icon icon={LockIcon} size={16} />}
-      onPress={openResource}
+      onPress={() => navigation.navigate(ROUTES.resourceViewer, {resource})}
     />
   );
 }

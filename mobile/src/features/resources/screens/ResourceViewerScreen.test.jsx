@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildResource} from '../../../../test/catalogBuilders';
+import {buildPage, buildResource} from '../../../../test/catalogBuilders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {ResourceViewerScreen} from './ResourceViewerScreen';
 
@@ -34,4 +34,38 @@ test('says when the file is gone', async () => {
   await renderViewer(buildResource(), {status: 404});
 
   expect(await screen.findByText('Could not load this document')).toBeOnTheScreen();
+});
+
+test('shows the file that replaced the one in an outdated list', async () => {
+  const outdatedResource = buildResource();
+  const currentResource = buildResource({id: outdatedResource.id});
+
+  await renderWithProviders(ResourceViewerScreen, {
+    params: {resource: outdatedResource},
+    routes: {
+      'GET /resources': buildPage([currentResource]),
+      [`GET ${outdatedResource.url}`]: () => ({status: 404}),
+      [`GET ${currentResource.url}`]: '%PDF-1.7',
+    },
+  });
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test('stops showing a resource that has left the list', async () => {
+  const resource = buildResource();
+
+  await renderWithProviders(ResourceViewerScreen, {
+    user: null,
+    params: {resource},
+    routes: {'GET /resources': buildPage([]), [`GET ${resource.url}`]: '%PDF-1.7'},
+  });
+
+  expect(await screen.findByText('This resource is no longer available')).toBeOnTheScreen();
+});
+
+test('plays a video resource', async () => {
+  await renderViewer(buildResource({kind: 'video'}));
+
+  expect(screen.getByTestId('video-view')).toBeOnTheScreen();
 });
