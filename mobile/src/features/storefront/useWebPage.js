@@ -3,6 +3,7 @@ import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {BackHandler} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectIsConnected} from '../../sync/connectionSlice';
+import {getWebHost} from './getWebHost';
 import {useLinkFilter} from './useLinkFilter';
 
 const INITIAL_PAGE = {canGoBack: false, canGoForward: false};
@@ -56,6 +57,7 @@ export function useWebPage() {
 
   return {
     isConnected,
+    host: page.url ? getWebHost(page.url) : null,
     hasFailed,
     progress,
     canGoBack,

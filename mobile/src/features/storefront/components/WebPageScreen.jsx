@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAdapters} from '../../../adapters/AdaptersContext';
 import {
+  Banner,
   createThemedStyles,
   EmptyState,
   ErrorState,
@@ -11,10 +12,12 @@ import {
 import {
   ArrowLeftIcon,
   ArrowRightIcon,
+  GlobeIcon,
   RotateCwIcon,
   WifiOffIcon,
   XIcon,
 } from '../../../design-system/icons';
+import {getWebHost} from '../getWebHost';
 import {useWebPage} from '../useWebPage';
 
 /** A browser for `url`. `subject`, such as "Store", names the content in its messages. */
@@ -23,6 +26,8 @@ export function WebPageScreen({title, subject, url, onClose}) {
   const {WebView} = useAdapters();
   const page = useWebPage();
   const isCovered = !page.isConnected || page.hasFailed;
+  // There is no address bar, so another site would pass for the one that `title` names.
+  const isOtherSite = page.host !== null && page.host !== getWebHost(url);
 
   const controls = (
     <>
@@ -66,6 +71,11 @@ export function WebPageScreen({title, subject, url, onClose}) {
       onBack={onClose}
       backIcon={XIcon}
       backLabel="Close"
+      banner={
+        isOtherSite ? (
+          <Banner tone="info" isCompact icon={GlobeIcon} title="Another site" message={page.host} />
+        ) : null
+      }
       actions={onClose ? null : controls}
       footer={onClose ? <View style={styles.controls}>{controls}</View> : null}>
       <View style={styles.frame}>

@@ -67,9 +67,37 @@ test.each(['tel:+611300975707', 'mailto:store@example.com'])(
   },
 );
 
-test.each(['intent://scan', 'file:///notes.txt', 'sms:+61491570156'])('refuses %s', async url => {
+test.each([
+  'intent://scan',
+  'file:///notes.txt',
+  'sms:+61491570156',
+  'https://store.example.com@other.example',
+  'http://localhost:4000@other.example/',
+])('refuses %s', async url => {
   const {adapters} = await renderStore();
 
   expect(await followLink(adapters, url)).toBe(false);
   expect(adapters.links.openedUrls).toEqual([]);
+});
+
+test('loads a web page with an email in its query', async () => {
+  const {adapters} = await renderStore();
+
+  expect(await followLink(adapters, 'https://store.example.com?to=ann@example.com')).toBe(true);
+});
+
+test('names the host of a page on another site', async () => {
+  await renderStore();
+
+  fireEvent(getWebView(), 'navigationChange', {url: 'https://pay.example.net/checkout'});
+
+  expect(screen.getByText(/pay\.example\.net/)).toBeOnTheScreen();
+});
+
+test("does not report the store's www host as another site", async () => {
+  await renderStore();
+
+  fireEvent(getWebView(), 'navigationChange', {url: 'https://www.store.example.com/cart'});
+
+  expect(screen.queryByText(/Another site/)).toBeNull();
 });
