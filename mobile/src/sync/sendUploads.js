@@ -1,5 +1,6 @@
 import {ApiError, serializeError} from '../api/ApiError';
 import {buildFileRequest} from '../api/buildFileRequest';
+import {getMediaFileName} from '../api/getMediaFileName';
 import {logError} from '../utils/logError';
 import {createPhotoPart} from './createPhotoPart';
 import {discardPhoto} from './discardPhoto';
@@ -28,9 +29,19 @@ async function updateUpload({dispatch, saveState}, update) {
 
 async function transferPhoto(context, {id, fileName}) {
   const {http, files} = context;
+  // A phone reports a missing file as a network error, which would be retried without end.
+  if (!(await files.hasPhoto(fileName))) throw new Error(`Photo "${fileName}" does not exist`);
   const {data} = await http.request(buildFileRequest('/media', createPhotoPart(files, fileName)));
   await updateUpload(context, {id, mediaPath: data.path});
   return data.path;
+}
+
+/** Keeps the photo viewable offline. After a failure it is downloaded when it is next shown. */
+function cachePhoto(files, {fileName}, mediaPath) {
+  const uri = files.getPhotoUri(fileName);
+  return files
+    .copyToDownloads({uri, area: 'private', fileName: getMediaFileName(mediaPath)})
+    .catch(error => logError('cache a photo', error));
 }
 
 async function attachPhoto({http, files, dispatch, getState, saveState}, upload, mediaPath) {
@@ -38,6 +49,7 @@ async function attachPhoto({http, files, dispatch, getState, saveState}, upload,
   if (isDiscarded) return;
   const {recordType, buildRequest} = PHOTO_ATTACHMENTS[upload.purpose];
   const {data} = await http.request(buildRequest(upload, mediaPath));
+  await cachePhoto(files, upload, mediaPath);
   dispatch(uploadAttached({uploadId: upload.id, writes: listWrites(recordType, data)}));
   // The file must outlive the queue item on disk, which a restart would send again.
   if (await saveState()) await discardPhoto(files, upload.fileName);

@@ -9,7 +9,12 @@ import {selectRecord} from './recordSelectors';
 const SERVER_ERROR = {status: 503, body: {error: {code: 'unavailable'}}};
 
 /** Queues `photoCount` card photos. The upload with index N is answered with `/media/N.jpg`. */
-async function queuePhotos({photoCount = 1, getUploadFailure, getAttachFailure} = {}) {
+async function queuePhotos({
+  photoCount = 1,
+  getUploadFailure,
+  getAttachFailure,
+  beforeLaunch,
+} = {}) {
   const lead = buildLead();
   const attachedPaths = [];
   let uploadCount = 0;
@@ -27,6 +32,7 @@ async function queuePhotos({photoCount = 1, getUploadFailure, getAttachFailure} 
   }
 
   const {store, adapters, api} = await startTestRuntime({
+    beforeLaunch,
     records: {leads: [lead]},
     routes: {'POST /media': answerUpload, [`PUT /leads/${lead.id}/card-image`]: answerAttach},
   });
@@ -57,8 +63,20 @@ test('an attached photo updates the cached lead', async () => {
   expect(selectRecord(store.getState(), 'leads', lead.id).cardImagePath).toBe('/media/0.jpg');
 });
 
-test('an attached photo leaves the device', async () => {
+test('an attached photo moves to the private downloads', async () => {
   const {adapters} = await queuePhotos();
+
+  await waitFor(() => expect(adapters.files.listPaths()).toEqual(['downloads/private/0.jpg']));
+});
+
+test('a photo that cannot be cached still leaves the queue', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const {adapters, waitForEmptyQueue} = await queuePhotos({
+    beforeLaunch: ({files}) =>
+      jest.spyOn(files, 'copyToDownloads').mockRejectedValue(new Error('Disk full')),
+  });
+
+  await waitForEmptyQueue();
 
   await waitFor(() => expect(adapters.files.listPaths()).toEqual([]));
 });
@@ -103,5 +121,22 @@ test('a refused photo is marked failed, with the server’s reason', async () =>
 
   await waitFor(() =>
     expect(selectUploads(store.getState())).toMatchObject([{status: 'failed', error}]),
+  );
+});
+
+test('a photo whose file is missing is marked failed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const lead = buildLead();
+  const {store, adapters} = await startTestRuntime({records: {leads: [lead]}});
+  // Like a phone, this builds the part without reading the file.
+  adapters.files.createUploadPart = ({uri}) => uri;
+  const photo = {purpose: 'card', leadId: lead.id, parentId: lead.id, fileName: 'missing.jpg'};
+
+  await store.dispatch(enqueueChanges([], [photo]));
+
+  await waitFor(() =>
+    expect(selectUploads(store.getState())).toMatchObject([
+      {status: 'failed', error: {message: 'This photo could not be read'}},
+    ]),
   );
 });

@@ -6,7 +6,7 @@ export const callStarted = createAction('contact/callStarted');
 /** Opens the dialer with the E.164 `phone`. Rejects when the device has no dialer. */
 export function startCall({phone, leadId}) {
   return async (dispatch, _getState, {adapters}) => {
-    await adapters.links.openUrl(`tel:${phone}`);
-    if (leadId) dispatch(callStarted({leadId}));
+    const isDialing = await adapters.links.openUrl(`tel:${phone}`);
+    if (isDialing && leadId) dispatch(callStarted({leadId}));
   };
 }
