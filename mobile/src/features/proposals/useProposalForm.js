@@ -8,8 +8,8 @@ import {useRegionalSettings} from '../organization/useRegionalSettings';
 import {saveProposal} from './proposalChanges';
 
 /**
- * Returns the form of a deal's `proposal`, with `draft` added: the proposal as it is typed so far,
- * in which an unreadable amount counts as 0. Amounts are in the deal's currency.
+ * Returns the form of a deal's `proposal`, with `typedProposal` added, in which an unreadable
+ * amount counts as 0. Amounts are in the deal's currency.
  */
 export function useProposalForm(deal, proposal) {
   const {formatMoneyInput, validationContext} = useRegionalSettings();
@@ -35,11 +35,11 @@ export function useProposalForm(deal, proposal) {
   });
   const values = useWatch({control: form.control});
 
-  const draft = {
+  const typedProposal = {
     ...proposal,
     ...values,
     discount: parseAdjustment(values.discount),
     rebate: parseAdjustment(values.rebate),
   };
-  return {...form, draft};
+  return {...form, typedProposal};
 }

@@ -11,8 +11,8 @@ import {useEstimateFormatters} from '../../estimate/useEstimateFormatters';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {saveProposal} from '../proposalChanges';
 
-/** The estimate that the PDF includes. It is saved at once, apart from the form's `draft`. */
-export function ProposalEstimate({deal, proposal, draft, canUseDefaultPrices}) {
+/** The estimate that the PDF includes. It is saved at once, apart from the form's fields. */
+export function ProposalEstimate({deal, proposal, typedProposal, canUseDefaultPrices}) {
   const navigation = useNavigation();
   const saveAction = useSaveAction();
   const {formatEstimatedMoney} = useEstimateFormatters();
@@ -23,9 +23,9 @@ export function ProposalEstimate({deal, proposal, draft, canUseDefaultPrices}) {
   const openEstimate = () => navigation.navigate(ROUTES.savingsEstimate, {dealId: deal.id});
 
   function describeEstimate() {
-    const {annualSavings, paybackYears} = projectProposalSavings(draft);
+    const {annualSavings, paybackYears} = projectProposalSavings(typedProposal);
     const savingText = `Saves about ${formatEstimatedMoney(annualSavings, deal.currency)} a year`;
-    return draft.lines.length > 0
+    return typedProposal.lines.length > 0
       ? `${savingText}\nPayback: ${formatPayback(paybackYears)}`
       : savingText;
   }

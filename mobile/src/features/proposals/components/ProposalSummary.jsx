@@ -5,15 +5,15 @@ import {useSaveAction} from '../../forms/useSaveAction';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {describeExpiry} from '../describeExpiry';
 
-/** The total of `draft` with its parts. Once saved, the total can become the value of `deal`. */
-export function ProposalSummary({deal, draft, isSaved}) {
+/** The total of `typedProposal` with its parts. Once saved, it can become the value of `deal`. */
+export function ProposalSummary({deal, typedProposal, isSaved}) {
   const saveAction = useSaveAction();
   const {formatMoney} = useRegionalSettings();
-  const {total} = calculateProposalTotals(draft);
+  const {total} = calculateProposalTotals(typedProposal);
 
   const breakdown = (
     <Stack gap="xs">
-      {listProposalTotalRows(draft).map(({label, amount}) => (
+      {listProposalTotalRows(typedProposal).map(({label, amount}) => (
         <Row key={label} wrap justify="space-between">
           <Text variant="secondary" color="onHeroSecondary">
             {label}
@@ -50,7 +50,7 @@ export function ProposalSummary({deal, draft, isSaved}) {
         {formatMoney(total, deal.currency)}
       </Text>
       <Text variant="secondary" color="onHeroSecondary">
-        {describeExpiry(draft)}
+        {describeExpiry(typedProposal)}
       </Text>
     </HeroCard>
   );

@@ -6,10 +6,11 @@ import {selectSolarSettings} from '../../estimate/solarSettings';
 import {AmountField} from '../../forms/AmountField';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 
-export function ProposalTerms({form: {control, draft, setFocus, setValue}, currency}) {
+export function ProposalTerms({form: {control, typedProposal, setFocus, setValue}, currency}) {
   const {formatMoney, formatMoneyInput} = useRegionalSettings();
-  const currentTaxPercent = useSelector(selectSolarSettings)?.taxPercent ?? draft.taxPercent;
-  const estimatedRebate = draft.estimate ? calculateRebate(draft.estimate) : 0;
+  const currentTaxPercent =
+    useSelector(selectSolarSettings)?.taxPercent ?? typedProposal.taxPercent;
+  const estimatedRebate = typedProposal.estimate ? calculateRebate(typedProposal.estimate) : 0;
 
   const renderSuggestion = (label, name, value) => (
     <Row>
@@ -43,14 +44,14 @@ export function ProposalTerms({form: {control, draft, setFocus, setValue}, curre
           hint="After tax"
         />
       </Grid>
-      {estimatedRebate > 0 && draft.rebate === 0
+      {estimatedRebate > 0 && typedProposal.rebate === 0
         ? renderSuggestion(
             `Use the estimated rebate of ${formatMoney(estimatedRebate, currency)}`,
             'rebate',
             formatMoneyInput(estimatedRebate, currency),
           )
         : null}
-      {currentTaxPercent === draft.taxPercent
+      {currentTaxPercent === typedProposal.taxPercent
         ? null
         : renderSuggestion(
             `Use the current tax rate of ${currentTaxPercent}%`,

@@ -18,8 +18,8 @@ import {useProposalForm} from '../useProposalForm';
 function ProposalEditor({deal, navigation}) {
   const proposal = useSelector(state => selectProposal(state, deal.id));
   const form = useProposalForm(deal, proposal);
-  const {draft, hasUnsavedChanges} = form;
-  const hasLines = draft.lines.length > 0;
+  const {typedProposal, hasUnsavedChanges} = form;
+  const hasLines = typedProposal.lines.length > 0;
   // Product prices and solar settings are in the organisation's currency.
   const canUseDefaultPrices = useRegionalSettings().currency === deal.currency;
 
@@ -48,11 +48,13 @@ function ProposalEditor({deal, navigation}) {
           message="Catalog prices and new estimates use another currency, so enter each price yourself."
         />
       )}
-      {hasLines ? <ProposalSummary deal={deal} draft={draft} isSaved={!hasUnsavedChanges} /> : null}
+      {hasLines ? (
+        <ProposalSummary deal={deal} typedProposal={typedProposal} isSaved={!hasUnsavedChanges} />
+      ) : null}
       <ProposalEstimate
         deal={deal}
         proposal={proposal}
-        draft={draft}
+        typedProposal={typedProposal}
         canUseDefaultPrices={canUseDefaultPrices}
       />
       <ProposalLines

@@ -77,6 +77,12 @@ test("offers the organisation's tax rate when the proposal has an older one", as
   expect((await saveForm()).fields).toEqual({taxPercent: 10});
 });
 
+test('mentions no draft when there is none', async () => {
+  await renderProposal();
+
+  expect(screen.queryByText(/draft/)).toBeNull();
+});
+
 test('removes an item', async () => {
   const {saveForm} = await renderProposal();
 
