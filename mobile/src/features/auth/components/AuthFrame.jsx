@@ -34,7 +34,10 @@ export function AuthFrame({title, subtitle, footer, children}) {
       <View style={[styles.hero, {minHeight: height * 0.38, paddingTop: insets.top + 24}]}>
         <HeroGradient />
         <View style={styles.column}>
-          <SunMark size={isCompact ? 190 : 264} style={styles.sun} />
+          <SunMark
+            size={isCompact ? 190 : 264}
+            style={[styles.sun, isCompact && styles.compactSun]}
+          />
           <Stack gap="none" style={styles.brand}>
             <Text variant="hero" color="onHero" maxFontSizeMultiplier={1.1}>
               Sunward
@@ -66,6 +69,7 @@ const useStyles = createThemedStyles(({colors, spacing}) => ({
   hero: {justifyContent: 'flex-end', paddingBottom: CARD_OVERLAP + spacing.xxl, overflow: 'hidden'},
   column: {width: '100%', maxWidth: 480, alignSelf: 'center'},
   sun: {position: 'absolute', right: -52, bottom: -16},
+  compactSun: {bottom: -40},
   brand: {paddingHorizontal: spacing.xl},
   content: {marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.lg},
   card: {borderRadius: 24, padding: spacing.sm},

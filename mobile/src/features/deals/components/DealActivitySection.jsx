@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Section} from '../../../design-system';
 import {ActivityTimeline} from '../../activities/components/ActivityTimeline';
-import {LogActivitySheet} from '../../activities/components/LogActivitySheet';
+import {NewActivitySheet} from '../../activities/components/NewActivitySheet';
 
 export function DealActivitySection({deal: {id, leadId}}) {
   const [isLogging, setIsLogging] = useState(false);
@@ -9,7 +9,7 @@ export function DealActivitySection({deal: {id, leadId}}) {
   return (
     <Section title="Activity" actionLabel="Log activity" onAction={() => setIsLogging(true)}>
       <ActivityTimeline parentId={id} />
-      <LogActivitySheet
+      <NewActivitySheet
         parent={{type: 'deal', id, leadId}}
         isOpen={isLogging}
         onClose={() => setIsLogging(false)}

@@ -5,8 +5,8 @@ import {showToast} from '../../design-system';
 import {selectCurrentUser} from '../../sync/sessionSlice';
 import {formatCount} from '../../utils/formatText';
 import {useSaveAction} from '../forms/useSaveAction';
-import {deleteLead, UNDO_DURATION_MS, undoLeadDeletion} from './leadChanges';
-import {selectLeadDeals} from './leadSelectors';
+import {deleteLead, UNDO_DURATION_MS, undoLeadDeletion} from '../leads/leadChanges';
+import {selectLeadDeals} from '../leads/leadSelectors';
 
 /** Returns `requestDeletion` and the props of the confirmation that a lead with deals needs. */
 export function useLeadDeletion(lead, onDeleted) {

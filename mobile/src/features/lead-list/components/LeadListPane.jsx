@@ -4,6 +4,7 @@ import {FloatingActionButton, IconButton, List, Screen} from '../../../design-sy
 import {ScanLineIcon, SlidersHorizontalIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatCount} from '../../../utils/formatText';
+import {LeadRow} from '../../leads/components/LeadRow';
 import {SelectionButton} from '../../reassignment/components/SelectionButton';
 import {getSelectionRowProps, getSelectionScreenProps} from '../../reassignment/selectionProps';
 import {useSelection} from '../../reassignment/useSelection';
@@ -12,7 +13,6 @@ import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {LeadCriteriaSheet} from './LeadCriteriaSheet';
 import {LeadListEmptyState} from './LeadListEmptyState';
 import {LeadListToolbar} from './LeadListToolbar';
-import {LeadRow} from './LeadRow';
 
 function describeCount({leads, totalCount}) {
   const total = formatCount(totalCount, 'lead');

@@ -3,14 +3,14 @@ import {useState} from 'react';
 import {Button, IconButton, Screen, Section} from '../../../design-system';
 import {HandshakeIcon, PencilIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
-import {LogActivitySheet} from '../../activities/components/LogActivitySheet';
+import {NewActivitySheet} from '../../activities/components/NewActivitySheet';
 import {CardPhotoSection} from '../../card-scan/components/CardPhotoSection';
 import {LeadDealsSection} from '../../deals/components/LeadDealsSection';
 import {EstimateMenuRow} from '../../estimate/EstimateMenuRow';
+import {FollowUpCard} from '../../leads/components/FollowUpCard';
 import {RecordProblemBanner} from '../../sync-status/RecordProblemBanner';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
-import {FollowUpCard} from './FollowUpCard';
 import {LeadActionTiles} from './LeadActionTiles';
 import {LeadFields} from './LeadFields';
 import {LeadHeading} from './LeadHeading';
@@ -60,7 +60,7 @@ export function LeadDetail({lead, onBack}) {
         <LeadTimeline lead={lead} />
       </Section>
       <CardPhotoSection lead={lead} />
-      <LogActivitySheet
+      <NewActivitySheet
         parent={{type: 'lead', id: leadId, leadId}}
         isOpen={isLoggingActivity}
         onClose={() => setIsLoggingActivity(false)}

@@ -4,10 +4,10 @@ import {EmptyState, Screen, SplitView, useLayout} from '../../../design-system';
 import {UserIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
-import {LeadDetail} from '../components/LeadDetail';
+import {LeadDetail} from '../../lead-detail/components/LeadDetail';
+import {selectLead} from '../../leads/leadSelectors';
+import {useLeadList} from '../../leads/useLeadList';
 import {LeadListPane} from '../components/LeadListPane';
-import {selectLead} from '../leadSelectors';
-import {useLeadList} from '../useLeadList';
 
 export function LeadsScreen({navigation, route}) {
   const {isTablet} = useLayout();

@@ -3,7 +3,7 @@ import {logActivity} from '../activityChanges';
 import {ActivitySheet} from './ActivitySheet';
 
 /** Logs a new activity on `parent`, which is `{type, id, leadId}`. */
-export function LogActivitySheet({parent, isOpen, onClose}) {
+export function NewActivitySheet({parent, isOpen, onClose}) {
   const dispatch = useDispatch();
   return (
     <ActivitySheet

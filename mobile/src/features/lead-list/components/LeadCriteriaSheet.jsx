@@ -3,9 +3,9 @@ import {Button, ChoiceField, SelectField, Sheet} from '../../../design-system';
 import {selectIsManager} from '../../../sync/sessionSlice';
 import {formatCount} from '../../../utils/formatText';
 import {toOptions} from '../../forms/toOptions';
+import {LEAD_SORT_ORDERS} from '../../leads/leadSorting';
+import {QUICK_FILTER_LABELS} from '../../leads/useLeadList';
 import {useOwnerOptions} from '../../team/useOwnerOptions';
-import {LEAD_SORT_ORDERS} from '../leadSorting';
-import {QUICK_FILTER_LABELS} from '../useLeadList';
 
 const SORT_OPTIONS = Object.entries(LEAD_SORT_ORDERS).map(([value, {label}]) => ({value, label}));
 

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
+import {selectLead} from '../../leads/leadSelectors';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {LeadDetail} from '../components/LeadDetail';
-import {selectLead} from '../leadSelectors';
 
 export function LeadDetailScreen({navigation, route}) {
   const lead = useSelector(state => selectLead(state, route.params.leadId));

@@ -5,7 +5,7 @@ import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {Button} from '../../../design-system';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {selectStoredValue} from '../../../sync/storedValues';
-import {LogActivitySheet} from './LogActivitySheet';
+import {NewActivitySheet} from './NewActivitySheet';
 
 /** Shows the sheet of one of `leads`, as the detail pane of a tablet does. */
 function LeadSwitcher({leads}) {
@@ -14,7 +14,7 @@ function LeadSwitcher({leads}) {
   return (
     <>
       <Button label="Switch lead" onPress={() => setLeadIndex(1 - leadIndex)} />
-      <LogActivitySheet parent={{type: 'lead', id, leadId: id}} isOpen onClose={jest.fn()} />
+      <NewActivitySheet parent={{type: 'lead', id, leadId: id}} isOpen onClose={jest.fn()} />
     </>
   );
 }

@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {Avatar, OptionPickerSheet, Row, Stack, Text} from '../../../design-system';
 import {ChevronDownIcon} from '../../../design-system/icons';
 import {useSaveAction} from '../../forms/useSaveAction';
+import {LeadStatusBadge} from '../../leads/components/LeadStatusBadge';
+import {updateLead} from '../../leads/leadChanges';
+import {listStatusOptions} from '../../leads/leadStatusOptions';
 import {SyncBadge} from '../../sync-status/SyncBadge';
-import {updateLead} from '../leadChanges';
-import {listStatusOptions} from '../leadStatusOptions';
-import {LeadStatusBadge} from './LeadStatusBadge';
 
 export function LeadHeading({lead}) {
   const saveAction = useSaveAction();

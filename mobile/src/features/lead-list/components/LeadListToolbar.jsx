@@ -2,8 +2,8 @@ import {LEAD_STATUS_LABELS, LEAD_STATUSES} from '@sunward/domain';
 import {useSelector} from 'react-redux';
 import {Chip, ChipRow, SearchField} from '../../../design-system';
 import {ActiveFilterChip} from '../../forms/ActiveFilterChip';
+import {QUICK_FILTER_LABELS} from '../../leads/useLeadList';
 import {selectUserName} from '../../team/teamSelectors';
-import {QUICK_FILTER_LABELS} from '../useLeadList';
 
 export function LeadListToolbar({leadList: {criteria, updateCriteria, statusCounts}}) {
   const {query, status, quickFilter, ownerId} = criteria;
