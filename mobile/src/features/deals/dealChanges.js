@@ -3,8 +3,8 @@ import {enqueueChanges} from '../../sync/enqueueChanges';
 import {getChangedFields} from '../../utils/getChangedFields';
 import {selectOrganization} from '../organization/organization';
 
-/** Queues a deal for the lead `leadId`, which becomes converted. Resolves with the deal's id. */
-export function convertLead(leadId, fields) {
+/** Queues a deal for `lead`, which becomes converted. Resolves with the deal's id. */
+export function convertLead(lead, fields) {
   return async (dispatch, getState) => {
     const {currency} = selectOrganization(getState());
     const dealId = createUuid();
@@ -13,8 +13,10 @@ export function convertLead(leadId, fields) {
         {
           operation: 'convertLead',
           recordId: dealId,
-          leadIds: [leadId],
+          leadIds: [lead.id],
           fields,
+          // The entry keeps this copy if a sync removed the lead while the form was open.
+          baseRecord: lead,
           context: {currency},
         },
       ]),

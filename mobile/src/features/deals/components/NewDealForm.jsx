@@ -26,7 +26,7 @@ export function NewDealForm({lead}) {
       value: formatMoneyInput(suggestedValue),
       expectedCloseAt: getDefaultCloseDate(new Date()),
     },
-    onSubmit: fields => dispatch(convertLead(lead.id, fields)),
+    onSubmit: fields => dispatch(convertLead(lead, fields)),
     onSaved: dealId => navigation.replace(ROUTES.dealDetail, {dealId}),
   });
 

@@ -1,7 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {selectRecords} from '../../../sync/recordSelectors';
+import {pageReceived} from '../../../sync/syncActions';
 import {selectSuggestedValue} from '../dealSuggestions';
 import {DealEditorScreen} from './DealEditorScreen';
 
@@ -68,6 +70,19 @@ test.each([
   await submitField('Value', text, 'Create deal');
 
   expect((await getQueuedFields(store)).value).toBe(expectedValue);
+});
+
+test('keeps a conversion whose lead left the device while the form was open', async () => {
+  const {store} = await renderConversion();
+  const [{id}] = selectRecords(store.getState(), 'leads');
+  await screen.findByLabelText('Value');
+
+  await act(() => store.dispatch(pageReceived({changes: {}, removals: [{type: 'leads', id}]})));
+  await submitField('Value', '5900', 'Create deal');
+
+  await waitFor(() =>
+    expect(selectRecords(store.getState(), 'deals')).toMatchObject([{value: 590_000}]),
+  );
 });
 
 test('refuses a negative value', async () => {
