@@ -1,26 +1,11 @@
-import {CLOSED_DEAL_STAGES, createWonThisMonthFilter, OPEN_DEAL_STAGES} from '@sunward/domain';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {selectTable} from '../../sync/recordSelectors';
-import {searchDeals} from './dealSearch';
+import {searchDeals, selectDealSearchIndex} from './dealSearch';
 import {selectSortedDeals} from './dealSelectors';
-
-export const PIPELINE_VIEWS = {
-  open: {label: 'Open', stages: OPEN_DEAL_STAGES},
-  closed: {label: 'Won and lost', stages: CLOSED_DEAL_STAGES},
-  wonThisMonth: {label: 'Won this month', stages: ['won'], createFilter: createWonThisMonthFilter},
-};
+import {filterDeals, groupDealsByStage} from './pipelineViews';
 
 function getInitialCriteria(params) {
   return {view: params?.quickFilter ?? 'open', query: '', ownerId: null};
-}
-
-function filterDeals(deals, {view, ownerId}, now) {
-  const {stages, createFilter} = PIPELINE_VIEWS[view];
-  const matches = deals.filter(
-    deal => stages.includes(deal.stage) && (!ownerId || deal.ownerId === ownerId),
-  );
-  return createFilter ? matches.filter(createFilter(now)) : matches;
 }
 
 /**
@@ -40,19 +25,16 @@ export function usePipeline(params, now) {
   const {view, ownerId} = criteria;
   const query = useDeferredValue(criteria.query);
   const allDeals = useSelector(selectSortedDeals);
-  const leadTable = useSelector(state => (query ? selectTable(state, 'leads') : null));
+  const searchIndex = useSelector(state => (query ? selectDealSearchIndex(state) : null));
+  const filteredDeals = useMemo(
+    () => filterDeals(allDeals, {view, ownerId}, now),
+    [allDeals, now, ownerId, view],
+  );
   const deals = useMemo(
-    () => searchDeals(filterDeals(allDeals, {view, ownerId}, now), leadTable, query),
-    [allDeals, leadTable, now, ownerId, query, view],
+    () => searchDeals(filteredDeals, searchIndex, query),
+    [filteredDeals, query, searchIndex],
   );
-  const columns = useMemo(
-    () =>
-      PIPELINE_VIEWS[view].stages.map(stage => ({
-        stage,
-        deals: deals.filter(deal => deal.stage === stage),
-      })),
-    [deals, view],
-  );
+  const columns = useMemo(() => groupDealsByStage(deals, view), [deals, view]);
   const activeColumn =
     columns.find(({stage}) => stage === chosenStage) ??
     columns.find(column => column.deals.length > 0) ??

@@ -28,8 +28,9 @@ export function NextStageButton({deal, onReopen}) {
     if (nextStage === null) {
       return {variant: 'tonal', icon: RotateCcwIcon, label: 'Reopen deal', onPress: onReopen};
     }
-    if (nextStage === 'won')
+    if (nextStage === 'won') {
       return {icon: TrophyIcon, label: 'Mark as won', onPress: handleAdvance};
+    }
     const label = `Move to ${DEAL_STAGE_LABELS[nextStage]}`;
     return {trailingIcon: ArrowRightIcon, label, onPress: handleAdvance};
   }

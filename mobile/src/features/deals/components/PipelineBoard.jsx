@@ -35,7 +35,7 @@ function StageColumn({column: {stage, deals}, minWidth, ...listProps}) {
           <Text variant="bodyBold" role="heading">
             {DEAL_STAGE_LABELS[stage]}
           </Text>
-          <Badge label={String(deals.length)} tone={STAGE_APPEARANCE[stage].tone} />
+          <Badge label={deals.length.toLocaleString('en')} tone={STAGE_APPEARANCE[stage].tone} />
         </Row>
         <Text variant="label">{total}</Text>
       </Row>

@@ -3,7 +3,7 @@ import {Button, ChoiceField, SelectField, Sheet} from '../../../design-system';
 import {selectIsManager} from '../../../sync/sessionSlice';
 import {formatCount} from '../../../utils/formatText';
 import {useOwnerOptions} from '../../team/useOwnerOptions';
-import {PIPELINE_VIEWS} from '../usePipeline';
+import {PIPELINE_VIEWS} from '../pipelineViews';
 
 const VIEW_OPTIONS = Object.entries(PIPELINE_VIEWS).map(([value, {label}]) => ({value, label}));
 

@@ -7,24 +7,33 @@ import {SelectionButton} from '../../reassignment/components/SelectionButton';
 import {getSelectionScreenProps} from '../../reassignment/selectionProps';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useDealTotals} from '../useDealTotals';
-import {PIPELINE_VIEWS} from '../usePipeline';
+import {PIPELINE_VIEWS} from '../pipelineViews';
 import {PipelineFilterSheet} from './PipelineFilterSheet';
 import {PipelineToolbar} from './PipelineToolbar';
+
+function usePipelineSummary({criteria, deals}, selection) {
+  const {isTablet, isCompact, isLargeText} = useLayout();
+  const {total, weightedTotal} = useDealTotals(deals);
+  if (criteria.view !== 'open') return formatCount(deals.length, 'closed deal');
+
+  // On a phone both totals fit one line only beside two buttons, and selecting adds a third.
+  const isOneLine = isTablet || !(selection.isAvailable || isCompact || isLargeText);
+  return [`${total} open`, `${weightedTotal}\u00A0weighted`].join(isOneLine ? ' · ' : '\n');
+}
 
 /** The pipeline's header, search and filters around `children`. */
 export function PipelineFrame({pipeline, selection, children}) {
   const {criteria, updateCriteria, deals, activeColumn, hasDeals} = pipeline;
   const {isTablet, isLandscape, isLargeText} = useLayout();
-  const {total, weightedTotal} = useDealTotals(deals);
+  const summary = usePipelineSummary(pipeline, selection);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const hasHeaderSearch = isTablet && isLandscape && !isLargeText;
-  const hasToolbarSearch = hasHeaderSearch ? selection.isActive : isSearchOpen;
+  // A selection replaces the header, and a query typed there outlasts a rotation.
+  const hasToolbarSearch = hasHeaderSearch
+    ? selection.isActive
+    : isSearchOpen || criteria.query !== '';
   const isClosedView = criteria.view === 'closed';
-  const summary =
-    criteria.view === 'open'
-      ? `${total} open · ${weightedTotal}\u00A0weighted`
-      : formatCount(deals.length, 'closed deal');
 
   function toggleSearch() {
     if (isSearchOpen) updateCriteria({query: ''});
@@ -76,7 +85,7 @@ export function PipelineFrame({pipeline, selection, children}) {
       banner={<SyncBanner />}
       toolbar={
         <>
-          {hasToolbarSearch || (!hasHeaderSearch && criteria.query) ? searchField : null}
+          {hasToolbarSearch ? searchField : null}
           <PipelineToolbar pipeline={pipeline} />
         </>
       }

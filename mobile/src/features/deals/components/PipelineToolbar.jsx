@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {ChipRow, CountTabs, useLayout} from '../../../design-system';
 import {ActiveFilterChip} from '../../forms/ActiveFilterChip';
 import {selectUserName} from '../../team/teamSelectors';
-import {PIPELINE_VIEWS} from '../usePipeline';
+import {PIPELINE_VIEWS} from '../pipelineViews';
 
 /** The active filters and, on a phone, the stage tabs. */
 export function PipelineToolbar({pipeline}) {

@@ -30,6 +30,14 @@ test('marks a contact who is already a lead', async () => {
   expect(await screen.findByText('Already a lead')).toBeOnTheScreen();
 });
 
+test('does not match a contact and a lead that both lack an email', async () => {
+  const leads = [buildLead({phone: '+61491570156', email: null})];
+  await renderQueue([buildEnquiry({phone: '+61491579212', email: null})], {records: {leads}});
+
+  await screen.findByText('Hannah Brooks');
+  expect(screen.queryByText('Already a lead')).toBeNull();
+});
+
 test('calls the contact from their row', async () => {
   const {adapters} = await renderQueue([buildEnquiry()]);
 

@@ -5,7 +5,7 @@ import {ROUTES} from '../../../navigation/routeNames';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
 import {DealCard} from '../../deals/components/DealCard';
 import {LeadRow} from '../../leads/components/LeadRow';
-import {listSearchItems} from '../listSearchItems';
+import {listSearchItems} from '../searchGroups';
 import {ProductResult} from './ProductResult';
 
 function getItemType(item) {
@@ -18,7 +18,7 @@ export function SearchResults({query, groups, emptyState, onShowType}) {
   const listRef = useRef(null);
   const items = useMemo(() => listSearchItems(groups), [groups]);
   const groupTypes = groups.map(group => group.type).join();
-  const openers = useMemo(
+  const openActions = useMemo(
     () => ({
       openLead: leadId => navigation.navigate(ROUTES.leadDetail, {leadId}),
       openDeal: dealId => navigation.navigate(ROUTES.dealDetail, {dealId}),
@@ -33,10 +33,13 @@ export function SearchResults({query, groups, emptyState, onShowType}) {
 
   const renderItem = useCallback(
     ({item: {type, record, group, hasMore}}) => {
-      if (type === 'lead') return <LeadRow lead={record} now={now} onPress={openers.openLead} />;
-      if (type === 'deal') return <DealCard deal={record} now={now} onPress={openers.openDeal} />;
-      if (type === 'product')
-        return <ProductResult product={record} onPress={openers.openProduct} />;
+      if (type === 'lead')
+        return <LeadRow lead={record} now={now} onPress={openActions.openLead} />;
+      if (type === 'deal')
+        return <DealCard deal={record} now={now} onPress={openActions.openDeal} />;
+      if (type === 'product') {
+        return <ProductResult product={record} onPress={openActions.openProduct} />;
+      }
       return (
         <Section
           title={group.label}
@@ -45,7 +48,7 @@ export function SearchResults({query, groups, emptyState, onShowType}) {
         />
       );
     },
-    [now, onShowType, openers],
+    [now, onShowType, openActions],
   );
 
   return (

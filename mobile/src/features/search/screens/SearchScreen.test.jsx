@@ -49,6 +49,12 @@ test('lists every match of one type on request', async () => {
   expect(screen.getAllByText('0491 570 156')).toHaveLength(4);
 });
 
+test('lists no lead for a query without searchable characters', async () => {
+  await searchFor('’', {records: {leads: [buildLead()]}});
+
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
 test('says when nothing matches', async () => {
   await searchFor('zzz');
 
