@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {buildDeal, buildLead, buildUser} from '../../../test/builders';
 import {startTestRuntime} from '../../../test/startTestRuntime';
+import {discardEntry} from '../../sync/outboxRepairs';
 import {selectOutboxEntries} from '../../sync/outboxSlice';
 import {selectRecord} from '../../sync/recordSelectors';
-import {updateLead} from '../leads/leadChanges';
+import {createLead, updateLead} from '../leads/leadChanges';
 import {reassignDeals, reassignLeads} from './reassignmentChanges';
 
 const NEW_OWNER_ID = randomUUID();
@@ -25,6 +26,18 @@ test('queues several leads as one entry', async () => {
   expect(selectOutboxEntries(store.getState())).toMatchObject([
     {leadIds: [leads[0].id, leads[1].id]},
   ]);
+});
+
+test('keeps reassigning the other leads when an unsent new lead is discarded', async () => {
+  const lead = buildLead();
+  const {store, hasMoved} = await startOfflineManager({leads: [lead]});
+  const newLeadId = await store.dispatch(createLead({firstName: 'Bo', phone: '+61491570157'}));
+  const [creationEntry] = selectOutboxEntries(store.getState());
+  await store.dispatch(reassignLeads([{id: newLeadId}, lead], {ownerId: NEW_OWNER_ID}));
+
+  await store.dispatch(discardEntry(creationEntry));
+
+  expect(hasMoved('leads', lead)).toBe(true);
 });
 
 test('shows an open deal, but not a won one, moving with its lead offline', async () => {
