@@ -3,7 +3,7 @@ import {ALLOWED, CALLERS, OUTCOMES_BY_RULE} from '../../test/access/accessRules.
 import {ADMINISTRATOR_REQUESTS} from '../../test/access/administratorRoutes.js';
 import {
   ANY_MANAGER_REQUESTS,
-  startTeamImport,
+  createTeamImport,
   TEAM_MANAGER_REQUESTS,
 } from '../../test/access/managerRoutes.js';
 import {MEMBER_REQUESTS, PUBLIC_REQUESTS} from '../../test/access/openRoutes.js';
@@ -36,16 +36,22 @@ const REQUESTS_BY_RULE = {
   administrator: ADMINISTRATOR_REQUESTS,
 };
 
-/** Returns the result of `runCase` for each caller, each with records of its own. */
+async function createFixture(createUsers) {
+  const {owner, caller} = await createUsers();
+  const lead = await createLead({owner});
+  const deal = await createDeal({lead});
+  return {client: createClient(caller), caller, owner, lead, deal};
+}
+
+/** Returns the result of `runCase` for each caller. They run at once, each in a team of its own. */
 async function runForEachCaller(runCase) {
-  const results = {};
-  for (const [callerName, createUsers] of Object.entries(CALLERS)) {
-    const {owner, caller} = await createUsers();
-    const lead = await createLead({owner});
-    const deal = await createDeal({lead});
-    results[callerName] = await runCase({client: createClient(caller), caller, owner, lead, deal});
-  }
-  return results;
+  const results = await Promise.all(
+    Object.entries(CALLERS).map(async ([callerName, createUsers]) => [
+      callerName,
+      await runCase(await createFixture(createUsers)),
+    ]),
+  );
+  return Object.fromEntries(results);
 }
 
 function listMatchingCallers(results) {
@@ -125,7 +131,7 @@ describe('the content of a list', () => {
     [`${REPORT_PATH}&scope=team`, ({owner}) => owner.id],
     ['/leads/export', async ({owner}) => (await createLead({owner, company: owner.id})).company],
     ['/deals/export', async ({lead}) => (await createDeal({lead, title: lead.id})).title],
-    ['/lead-imports', startTeamImport],
+    ['/lead-imports', createTeamImport],
   ])('%s reaches only the team’s manager', async (path, prepareText) => {
     expect(await listReaders(path, prepareText)).toEqual(['manager']);
   });

@@ -1,4 +1,4 @@
-import {createClient} from '../client.js';
+import {insertJob} from '../../src/services/import/importJobs.js';
 import {createEnquiry} from '../enquiryFactories.js';
 import {createUser} from '../factories.js';
 import {createFileForm, REPORT_PATH} from './requestBuilders.js';
@@ -27,14 +27,22 @@ export const ANY_MANAGER_REQUESTS = {
   'POST /lead-imports/preview': ({client}) => client.post('/lead-imports/preview', createCsvForm()),
 };
 
-/** Starts an import as another manager of the team of `owner`, and returns its id. */
-export async function startTeamImport({owner}) {
-  const importer = await createUser({teamId: owner.teamId, role: 'manager'});
-  const response = await createClient(importer).post('/lead-imports', createCsvForm());
-  return response.body.id;
+/** Records an import by another manager of the team of `owner`, and returns its id. */
+export async function createTeamImport({owner: {id: ownerId, teamId}}) {
+  const importer = await createUser({teamId, role: 'manager'});
+  const job = await insertJob({
+    teamId,
+    userId: importer.id,
+    ownerId,
+    fileName: 'leads.csv',
+    rowCount: 1,
+    skippedColumns: [],
+    skippedSheets: [],
+  });
+  return job.id;
 }
 
 export const TEAM_MANAGER_REQUESTS = {
   'GET /lead-imports/:id': async ({client, owner}) =>
-    client.get(`/lead-imports/${await startTeamImport({owner})}`),
+    client.get(`/lead-imports/${await createTeamImport({owner})}`),
 };
