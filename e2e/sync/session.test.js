@@ -5,6 +5,11 @@ import {createLead as saveNewLead} from '../../mobile/src/features/leads/leadCha
 import {selectIsOffline} from '../../mobile/src/sync/connectionSlice.js';
 import {selectIsSignedIn, selectSessionStatus} from '../../mobile/src/sync/sessionSlice.js';
 import {
+  FORM_DRAFTS_NAME,
+  selectStoredValue,
+  updateStoredValue,
+} from '../../mobile/src/sync/storedValues.js';
+import {
   createClient,
   createLead,
   createTeam,
@@ -158,4 +163,17 @@ test('a reinstalled app does not use the session that the keystore kept', async 
   const reinstalledDevice = await createDevice({extendAdapters: () => ({secureStorage})});
 
   expect(selectSessionStatus(reinstalledDevice.getState())).toBe('signedOut');
+});
+
+test("a form draft is back at the same user's next sign-in", async () => {
+  const rep = await createUser();
+  const device = await createDevice({user: rep});
+  await device.dispatch(updateStoredValue('user', FORM_DRAFTS_NAME, () => ({notes: 'Tile roof'})));
+  await device.dispatch(signOut());
+
+  await device.signIn(rep);
+
+  expect(selectStoredValue(device.getState(), 'user', FORM_DRAFTS_NAME)).toEqual({
+    notes: 'Tile roof',
+  });
 });

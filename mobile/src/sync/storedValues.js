@@ -6,6 +6,9 @@ import {sessionClosed, sessionOpened} from './sessionSlice';
  * device. The 'user' scope belongs to the signed-in user and is erased at sign-out.
  */
 
+/** The one user value that outlives sign-out, because a session can end while a form is open. */
+export const FORM_DRAFTS_NAME = 'formDrafts';
+
 export const deviceValuesLoaded = createAction('storedValues/deviceValuesLoaded');
 export const valueStored = createAction('storedValues/valueStored');
 

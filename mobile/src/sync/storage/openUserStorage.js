@@ -2,6 +2,7 @@ import {createTaskQueue} from '../../utils/createTaskQueue';
 import {logError} from '../../utils/logError';
 import {outboxReducer} from '../outboxSlice';
 import {EMPTY_SERVER_RECORDS} from '../serverRecordsReducer';
+import {FORM_DRAFTS_NAME} from '../storedValues';
 import {openValueStorage} from './openValueStorage';
 import {
   isSnapshotValueKey,
@@ -65,7 +66,7 @@ export async function openUserStorage({keyValueStorage, userId, store}) {
         isClosed = true;
       }),
 
-    /** Removes everything except the outbox. */
+    /** Removes everything except what the user entered: the outbox and the form drafts. */
     clearCache: () =>
       runInOrder(async () => {
         await writeSnapshot({serverRecords: EMPTY_SERVER_RECORDS, outbox: savedSnapshot.outbox});
@@ -73,7 +74,7 @@ export async function openUserStorage({keyValueStorage, userId, store}) {
         await database.removeMany(
           keys.filter(key => isSnapshotValueKey(key) && !savedValues.has(key)),
         );
-        await valueStorage.clearValues();
+        await valueStorage.clearValues(FORM_DRAFTS_NAME);
       }),
   };
 }

@@ -43,6 +43,12 @@ export async function openValueStorage(database) {
         ...Object.fromEntries(chunks.map((chunk, index) => [getChunkKey(name, index), chunk])),
       });
     },
-    clearValues: async () => database.removeMany(await listKeys()),
+    /** Removes every value except the one called `keptName`. */
+    async clearValues(keptName) {
+      const keys = await listKeys();
+      await database.removeMany(
+        keys.filter(key => key.split('#')[0] !== `${KEY_PREFIX}${keptName}`),
+      );
+    },
   };
 }
