@@ -25,9 +25,9 @@ export const scenarios = [
   {
     name: 'queue-owner-picker',
     async run(app) {
-      await openEnquiry(app, 'Hannah Brooks');
+      await openEnquiry(app, 'Tom Whelan');
       await app.press('Convert to lead');
-      await app.waitForText('Who takes this lead?');
+      await app.waitForText(/Already has this contact/);
     },
   },
   {

@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button, Grid, OptionPickerSheet, Text} from '../../../design-system';
+import {Button, Grid, Text} from '../../../design-system';
 import {RotateCcwIcon} from '../../../design-system/icons';
 import {selectIsConnected} from '../../../sync/connectionSlice';
 import {useSaveAction} from '../../forms/useSaveAction';
-import {useOwnerOptions} from '../../team/useOwnerOptions';
 import {convertEnquiry, updateEnquiryStatus} from '../enquiryChanges';
+import {EnquiryOwnerPicker} from './EnquiryOwnerPicker';
 
 /** The footer of an open or closed enquiry. */
-export function EnquiryActions({enquiry: {id, name, status}}) {
+export function EnquiryActions({enquiry}) {
+  const {id, status} = enquiry;
   const saveAction = useSaveAction();
-  const ownerOptions = useOwnerOptions();
   const isConnected = useSelector(selectIsConnected);
   const [isPickingOwner, setIsPickingOwner] = useState(false);
   const [pendingStatus, setPendingStatus] = useState(null);
@@ -21,9 +21,8 @@ export function EnquiryActions({enquiry: {id, name, status}}) {
     setPendingStatus(null);
   }
 
-  function handleOwnerSelect(ownerId) {
-    const owner = ownerOptions.find(option => option.value === ownerId);
-    saveChange('converted', convertEnquiry(id, ownerId), `Lead assigned to ${owner.label}`);
+  function handleOwnerSelect(owner) {
+    saveChange('converted', convertEnquiry(id, owner.id), `Lead assigned to ${owner.name}`);
   }
 
   function getButtonState(nextStatus) {
@@ -63,11 +62,9 @@ export function EnquiryActions({enquiry: {id, name, status}}) {
           />
         </Grid>
       )}
-      <OptionPickerSheet
+      <EnquiryOwnerPicker
+        enquiry={enquiry}
         isOpen={isPickingOwner}
-        title="Who takes this lead?"
-        subtitle={`${name} becomes their lead, with the details of this enquiry.`}
-        options={ownerOptions}
         onSelect={handleOwnerSelect}
         onClose={() => setIsPickingOwner(false)}
       />

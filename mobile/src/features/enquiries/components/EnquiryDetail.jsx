@@ -1,5 +1,6 @@
 import {Avatar, ListSkeleton, Row, Screen, Stack, Text} from '../../../design-system';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
+import {ContactTiles} from '../../contact/ContactTiles';
 import {QueryFailure} from '../../sync-status/QueryFailure';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
@@ -8,7 +9,6 @@ import {useEnquiry} from '../queueQueries';
 import {ConvertedLeadCard} from './ConvertedLeadCard';
 import {EnquiryActions} from './EnquiryActions';
 import {EnquiryBadges} from './EnquiryBadges';
-import {EnquiryContactTiles} from './EnquiryContactTiles';
 import {EnquiryFields} from './EnquiryFields';
 import {ExistingLeadBanner} from './ExistingLeadBanner';
 
@@ -50,7 +50,7 @@ export function EnquiryDetail({enquiryId, onBack}) {
         </Stack>
       </Row>
       <ExistingLeadBanner enquiry={enquiry} />
-      <EnquiryContactTiles enquiry={enquiry} />
+      <ContactTiles phone={enquiry.phone} email={enquiry.email} />
       {isConverted ? <ConvertedLeadCard leadId={enquiry.leadId} /> : null}
       <EnquiryFields enquiry={enquiry} now={now} />
     </Screen>

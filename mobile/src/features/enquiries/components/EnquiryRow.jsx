@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {Avatar, Badge, Button, Card, Row, Stack, Text} from '../../../design-system';
-import {PhoneIcon, UserCheckIcon} from '../../../design-system/icons';
+import {MailIcon, PhoneIcon, UserCheckIcon} from '../../../design-system/icons';
 import {formatShortDateTime} from '../../../utils/formatDate';
 import {joinDetails} from '../../../utils/formatText';
 import {useContactActions} from '../../contact/useContactActions';
@@ -12,10 +12,18 @@ function describeSubject({productName, quantity, postcode}) {
   return joinDetails(product ?? 'General enquiry', postcode);
 }
 
+/** Calls the contact, or emails one who left no phone. */
+function ReplyButton({enquiry: {name, phone, email}}) {
+  const {callPhone, sendEmail} = useContactActions();
+  const action = phone
+    ? {icon: PhoneIcon, label: 'Call', onPress: () => callPhone(phone)}
+    : {icon: MailIcon, label: 'Email', onPress: () => sendEmail(email)};
+  return <Button variant="tonal" size="small" aria-label={`${action.label} ${name}`} {...action} />;
+}
+
 export const EnquiryRow = memo(function EnquiryRowContent({enquiry, now, isSelected, onPress}) {
-  const {callPhone} = useContactActions();
   const existingLead = useExistingLead(enquiry);
-  const {id, name, phone, message, reference, status, createdAt} = enquiry;
+  const {id, name, message, reference, status, createdAt} = enquiry;
 
   return (
     <Card
@@ -27,16 +35,7 @@ export const EnquiryRow = memo(function EnquiryRowContent({enquiry, now, isSelec
           <Text variant="caption">
             {joinDetails(reference, formatShortDateTime(createdAt, now))}
           </Text>
-          {phone && status === 'open' ? (
-            <Button
-              variant="tonal"
-              size="small"
-              icon={PhoneIcon}
-              label="Call"
-              aria-label={`Call ${name}`}
-              onPress={() => callPhone(phone)}
-            />
-          ) : null}
+          {status === 'open' ? <ReplyButton enquiry={enquiry} /> : null}
         </Row>
       }>
       <Row gap="md">

@@ -46,6 +46,14 @@ test('calls the contact from their row', async () => {
   await waitFor(() => expect(adapters.links.openedUrls).toEqual(['tel:+61491579212']));
 });
 
+test('emails a contact without a phone from their row', async () => {
+  const {adapters} = await renderQueue([buildEnquiry({phone: null, email: 'hannah@example.com'})]);
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Email Hannah Brooks'}));
+
+  await waitFor(() => expect(adapters.links.openedUrls).toEqual(['mailto:hannah@example.com']));
+});
+
 test('lists closed enquiries under their own tab', async () => {
   await renderQueue([buildEnquiry({status: 'closed', name: 'Colin Webb'})]);
   await screen.findByText('No one is waiting');

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildEnquiry} from '../../../../test/buildEnquiry';
-import {buildUser} from '../../../../test/builders';
+import {buildLead, buildUser} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {EnquiryDetailScreen} from './EnquiryDetailScreen';
 
@@ -11,10 +11,11 @@ function buildRefusal(status, code, message) {
   return {status, body: {error: {code, message}}};
 }
 
-function renderEnquiry(route, {role = 'manager'} = {}) {
+function renderEnquiry(route, {role = 'manager', records} = {}) {
   return renderWithProviders(EnquiryDetailScreen, {
     user: buildUser({role}),
     params: {enquiryId: ENQUIRY_ID},
+    records,
     routes: {[`GET ${PATH}`]: route},
   });
 }
@@ -29,6 +30,17 @@ test('shows "Record not available" to a rep', async () => {
   await renderEnquiry(buildEnquiry({id: ENQUIRY_ID}), {role: 'rep'});
 
   expect(await screen.findByText('Record not available')).toBeOnTheScreen();
+});
+
+test('points out the team member who already has the contact', async () => {
+  const phone = '+61491579212';
+  await renderEnquiry(buildEnquiry({id: ENQUIRY_ID, phone}), {
+    records: {leads: [buildLead({phone})]},
+  });
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Convert to lead'}));
+
+  expect(await screen.findByText('Manager · Already has this contact')).toBeOnTheScreen();
 });
 
 test('shows the outcome when another manager converted first', async () => {

@@ -1,12 +1,12 @@
-import {Avatar, Banner, FormSelectField, FormSwitchRow} from '../../../design-system';
+import {Banner, FormSelectField, FormSwitchRow} from '../../../design-system';
 import {HandshakeIcon, UserIcon} from '../../../design-system/icons';
+import {addOwnerAvatar} from '../../team/addOwnerAvatar';
 import {useOwnerOptions} from '../../team/useOwnerOptions';
 
 function describeOwnerOption(option, records) {
   const isCurrentOwner = records.every(record => record.ownerId === option.value);
   return {
-    ...option,
-    leading: <Avatar name={option.label} size={36} />,
+    ...addOwnerAvatar(option),
     ...(isCurrentOwner && {description: 'Current owner', isDisabled: true}),
   };
 }

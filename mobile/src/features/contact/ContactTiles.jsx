@@ -1,8 +1,9 @@
-import {ActionTile, Row} from '../../../design-system';
-import {MailIcon, MessageSquareIcon, PhoneIcon} from '../../../design-system/icons';
-import {useContactActions} from '../../contact/useContactActions';
+import {ActionTile, Row} from '../../design-system';
+import {MailIcon, MessageSquareIcon, PhoneIcon} from '../../design-system/icons';
+import {useContactActions} from './useContactActions';
 
-export function EnquiryContactTiles({enquiry: {phone, email}}) {
+/** Call, Text and Email, then the tiles in `children`. With `leadId`, a call is one to that lead. */
+export function ContactTiles({phone, email, leadId, children}) {
   const {callPhone, sendText, sendEmail} = useContactActions();
   return (
     <Row align="flex-start">
@@ -10,7 +11,7 @@ export function EnquiryContactTiles({enquiry: {phone, email}}) {
         icon={PhoneIcon}
         label="Call"
         isDisabled={!phone}
-        onPress={() => callPhone(phone)}
+        onPress={() => callPhone(phone, leadId)}
       />
       <ActionTile
         icon={MessageSquareIcon}
@@ -24,6 +25,7 @@ export function EnquiryContactTiles({enquiry: {phone, email}}) {
         isDisabled={!email}
         onPress={() => sendEmail(email)}
       />
+      {children}
     </Row>
   );
 }
