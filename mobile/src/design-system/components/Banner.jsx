@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon} from '../icons';
 import {Row} from '../layout/Row';
+import {useLayout} from '../theme/useLayout';
 import {useTheme} from '../theme/useTheme';
 import {tones} from '../tokens/colors';
 import {radius} from '../tokens/radius';
@@ -25,6 +26,7 @@ export function Banner({
   onPress,
 }) {
   const {colors} = useTheme();
+  const {isLargeText} = useLayout();
   const {foreground, background} = tones[tone];
   const Summary = onPress ? Touchable : View;
   const summaryProps = onPress
@@ -36,7 +38,10 @@ export function Banner({
       wrap
       justify="flex-end"
       style={[styles.banner, isCompact && styles.compact, {backgroundColor: colors[background]}]}>
-      <Summary aria-live="polite" style={styles.summary} {...summaryProps}>
+      <Summary
+        aria-live="polite"
+        style={[styles.summary, isLargeText && styles.fullWidth]}
+        {...summaryProps}>
         <Icon
           icon={icon ?? ICON_BY_TONE[tone] ?? InfoIcon}
           size={isCompact ? 16 : 20}
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
   banner: {padding: spacing.md, borderRadius: radius.control},
   compact: {paddingVertical: spacing.sm, borderRadius: spacing.md},
   summary: {flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1, flexBasis: 165},
+  fullWidth: {flexBasis: '100%'},
   text: {flex: 1},
   inlineText: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

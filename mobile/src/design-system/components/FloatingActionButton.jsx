@@ -2,6 +2,7 @@ import {useContext} from 'react';
 import {PlusIcon} from '../icons';
 import {useScreenInsets} from '../layout/useScreenInsets';
 import {createThemedStyles} from '../theme/createThemedStyles';
+import {useLayout} from '../theme/useLayout';
 import {ToastVisibilityContext} from '../toast/toastContexts';
 import {sizes} from '../tokens/spacing';
 import {Icon} from './Icon';
@@ -14,7 +15,8 @@ export function FloatingActionButton({icon = PlusIcon, label, ...touchableProps}
   const styles = useStyles();
   const insets = useScreenInsets();
   const isToastVisible = useContext(ToastVisibilityContext);
-  const bottom = insets.bottom + sizes.gutter + (isToastVisible ? TOAST_CLEARANCE : 0);
+  const toastClearance = TOAST_CLEARANCE * Math.max(useLayout().fontScale, 1);
+  const bottom = insets.bottom + sizes.gutter + (isToastVisible ? toastClearance : 0);
 
   return (
     <Touchable aria-label={label} style={[styles.button, {bottom}]} {...touchableProps}>

@@ -1,13 +1,17 @@
 import {View} from 'react-native';
 import {ChevronRightIcon} from '../icons';
 import {Row} from '../layout/Row';
+import {useLayout} from '../theme/useLayout';
 import {Badge} from './Badge';
 import {Icon} from './Icon';
 import {RowContent, rowStyles} from './RowContent';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** `trailing` is inside the pressable area. `action` is a separate control beside it. */
+/**
+ * `trailing` is inside the pressable area. `action` is a separate control beside it. With large
+ * text, `value` moves below the title.
+ */
 export function MenuRow({
   icon,
   tone,
@@ -24,6 +28,7 @@ export function MenuRow({
   hasChevron = Boolean(onPress) && !action && !isDestructive,
   ...containerProps
 }) {
+  const {isLargeText} = useLayout();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -35,9 +40,10 @@ export function MenuRow({
           leading={leading}
           title={title}
           titleColor={isDestructive ? 'error' : undefined}
-          subtitle={subtitle}
-        />
-        {value ? (
+          subtitle={subtitle}>
+          {value && isLargeText ? <Text variant="secondary">{value}</Text> : null}
+        </RowContent>
+        {value && !isLargeText ? (
           <Text variant="secondary" align="right">
             {value}
           </Text>

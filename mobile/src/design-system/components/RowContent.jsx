@@ -5,7 +5,7 @@ import {IconTile} from './IconTile';
 import {Text} from './Text';
 
 /** The leading icon and two lines of text that menu, switch and option rows share. */
-export function RowContent({icon, tone, leading, title, titleColor, subtitle}) {
+export function RowContent({icon, tone, leading, title, titleColor, subtitle, children}) {
   return (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
@@ -14,6 +14,7 @@ export function RowContent({icon, tone, leading, title, titleColor, subtitle}) {
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children}
       </Stack>
     </>
   );

@@ -51,7 +51,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: sizes.touchTarget},
+  header: {minHeight: sizes.touchTarget, alignContent: 'center'},
   titles: {flexGrow: 1, flexBasis: 0},
   // Below this width the actions move to their own line, so that no word of the title breaks.
   largeTitles: {flexBasis: 120},

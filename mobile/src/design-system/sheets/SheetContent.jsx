@@ -12,7 +12,7 @@ import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing} from '../tokens/spacing';
 
 /** The heading and `children` of a sheet, which scroll, and its `footer`, which stays in view. */
-export function SheetContent({title, subtitle, footer, isDismissible, onClose, children}) {
+export function SheetContent({isOpen, title, subtitle, footer, isDismissible, onClose, children}) {
   const styles = useStyles();
   const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
   // The sheet takes its height from the scroll content, so that content reserves the footer's space.
@@ -21,7 +21,7 @@ export function SheetContent({title, subtitle, footer, isDismissible, onClose, c
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   return (
-    <View role="dialog" aria-label={title} style={styles.container}>
+    <View role="dialog" aria-label={title} style={[styles.container, !isOpen && styles.closing]}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Stack
           style={[
@@ -67,6 +67,8 @@ export function SheetContent({title, subtitle, footer, isDismissible, onClose, c
 
 const useStyles = createThemedStyles(({colors, sizes}) => ({
   container: {flex: 1},
+  // The second tap of a double tap must not submit the sheet again.
+  closing: {pointerEvents: 'none'},
   content: {paddingHorizontal: sizes.gutter},
   closeButton: {alignSelf: 'flex-start', marginRight: -spacing.sm},
   overlay: {position: 'absolute', left: 0, right: 0, bottom: 0},

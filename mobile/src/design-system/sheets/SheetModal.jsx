@@ -67,7 +67,12 @@ export function SheetModal({
       onChange={handleChange}
       onDismiss={handleDismiss}>
       <InsideSheetContext.Provider value={true}>
-        <SheetContent isDismissible={isDismissible} onClose={onClose} {...contentProps} />
+        <SheetContent
+          isOpen={isOpen}
+          isDismissible={isDismissible}
+          onClose={onClose}
+          {...contentProps}
+        />
       </InsideSheetContext.Provider>
     </BottomSheetModal>
   );
