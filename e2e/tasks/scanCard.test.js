@@ -2,12 +2,11 @@ import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {createClient, createLead, createUser} from '../../server/test/index.js';
 import {createBlankImage} from '../../server/test/recognition/createBlankImage.js';
-import {openCardScan, scanCard, scanImage} from '../support/cardScanActions.js';
+import {openCardScan, scanCard, scanImage, waitForRecognition} from '../support/cardScanActions.js';
 import {openApp, useAppHarness} from '../support/harness.js';
 
 useAppHarness();
 
-const toDataUri = jpeg => `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 const listLeads = async user => (await createClient(user).get('/leads')).body.items;
 const listFiles = app => app.withAdapters(({files}) => files.listPaths());
 const getInput = (app, name) => app.getByRole('textbox', {name});
@@ -46,7 +45,8 @@ test('a card with a known number updates that lead instead of creating a duplica
   const app = await openApp({user: rep});
   const card = await drawCard(['Ann Park', 'M 0400 000 001', 'ann.park@example.com']);
 
-  await scanImage(app, toDataUri(card));
+  await scanImage(app, card);
+  await waitForRecognition(app);
   await app.press('Update existing');
   await saveAndSync(app, 'Save changes');
 
@@ -60,7 +60,7 @@ test('a scanned card becomes a lead whose photo is on the server', async () => {
   const app = await openApp({user: rep});
 
   await scanCard(app, 'Anika Desai');
-  await app.waitForText('Text on the card');
+  await waitForRecognition(app);
   await saveAndSync(app, 'Save lead');
 
   const [lead] = await listLeads(rep);
@@ -81,7 +81,7 @@ test('a lead saves without its photo, which uploads after a restart', async () =
   const app = await openApp({user: rep});
   const uploadFailure = app.proxy.addRule({fault: 'serverError', method: 'POST', path: '/media'});
   await scanCard(app, 'Tom Whelan');
-  await app.waitForText('Text on the card');
+  await waitForRecognition(app);
   await app.press('Save lead');
   await uploadFailure.waitUntilApplied();
   expect(await listLeads(rep)).toMatchObject([{lastName: 'Whelan', cardImagePath: null}]);
@@ -110,14 +110,13 @@ test('offline, the form opens empty and the lead keeps the photo', async () => {
   await expect(getPhoto(app)).toBeVisible();
 });
 
-test('an uploaded photo that was seen once shows after a restart without signal', async () => {
+test('an uploaded photo shows offline after a restart, without a download', async () => {
   const app = await openApp({user: await createUser()});
+  app.proxy.addRule({fault: 'dropRequest', method: 'GET', path: /^\/media\//});
   await scanCard(app, 'Tom Whelan');
-  await app.waitForText('Text on the card');
+  await waitForRecognition(app);
   await saveAndSync(app, 'Save lead');
-  await expect
-    .poll(() => listFiles(app), {timeout: 20_000})
-    .toEqual([expect.stringMatching(/^downloads/)]);
+  await expect.poll(() => listFiles(app)).toEqual([expect.stringMatching(/^downloads/)]);
 
   await app.setOffline(true);
   await app.restart();
@@ -130,7 +129,8 @@ test('an uploaded photo that was seen once shows after a restart without signal'
 test('a blank photo says that no details were found', async () => {
   const app = await openApp({user: await createUser()});
 
-  await scanImage(app, toDataUri(await createBlankImage()));
+  await scanImage(app, await createBlankImage());
+  await waitForRecognition(app);
 
   await expect(app.getByText('No details found')).toBeVisible();
 });

@@ -1,5 +1,11 @@
 import {createLead} from '../../../server/test/factories.js';
-import {openCardScan, scanCard} from '../../support/cardScanActions.js';
+import {createBlankImage} from '../../../server/test/recognition/createBlankImage.js';
+import {
+  openCardScan,
+  scanCard,
+  scanImage,
+  waitForRecognition,
+} from '../../support/cardScanActions.js';
 
 function createScenario(name, run) {
   return {name: `card-scan-${name}`, login: 'rep', run};
@@ -7,7 +13,13 @@ function createScenario(name, run) {
 
 async function scanAndWait(app, cardName) {
   await scanCard(app, cardName);
+  await waitForRecognition(app);
   await app.waitForText('Text on the card');
+}
+
+async function openDemoLead(app) {
+  await app.openTab('Leads');
+  await app.getByText('Tom Whelan').last().click();
 }
 
 export const scenarios = [
@@ -28,6 +40,18 @@ export const scenarios = [
     await openCardScan(app);
     await app.getByRole('button', {name: 'Turn torch on'}).waitFor();
   }),
+  createScenario('camera-stopped', async app => {
+    await openCardScan(app);
+    await app.getByRole('button', {name: 'Turn torch on'}).waitFor();
+    await app.withAdapters(({camera}) => camera.failSession());
+    await app.waitForText('The camera stopped');
+  }),
+  createScenario('capture-failed', async app => {
+    await app.withAdapters(({camera}) => camera.failNextCapture());
+    await openCardScan(app);
+    await app.press('Take photo');
+    await app.waitForText('Could not take the photo. Try again.');
+  }),
   createScenario('reading', async app => {
     app.proxy.addRule({fault: 'holdRequest', method: 'POST', path: '/scan'});
     await scanCard(app, 'Marco Bellini');
@@ -43,6 +67,11 @@ export const scenarios = [
     // A click during the opening animation would scroll the sheet's container.
     await app.getByRole('radio', {name: /Tom Wheelan/}).dispatchEvent('click');
     await app.waitForText('Card photo');
+  }),
+  createScenario('blank', async app => {
+    await scanImage(app, await createBlankImage());
+    await waitForRecognition(app);
+    await app.waitForText('No details found');
   }),
   createScenario('failed', async app => {
     app.proxy.addRule({fault: 'serverError', method: 'POST', path: '/scan'});
@@ -61,8 +90,23 @@ export const scenarios = [
     await app.getByText('Waiting to upload').waitFor();
     await app.getByRole('button', {name: 'Business card photo, enlarge'}).scrollIntoViewIfNeeded();
   }),
+  createScenario('upload-refused', async app => {
+    app.proxy.addRule({fault: 'serverError', status: 413, method: 'POST', path: '/media'});
+    await scanAndWait(app, 'Anika Desai');
+    await app.press(/^(Save lead|Create new)$/);
+    await app.getByRole('button', {name: 'Retry'}).last().scrollIntoViewIfNeeded();
+  }),
+  createScenario('lead-photo', async app => {
+    await openDemoLead(app);
+    await app.getByRole('button', {name: 'Business card photo, enlarge'}).scrollIntoViewIfNeeded();
+  }),
+  createScenario('photo-not-loaded', async app => {
+    await app.setOffline(true);
+    await openDemoLead(app);
+    await app.getByText(/^Photo not loaded/).scrollIntoViewIfNeeded();
+  }),
   createScenario('enlarged', async app => {
-    await scanAndWait(app, 'Marco Bellini');
+    await openDemoLead(app);
     await app.press('Business card photo, enlarge');
     await app.getByRole('button', {name: 'Close photo'}).waitFor();
   }),

@@ -84,6 +84,17 @@ test('reports a failed capture', async () => {
   expect(await screen.findByText('Could not take the photo. Try again.')).toBeOnTheScreen();
 });
 
+test('a camera that stopped can be started again', async () => {
+  const {adapters} = await renderCamera();
+  await screen.findByTestId('camera-view');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  act(() => adapters.camera.failSession());
+
+  await pressButton('Try again');
+
+  expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
+});
+
 test('a retake removes the first photo', async () => {
   const {adapters} = await renderCamera({shouldConfirm: true});
   await pressButton('Take photo');

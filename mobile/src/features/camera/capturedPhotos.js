@@ -3,6 +3,7 @@ import {selectUploads} from '../../sync/outboxSlice';
 import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
 
 // The names of the photos taken since launch, in case the app ends before they are saved or removed.
+// The list is per user, so it never names a photo in another user's upload queue.
 const VALUE_NAME = 'capturedPhotos';
 
 export function recordCapturedPhoto(fileName) {
@@ -18,7 +19,7 @@ export function removeAbandonedPhotos() {
     const abandonedNames = capturedNames.filter(fileName => !queuedNames.includes(fileName));
     await Promise.all(abandonedNames.map(fileName => discardPhoto(adapters.files, fileName)));
     await dispatch(
-      updateStoredValue('user', VALUE_NAME, fileNames =>
+      updateStoredValue('user', VALUE_NAME, (fileNames = []) =>
         fileNames.filter(fileName => !capturedNames.includes(fileName)),
       ),
     );

@@ -11,10 +11,16 @@ import {PhotoViewer} from './PhotoViewer';
 export function PhotoPreview({uri, error, retry, label, style}) {
   const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const [unreadableUri, setUnreadableUri] = useState(null);
 
-  if (!uri && error) {
+  function retryLoading() {
+    setUnreadableUri(null);
+    retry?.();
+  }
+
+  if (uri ? uri === unreadableUri : error) {
     return (
-      <Touchable onPress={retry} style={[styles.frame, style]}>
+      <Touchable onPress={retryLoading} style={[styles.frame, style]}>
         <Icon icon={ImageOffIcon} size={24} />
         <Text variant="secondary" align="center">
           Photo not loaded. Tap to try again.
@@ -35,7 +41,12 @@ export function PhotoPreview({uri, error, retry, label, style}) {
         aria-label={`${label}, enlarge`}
         onPress={() => setIsEnlarged(true)}
         style={[styles.frame, style]}>
-        <Image source={{uri}} resizeMode="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{uri}}
+          resizeMode="cover"
+          onError={() => setUnreadableUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.enlargeMark}>
           <Icon icon={MaximizeIcon} size={14} color="onMedia" />
         </View>
@@ -52,6 +63,7 @@ const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    padding: spacing.sm,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.neutralContainer,

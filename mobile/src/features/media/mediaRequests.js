@@ -1,3 +1,5 @@
+import {getMediaFileName} from '../../api/getMediaFileName';
+
 const ABSOLUTE_URL_PATTERN = /^https?:\/\//i;
 
 /**
@@ -20,7 +22,7 @@ export function getMediaSource(path) {
  */
 export function loadMediaFile(
   path,
-  {area = 'private', fileName = path.split('/').at(-1), onProgress, shouldReplace = false} = {},
+  {area = 'private', fileName = getMediaFileName(path), onProgress, shouldReplace = false} = {},
 ) {
   return async (dispatch, _getState, services) => {
     const {files} = services.adapters;
