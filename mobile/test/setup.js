@@ -1,7 +1,9 @@
 import {configure} from '@testing-library/react-native';
 import {configureReanimatedLogger, ReanimatedLogLevel, setUpTests} from 'react-native-reanimated';
 import {runCleanups} from './cleanups';
+import {ignoreNodeHandleWarning} from './ignoreNodeHandleWarning';
 import {setWindowSize} from './setWindowSize';
+import {wrapAnimationFramesInAct} from './wrapAnimationFramesInAct';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -12,6 +14,8 @@ jest.mock(
 );
 
 setUpTests();
+wrapAnimationFramesInAct();
+ignoreNodeHandleWarning();
 // The bottom sheet passes dependency arrays to Reanimated's hooks, and each one logs a warning.
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
 configure({asyncUtilTimeout: 10_000});

@@ -40,8 +40,25 @@ export const scenarios = [
     await app.press('Save lead');
     await app.waitForText('Add a first or last name');
   }),
+  createListScenario('lead-form-discard', async app => {
+    await app.press('New lead');
+    await app.fill('First name', 'Priya');
+    await app.press('Back');
+    await app.waitForText('Discard your changes?');
+  }),
+  createListScenario('lead-long-name', async app => {
+    await app.press('New lead');
+    await app.fill('First name', 'Maria-Antonietta');
+    await app.fill('Last name', 'Featherstonehaugh-Papadopoulos');
+    await app.fill('Email', 'maria-antonietta.featherstonehaugh@accounts.example.com');
+    await app.fill('Company', 'Northern Tablelands Dairy and Cold Storage Cooperative');
+    await app.press('Save lead');
+    await app.waitForText('No follow-up planned');
+  }),
   createDetailScenario('lead-detail', []),
   createDetailScenario('lead-form', ['Edit lead']),
+  createDetailScenario('lead-status', [/^Status, /]),
+  createDetailScenario('lead-next-follow-up', ['Done']),
   createDetailScenario('lead-snooze', ['Snooze']),
   createDetailScenario('lead-log-activity', ['Log activity']),
   createDetailScenario('lead-delete', ['More actions', 'Delete']),

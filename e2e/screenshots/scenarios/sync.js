@@ -13,14 +13,24 @@ async function editLeadOffline(app) {
   await app.waitForText('Pending sync');
 }
 
-/** Edits a lead offline while someone else gives it `serverFields`, then reconnects. */
-async function editLeadOnBothSides(app, serverFields) {
-  await editLeadOffline(app);
+async function updateLeadOnServer(fields) {
   const {id, teamId} = await Lead.findOne({
     where: {firstName: 'Sam', lastName: 'Okafor'},
     raw: true,
   });
-  await runTeamWrite(teamId, write => updateRecord(write, 'leads', id, serverFields));
+  await runTeamWrite(teamId, write => updateRecord(write, 'leads', id, fields));
+}
+
+async function typeCompany(app) {
+  await openLeadByName(app, 'Sam Okafor');
+  await app.press('Edit lead');
+  await app.fill('Company', 'Okafor Joinery');
+}
+
+/** Edits a lead offline while someone else gives it `serverFields`, then reconnects. */
+async function editLeadOnBothSides(app, serverFields) {
+  await editLeadOffline(app);
+  await updateLeadOnServer(serverFields);
   await app.setOffline(false);
 }
 
@@ -57,6 +67,42 @@ export const scenarios = [
       await editLeadOnBothSides(app, {ownerId: users.partner.id});
       await openPendingChanges(app);
       await app.waitForText('Save as new lead');
+    },
+  },
+  {
+    name: 'lead-form-lead-gone',
+    login: 'rep',
+    async run(app, {users}) {
+      await typeCompany(app);
+      await updateLeadOnServer({ownerId: users.partner.id});
+      await app.waitForText('Save as new lead');
+    },
+  },
+  {
+    name: 'lead-form-stale-draft',
+    login: 'rep',
+    async run(app) {
+      await typeCompany(app);
+      await app.page.waitForFunction(
+        () => window.sunward.getStore().getState().storedValues.user.formDrafts,
+      );
+      await updateLeadOnServer({company: 'Okafor & Sons'});
+      await app.restart();
+      await openLeadByName(app, 'Sam Okafor');
+      await app.waitForText('Okafor & Sons');
+      await app.press('Edit lead');
+      await app.waitForText('Use my draft');
+    },
+  },
+  {
+    name: 'sign-out-unsent',
+    login: 'rep',
+    async run(app) {
+      await editLeadOffline(app);
+      await app.restart();
+      await app.openTab('More');
+      await app.press('Sign out');
+      await app.waitForText('Sign out anyway');
     },
   },
   {

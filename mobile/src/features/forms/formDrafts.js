@@ -1,9 +1,7 @@
 import {selectIsSignedIn} from '../../sync/sessionSlice';
-import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
+import {FORM_DRAFTS_NAME, selectStoredValue, updateStoredValue} from '../../sync/storedValues';
 import {getChangedFields, isSameValue} from '../../utils/getChangedFields';
 import {logError} from '../../utils/logError';
-
-const STORED_VALUE_NAME = 'formDrafts';
 
 /** Returns `{values, baseValues}` for the fields that differ from `defaultValues`, or null. */
 export function buildDraft(defaultValues, formValues) {
@@ -21,7 +19,7 @@ export function buildDraft(defaultValues, formValues) {
  * or null. `isStale` is true when one of those fields has changed since the draft was typed.
  */
 export function selectDraft(state, name, defaultValues) {
-  const draft = selectStoredValue(state, 'user', STORED_VALUE_NAME)?.[name];
+  const draft = selectStoredValue(state, 'user', FORM_DRAFTS_NAME)?.[name];
   const values = getChangedFields(defaultValues, draft?.values ?? {});
   const fieldNames = Object.keys(values);
   if (fieldNames.length === 0) return null;
@@ -36,11 +34,8 @@ export function saveDraft(name, draft) {
   return async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) return;
     await dispatch(
-      updateStoredValue(
-        'user',
-        STORED_VALUE_NAME,
-        ({[name]: previousDraft, ...otherDrafts} = {}) =>
-          draft ? {...otherDrafts, [name]: draft} : otherDrafts,
+      updateStoredValue('user', FORM_DRAFTS_NAME, ({[name]: previousDraft, ...otherDrafts} = {}) =>
+        draft ? {...otherDrafts, [name]: draft} : otherDrafts,
       ),
     ).catch(error => logError('save a form draft', error));
   };

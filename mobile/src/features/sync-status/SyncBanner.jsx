@@ -5,14 +5,21 @@ import {WifiOffIcon} from '../../design-system/icons';
 import {ROUTES} from '../../navigation/routeNames';
 import {selectIsOffline} from '../../sync/connectionSlice';
 import {selectProblemCount, selectUnsentCount} from '../../sync/outboxSelectors';
+import {selectHasSynced} from '../../sync/recordSelectors';
 import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {formatCount} from '../../utils/formatText';
+
+function describeOfflineState({unsentCount, hasSavedData}) {
+  if (unsentCount > 0) return `${formatCount(unsentCount, 'change')} will sync later`;
+  return hasSavedData ? 'Showing saved data' : 'Waiting for a connection';
+}
 
 /** A screen's `banner`: the Offline notice, or else the changes that wait for the user. */
 export function SyncBanner() {
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const isOffline = useSelector(selectIsOffline);
+  const hasSynced = useSelector(selectHasSynced);
   const unsentCount = useSelector(selectUnsentCount);
   const problemCount = useSelector(selectProblemCount);
   const openPendingChanges = isSignedIn
@@ -20,17 +27,13 @@ export function SyncBanner() {
     : undefined;
 
   if (isOffline) {
-    const message =
-      unsentCount > 0
-        ? `${formatCount(unsentCount, 'change')} will sync later`
-        : 'Showing saved data';
     return (
       <Banner
         tone="warning"
         isCompact
         icon={WifiOffIcon}
         title="Offline"
-        message={message}
+        message={describeOfflineState({unsentCount, hasSavedData: hasSynced || !isSignedIn})}
         onPress={openPendingChanges}
       />
     );

@@ -4,17 +4,27 @@ import {buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {Button} from '../../../design-system';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
-import {selectStoredValue} from '../../../sync/storedValues';
+import {FORM_DRAFTS_NAME, selectStoredValue} from '../../../sync/storedValues';
 import {NewActivitySheet} from './NewActivitySheet';
 
-/** Shows the sheet of one of `leads`, as the detail pane of a tablet does. */
+function LeadPane({leadId}) {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <NewActivitySheet
+      parent={{type: 'lead', id: leadId, leadId}}
+      isOpen={isOpen}
+      onClose={() => setIsOpen(false)}
+    />
+  );
+}
+
+/** Shows one of two `leads` at a time, as a tablet does. */
 function LeadSwitcher({leads}) {
   const [leadIndex, setLeadIndex] = useState(0);
-  const {id} = leads[leadIndex];
   return (
     <>
       <Button label="Switch lead" onPress={() => setLeadIndex(1 - leadIndex)} />
-      <NewActivitySheet parent={{type: 'lead', id, leadId: id}} isOpen onClose={jest.fn()} />
+      <LeadPane key={leadIndex} leadId={leads[leadIndex].id} />
     </>
   );
 }
@@ -29,15 +39,14 @@ async function typeActivityText(text) {
   return store;
 }
 
-function pressButton(name) {
-  return act(async () =>
-    fireEvent.press(screen.getByRole('button', {name, includeHiddenElements: true})),
-  );
+// An open sheet hides the screen behind it from the default queries.
+function pressButton(label) {
+  return act(async () => fireEvent.press(screen.getByText(label, {includeHiddenElements: true})));
 }
 
 function waitForDraftCount(store, expectedCount) {
   return waitFor(() => {
-    const drafts = selectStoredValue(store.getState(), 'user', 'formDrafts') ?? {};
+    const drafts = selectStoredValue(store.getState(), 'user', FORM_DRAFTS_NAME) ?? {};
     expect(Object.keys(drafts)).toHaveLength(expectedCount);
   });
 }
@@ -70,4 +79,14 @@ test('removes the draft once the activity is queued', async () => {
   expect(selectOutboxEntries(store.getState())).toMatchObject([
     {fields: {text: 'Wants a battery'}},
   ]);
+});
+
+test('queues one activity when Save is pressed again while the sheet closes', async () => {
+  const store = await typeActivityText('Wants a battery');
+  const saveButton = screen.getByText('Save activity');
+  await act(async () => fireEvent.press(saveButton));
+
+  await act(async () => fireEvent.press(saveButton));
+
+  expect(selectOutboxEntries(store.getState())).toHaveLength(1);
 });

@@ -1,35 +1,11 @@
-import {ActionTile, Row} from '../../../design-system';
-import {
-  MailIcon,
-  MessageSquareIcon,
-  NotebookPenIcon,
-  PhoneIcon,
-} from '../../../design-system/icons';
-import {useContactActions} from '../../contact/useContactActions';
+import {ActionTile} from '../../../design-system';
+import {NotebookPenIcon} from '../../../design-system/icons';
+import {ContactTiles} from '../../contact/ContactTiles';
 
 export function LeadActionTiles({lead: {id, phone, email}, onLogActivity}) {
-  const {callPhone, sendText, sendEmail} = useContactActions();
   return (
-    <Row align="flex-start">
-      <ActionTile
-        icon={PhoneIcon}
-        label="Call"
-        isDisabled={!phone}
-        onPress={() => callPhone(phone, id)}
-      />
-      <ActionTile
-        icon={MessageSquareIcon}
-        label="Text"
-        isDisabled={!phone}
-        onPress={() => sendText(phone)}
-      />
-      <ActionTile
-        icon={MailIcon}
-        label="Email"
-        isDisabled={!email}
-        onPress={() => sendEmail(email)}
-      />
+    <ContactTiles phone={phone} email={email} leadId={id}>
       <ActionTile icon={NotebookPenIcon} label="Log activity" onPress={onLogActivity} />
-    </Row>
+    </ContactTiles>
   );
 }
