@@ -145,6 +145,7 @@ test.each([
     Array.from({length: 2001}, () => randomUUID()),
     {leadIds: 'Reassign at most 2000 at a time'},
   ],
+  ['125,000 malformed ids', Array(125_000).fill(1), {leadIds: 'Reassign at most 2000 at a time'}],
 ])('refuses %s', async (_description, leadIds, fieldErrors) => {
   const {manager, rep} = await createTeam();
 
