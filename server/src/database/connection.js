@@ -1,9 +1,12 @@
 import pg from 'pg';
 import {Sequelize} from 'sequelize';
 import * as models from '../models/index.js';
+import {PreparingClient} from './PreparingClient.js';
 
 const MAX_CONNECTION_COUNT = 10;
 const ACQUIRE_TIMEOUT_MS = 10_000;
+// A new connection starts a PostgreSQL process, which has no prepared statements yet.
+const IDLE_TIMEOUT_MS = 120_000;
 
 // Amounts, counts and change versions all stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -13,10 +16,10 @@ let connection = null;
 
 function createSequelize(databaseUrl) {
   const sequelize = new Sequelize(databaseUrl, {
-    dialectModule: pg,
+    dialectModule: {...pg, Client: PreparingClient},
     logging: false,
     define: {underscored: true, timestamps: false},
-    pool: {max: MAX_CONNECTION_COUNT, acquire: ACQUIRE_TIMEOUT_MS},
+    pool: {max: MAX_CONNECTION_COUNT, acquire: ACQUIRE_TIMEOUT_MS, idle: IDLE_TIMEOUT_MS},
     // Compiling a short query costs more than running it.
     dialectOptions: {options: '-c jit=off'},
   });

@@ -35,6 +35,8 @@ export function buildWhereClause(model, where) {
   return Object.entries(where)
     .map(([name, value]) => {
       const column = `${model.tableName}."${getColumnName(model, name)}"`;
+      // A prepared statement uses a partial index only if its text states the index's condition.
+      if (typeof value === 'boolean') return value ? column : `NOT ${column}`;
       return Array.isArray(value) ? `${column} = ANY($${name})` : `${column} = $${name}`;
     })
     .join(' AND ');

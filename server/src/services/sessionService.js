@@ -38,7 +38,7 @@ export async function loadSessionContext(sessionId, {transaction} = {}) {
        (SELECT change_version FROM teams WHERE teams.id = users.team_id) AS "changeVersion"
      FROM sessions JOIN users ON users.id = sessions.user_id CROSS JOIN organization
      WHERE sessions.id = $sessionId AND sessions.expires_at > now()`,
-    {bind: {sessionId}, transaction},
+    {bind: {sessionId}, transaction, isPrepared: true},
   );
   if (!row) throw new UnauthorizedError();
   const {region, currency, timeZone, epoch, changeVersion, ...user} = row;

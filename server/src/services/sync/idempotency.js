@@ -20,6 +20,10 @@ export async function storeResponse({transaction}, {user, idempotency}, response
   await queryRows(
     `INSERT INTO idempotency_keys (user_id, key, request_hash, response)
      VALUES ($userId, $key, $requestHash, $response)`,
-    {bind: {...idempotency, userId: user.id, response: JSON.stringify(response)}, transaction},
+    {
+      bind: {...idempotency, userId: user.id, response: JSON.stringify(response)},
+      transaction,
+      isPrepared: true,
+    },
   );
 }

@@ -21,7 +21,7 @@ export function findRecords(type, where, {transaction} = {}) {
   const {model} = SYNCED_TYPES[type];
   return queryRows(
     `SELECT ${getSelectList(type)} FROM ${model.tableName} WHERE ${buildWhereClause(model, where)}`,
-    {bind: where, transaction},
+    {bind: where, transaction, isPrepared: true},
   );
 }
 

@@ -44,7 +44,7 @@ export async function insertRecords(write, type, valuesList) {
      SELECT ${columnList} FROM json_populate_recordset(NULL::${model.tableName}, $rows)
      ON CONFLICT (id) DO NOTHING
      RETURNING ${getSelectList(type)}`,
-    {bind: {rows: JSON.stringify(rows)}, transaction: write.transaction},
+    {bind: {rows: JSON.stringify(rows)}, transaction: write.transaction, isPrepared: true},
   );
   for (const record of records) trackChange(write, {type, record, previousUpdatedAt: null});
   return records;
@@ -72,6 +72,7 @@ export async function updateRecords(write, type, where, values) {
     {
       bind: {...teamWhere, row: JSON.stringify(row), now: write.now},
       transaction: write.transaction,
+      isPrepared: true,
     },
   );
   return rows.map(({previousUpdatedAt, ...record}) => {

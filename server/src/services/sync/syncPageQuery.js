@@ -5,20 +5,20 @@ import {getLiveRecordScope} from './recordScope.js';
 import {buildRemovalScopeClause} from './removals.js';
 import {SYNCED_TYPES} from './syncedTypes.js';
 
-export const SYNC_PAGE_SIZE = 2000;
+const SYNC_PAGE_SIZE = 2000;
+const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const SOURCE_TYPES = [...Object.keys(SYNCED_TYPES), 'removals'];
 
-/** Returns the condition for rows of `type` after `position` in (version, type, id) order. */
-function buildPositionClause(type, position) {
-  if (position === null || type < position.type) return 'change_version > $version';
-  if (type > position.type) return 'change_version >= $version';
-  return '(change_version, id) > ($version, $lastId)';
-}
+const pageSqlByRole = new Map();
 
-function buildKeysSql({type, keySource, scopeClause, position}) {
+// The subqueries hide two values from the planner. Given the version, it plans every pull anew,
+// which takes longer than running it. Given the limit, it may sort all of a rep's rows for each page.
+function buildKeysSql({type, keySource, scopeClause}) {
   return `(
     SELECT change_version AS version, '${type}' COLLATE "C" AS type, id FROM ${keySource}
-    WHERE ${scopeClause} AND ${buildPositionClause(type, position)}
-    ORDER BY change_version, id LIMIT ${SYNC_PAGE_SIZE + 1}
+    WHERE ${scopeClause}
+      AND (change_version, id) > ((SELECT $${type}Version::bigint), $${type}Id)
+    ORDER BY change_version, id LIMIT (SELECT ${SYNC_PAGE_SIZE + 1})
   )`;
 }
 
@@ -59,41 +59,46 @@ function listSources(user) {
     tableName: 'sync_removals',
     keySource: 'sync_removals',
     selectList: 'record_type AS type, record_id AS id',
-    scopeClause: `${buildRemovalScopeClause(user)} AND change_version > $baseVersion`,
+    scopeClause: `${buildRemovalScopeClause(user)} AND change_version > (SELECT $baseVersion::bigint)`,
   };
   return [...recordSources, removalSource];
 }
 
+function buildPageSql(user) {
+  const sources = listSources(user);
+  return `
+    WITH candidates AS (
+      ${sources.map(buildKeysSql).join(' UNION ALL ')}
+      ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE + 1}
+    ), page AS (
+      SELECT * FROM candidates ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE}
+    ), last_row AS (
+      SELECT * FROM page ORDER BY version DESC, type DESC, id DESC LIMIT 1
+    )
+    SELECT change_version AS "changeVersion", purged_version AS "purgedVersion",
+      (SELECT to_json(last_row) FROM last_row
+       WHERE (SELECT count(*) FROM candidates) > ${SYNC_PAGE_SIZE}) AS "lastPosition",
+      ${sources.map(buildRecordsSql).join(', ')}
+    FROM teams WHERE id = $teamId`;
+}
+
+/** Returns the `[version, id]` after which the rows of `type` follow the cursor. */
+function getLowerBound(type, {baseVersion, position}) {
+  if (position === null) return [baseVersion, MAX_UUID];
+  if (type === position.type) return [position.version, position.id];
+  return [type < position.type ? position.version : position.version - 1, MAX_UUID];
+}
+
 /**
- * Returns the page after the cursor: one array per synced type, `removals`, the team's versions,
+ * Returns the page after `cursor`: one array per synced type, `removals`, the team's versions,
  * and `lastPosition` if more rows follow. It is one statement, and therefore one snapshot.
  */
-export function querySyncPage(user, {baseVersion, position}) {
-  const sources = listSources(user);
-  return queryRow(
-    `WITH candidates AS (
-       ${sources.map(source => buildKeysSql({...source, position})).join(' UNION ALL ')}
-       ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE + 1}
-     ), page AS (
-       SELECT * FROM candidates ORDER BY version, type, id LIMIT ${SYNC_PAGE_SIZE}
-     ), last_row AS (
-       SELECT * FROM page ORDER BY version DESC, type DESC, id DESC LIMIT 1
-     )
-     SELECT change_version AS "changeVersion", purged_version AS "purgedVersion",
-       (SELECT to_json(last_row) FROM last_row
-        WHERE (SELECT count(*) FROM candidates) > ${SYNC_PAGE_SIZE}) AS "lastPosition",
-       ${sources.map(buildRecordsSql).join(', ')}
-     FROM teams WHERE id = $teamId`,
-    {
-      bind: {
-        teamId: user.teamId,
-        ownerId: user.id,
-        userId: user.id,
-        deleted: false,
-        baseVersion,
-        version: position?.version ?? baseVersion,
-        lastId: position?.id,
-      },
-    },
-  );
+export function querySyncPage(user, cursor) {
+  if (!pageSqlByRole.has(user.role)) pageSqlByRole.set(user.role, buildPageSql(user));
+  const {baseVersion} = cursor;
+  const bind = {teamId: user.teamId, ownerId: user.id, userId: user.id, baseVersion};
+  for (const type of SOURCE_TYPES) {
+    [bind[`${type}Version`], bind[`${type}Id`]] = getLowerBound(type, cursor);
+  }
+  return queryRow(pageSqlByRole.get(user.role), {bind, isPrepared: true});
 }

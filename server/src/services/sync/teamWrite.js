@@ -12,7 +12,7 @@ const LOCK_TEAM_SQL = `
  * team's versions become visible in order and a sync cursor never skips a row.
  */
 async function lockTeam(teamId, transaction) {
-  const team = await queryRow(LOCK_TEAM_SQL, {bind: {teamId}, transaction});
+  const team = await queryRow(LOCK_TEAM_SQL, {bind: {teamId}, transaction, isPrepared: true});
   if (!team) throw new RangeError(`teamId names no team, received ${teamId}`);
   const now = new Date().toISOString();
   return {...team, teamId, transaction, now, changes: new Map(), affectedUserIds: new Set()};
