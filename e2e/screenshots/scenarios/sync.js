@@ -1,4 +1,5 @@
 import {Lead} from '../../../server/src/models/index.js';
+import {reassignLeads} from '../../../server/src/services/reassignmentService.js';
 import {updateRecord} from '../../../server/src/services/sync/recordWrites.js';
 import {runTeamWrite} from '../../../server/src/services/sync/teamWrite.js';
 import {openLeadByName} from '../../support/leadActions.js';
@@ -13,25 +14,27 @@ async function editLeadOffline(app) {
   await app.waitForText('Pending sync');
 }
 
-async function updateLeadOnServer(fields) {
+/** Runs `applyWrite(write, leadId)` for the scenarios' lead, as another user's request would. */
+async function writeLeadOnServer(applyWrite) {
   const {id, teamId} = await Lead.findOne({
     where: {firstName: 'Sam', lastName: 'Okafor'},
     raw: true,
   });
-  await runTeamWrite(teamId, write => updateRecord(write, 'leads', id, fields));
+  await runTeamWrite(teamId, write => applyWrite(write, id));
+}
+
+function updateLeadOnServer(fields) {
+  return writeLeadOnServer((write, leadId) => updateRecord(write, 'leads', leadId, fields));
+}
+
+function reassignLeadOnServer(owner) {
+  return writeLeadOnServer((write, leadId) => reassignLeads(write, [leadId], owner.id));
 }
 
 async function typeCompany(app) {
   await openLeadByName(app, 'Sam Okafor');
   await app.press('Edit lead');
   await app.fill('Company', 'Okafor Joinery');
-}
-
-/** Edits a lead offline while someone else gives it `serverFields`, then reconnects. */
-async function editLeadOnBothSides(app, serverFields) {
-  await editLeadOffline(app);
-  await updateLeadOnServer(serverFields);
-  await app.setOffline(false);
 }
 
 async function openPendingChanges(app) {
@@ -64,7 +67,9 @@ export const scenarios = [
     name: 'pending-changes-lead-gone',
     login: 'rep',
     async run(app, {users}) {
-      await editLeadOnBothSides(app, {ownerId: users.partner.id});
+      await editLeadOffline(app);
+      await reassignLeadOnServer(users.partner);
+      await app.setOffline(false);
       await openPendingChanges(app);
       await app.waitForText('Save as new lead');
     },
@@ -74,7 +79,7 @@ export const scenarios = [
     login: 'rep',
     async run(app, {users}) {
       await typeCompany(app);
-      await updateLeadOnServer({ownerId: users.partner.id});
+      await reassignLeadOnServer(users.partner);
       await app.waitForText('Save as new lead');
     },
   },
@@ -109,7 +114,9 @@ export const scenarios = [
     name: 'conflict',
     login: 'rep',
     async run(app) {
-      await editLeadOnBothSides(app, {systemSizeKw: 10});
+      await editLeadOffline(app);
+      await updateLeadOnServer({systemSizeKw: 10});
+      await app.setOffline(false);
       await app.press('Review');
       await app.waitForText('Their change');
     },

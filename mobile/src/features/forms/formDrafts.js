@@ -14,6 +14,11 @@ export function buildDraft(defaultValues, formValues) {
   };
 }
 
+/** Returns the typed values of the draft `name`, or undefined. */
+export function selectDraftValues(state, name) {
+  return selectStoredValue(state, 'user', FORM_DRAFTS_NAME)?.[name]?.values;
+}
+
 /**
  * Returns `{values, isStale}` for the part of the draft `name` that differs from `defaultValues`,
  * or null. `isStale` is true when one of those fields has changed since the draft was typed.

@@ -4,7 +4,7 @@ import {FirstSyncGate} from './FirstSyncGate';
 import {SyncBanner} from './SyncBanner';
 
 /** The screen for a record that is not in the cache. */
-export function RecordNotAvailable({onBack}) {
+export function RecordNotAvailable({onBack, children}) {
   return (
     <Screen onBack={onBack} banner={<SyncBanner />}>
       <FirstSyncGate skeleton={<ListSkeleton rowCount={3} />}>
@@ -15,6 +15,7 @@ export function RecordNotAvailable({onBack}) {
           actionLabel={onBack ? 'Go back' : undefined}
           onAction={() => onBack()}
         />
+        {children}
       </FirstSyncGate>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import {useDispatch} from 'react-redux';
 import {logActivity} from '../activityChanges';
+import {getActivityDraftName} from '../activityDrafts';
 import {ActivitySheet} from './ActivitySheet';
 
 /** Logs a new activity on `parent`, which is `{type, id, leadId}`. */
@@ -10,7 +11,7 @@ export function NewActivitySheet({parent, isOpen, onClose}) {
       key={parent.id}
       isOpen={isOpen}
       title="Log activity"
-      draftName={`new activity ${parent.id}`}
+      draftName={getActivityDraftName(parent.id)}
       onSubmit={fields => dispatch(logActivity(parent, fields))}
       onClose={onClose}
     />

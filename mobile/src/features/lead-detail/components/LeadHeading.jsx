@@ -8,16 +8,21 @@ import {updateLead} from '../../leads/leadChanges';
 import {listStatusOptions} from '../../leads/leadStatusOptions';
 import {SyncBadge} from '../../sync-status/SyncBadge';
 
+const LONG_NAME_LENGTH = 20;
+
 export function LeadHeading({lead}) {
   const saveAction = useSaveAction();
   const [isPickingStatus, setIsPickingStatus] = useState(false);
   const name = getLeadName(lead);
 
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <Avatar name={name} size={60} />
       <Stack gap="xxs" flex={1}>
-        <Text variant="title" role="heading" selectable>
+        <Text
+          variant={name.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'}
+          role="heading"
+          selectable>
           {name}
         </Text>
         <Row wrap>

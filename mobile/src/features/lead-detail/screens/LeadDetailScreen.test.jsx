@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {pageReceived} from '../../../sync/syncActions';
 import {LeadDetailScreen} from './LeadDetailScreen';
 
 function renderLead(values) {
@@ -55,4 +56,16 @@ test('says so when the lead is not on the device', async () => {
   await renderWithProviders(LeadDetailScreen, {params: {leadId: buildLead().id}});
 
   expect(screen.getByText('Record not available')).toBeOnTheScreen();
+});
+
+test('shows an unsaved note when the lead leaves the device', async () => {
+  const lead = buildLead();
+  const {store} = await renderLead(lead);
+  fireEvent.press(screen.getByRole('button', {name: 'Log activity'}));
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Wants a battery');
+  const removals = [{type: 'leads', id: lead.id}];
+
+  act(() => store.dispatch(pageReceived({changes: {}, removals, receivedAt: lead.updatedAt})));
+
+  expect(await screen.findByText('Wants a battery')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ export function FollowUpCard({lead}) {
       />
       <FollowUpTimeSheet
         isOpen={openSheet === 'next'}
-        title="When is the next follow-up?"
+        title="When do you follow up next?"
         choices={listNextFollowUpChoices(now)}
         extraActions={[
           {icon: CheckIcon, tone: 'neutral', label: 'No follow-up needed', onPress: closeSheet},
