@@ -1,3 +1,5 @@
+import {DEMO_LOGINS, DEMO_PASSWORD} from '../../../dev/demo/logins.js';
+
 const UNKNOWN_LEAD = {recordType: 'lead', recordId: '00000000-0000-4000-8000-000000000000'};
 
 async function openFromMore(app, title) {
@@ -51,6 +53,14 @@ export const scenarios = [
     async run(app) {
       await openFromMore(app, 'Notifications');
       await app.waitForText('No notifications yet');
+    },
+  },
+  {
+    name: 'notifications-loading',
+    async run(app) {
+      app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/sync'});
+      await app.signIn({email: DEMO_LOGINS.rep.email, password: DEMO_PASSWORD});
+      await openFromMore(app, 'Notifications');
     },
   },
   {

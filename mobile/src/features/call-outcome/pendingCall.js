@@ -31,10 +31,15 @@ export function markCallReturned() {
   );
 }
 
-/** Never rejects: at worst, the next launch offers the sheet again. */
-export function clearPendingCall() {
+/**
+ * Clears the call with `startedAt`, and leaves a later one. It never rejects: at worst, the next
+ * launch offers the sheet again.
+ */
+export function clearPendingCall({startedAt}) {
   return dispatch =>
-    dispatch(updatePendingCall(() => null)).catch(error => logError('clear the call', error));
+    dispatch(updatePendingCall(call => (call?.startedAt === startedAt ? null : call))).catch(
+      error => logError('clear the call', error),
+    );
 }
 
 /** Logs the call and updates `lead` in one atomic save. `values` follow `callOutcomeSchema`. */

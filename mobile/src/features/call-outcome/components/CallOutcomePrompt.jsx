@@ -7,5 +7,6 @@ import {CallOutcomeSheet} from './CallOutcomeSheet';
 export function CallOutcomePrompt() {
   const call = useSelector(selectPendingCall);
   const lead = useSelector(state => selectLead(state, call?.leadId));
-  return call?.hasReturned && lead ? <CallOutcomeSheet key={call.startedAt} lead={lead} /> : null;
+  if (!call?.hasReturned || !lead) return null;
+  return <CallOutcomeSheet key={call.startedAt} call={call} lead={lead} />;
 }

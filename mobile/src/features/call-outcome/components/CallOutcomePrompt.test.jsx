@@ -6,29 +6,37 @@ import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {selectRecords} from '../../../sync/recordSelectors';
 import {startCall} from '../../contact/contactActions';
 import {selectLead} from '../../leads/leadSelectors';
-import {selectPendingCall} from '../pendingCall';
+import {markCallReturned, selectPendingCall} from '../pendingCall';
 import {CallOutcomePrompt} from './CallOutcomePrompt';
 
 const TITLE = 'How did the call go?';
+const NOTE_LABEL = 'Note (optional)';
 
-async function startLeadCall() {
+async function renderPrompt() {
   const lead = buildLead({status: 'new'});
   const runtime = await renderWithProviders(<CallOutcomePrompt />, {
     records: {leads: [lead]},
     isOffline: true,
   });
-  const {store, adapters} = runtime;
-  await act(() => store.dispatch(startCall({phone: lead.phone, leadId: lead.id})));
-  await waitFor(() => expect(selectPendingCall(store.getState())).not.toBeNull());
-  act(() => adapters.appState.setActive(false));
-  return {...runtime, getLead: () => selectLead(store.getState(), lead.id)};
+  return {...runtime, getLead: () => selectLead(runtime.store.getState(), lead.id)};
 }
 
-async function returnFromCall() {
-  const runtime = await startLeadCall();
+async function startLeadCall({store, adapters, getLead}) {
+  const {id, phone} = getLead();
+  await act(() => store.dispatch(startCall({phone, leadId: id})));
+  await waitFor(() => expect(selectPendingCall(store.getState())?.hasReturned).toBe(false));
+  act(() => adapters.appState.setActive(false));
+}
+
+async function completeCall(runtime) {
+  await startLeadCall(runtime);
   act(() => runtime.adapters.appState.setActive(true));
   await screen.findByText(TITLE);
   return runtime;
+}
+
+async function returnFromCall() {
+  return completeCall(await renderPrompt());
 }
 
 function chooseOption(name) {
@@ -41,7 +49,7 @@ async function saveCall() {
 }
 
 test('offers nothing until the user returns', async () => {
-  await startLeadCall();
+  await startLeadCall(await renderPrompt());
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });
@@ -62,7 +70,7 @@ test('logs the outcome and the note as a call', async () => {
   const {store} = await returnFromCall();
 
   chooseOption('Voicemail');
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Try the office');
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'Try the office');
   await saveCall();
 
   expect(selectRecords(store.getState(), 'activities')).toMatchObject([
@@ -95,4 +103,37 @@ test('forgets the call and saves nothing on Skip', async () => {
 
   await waitFor(() => expect(selectPendingCall(store.getState())).toBeNull());
   expect(selectOutboxEntries(store.getState())).toEqual([]);
+});
+
+test('keeps a typed note when the user calls again before saving', async () => {
+  const runtime = await returnFromCall();
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'The line dropped');
+
+  await completeCall(runtime);
+
+  expect(await screen.findByDisplayValue('The line dropped')).toBeOnTheScreen();
+});
+
+test.each(['Discard', 'Save call'])('starts the next call without a note after %s', async name => {
+  const runtime = await returnFromCall();
+  chooseOption('Reached');
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'Wants a battery');
+  fireEvent.press(screen.getByRole('button', {name}));
+  await waitFor(() => expect(selectPendingCall(runtime.store.getState())).toBeNull());
+
+  await completeCall(runtime);
+
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('');
+});
+
+test('awaits no outcome after Cancel in the system’s call prompt', async () => {
+  const {store, adapters, getLead} = await renderPrompt();
+  adapters.links.cancelNextUrl();
+  const {id, phone} = getLead();
+
+  await act(() => store.dispatch(startCall({phone, leadId: id})));
+  // Stored values are written in order, so this one follows any record of the call.
+  await act(() => store.dispatch(markCallReturned()));
+
+  expect(selectPendingCall(store.getState())).toBeNull();
 });

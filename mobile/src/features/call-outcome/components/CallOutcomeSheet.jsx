@@ -24,8 +24,10 @@ import {
   VoicemailIcon,
 } from '../../../design-system/icons';
 import {formatDateTime} from '../../../utils/formatDate';
+import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
 import {toOptions} from '../../forms/toOptions';
+import {useFormDraft} from '../../forms/useFormDraft';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {listNextFollowUpChoices} from '../../leads/followUpChoices';
 import {clearPendingCall, saveCallOutcome} from '../pendingCall';
@@ -41,7 +43,7 @@ const OUTCOME_OPTIONS = toOptions(CALL_OUTCOME_LABELS).map(option => ({
   icon: OUTCOME_ICONS[option.value],
 }));
 
-export function CallOutcomeSheet({lead}) {
+export function CallOutcomeSheet({call, lead}) {
   const dispatch = useDispatch();
   const [isOpen, setIsOpen] = useState(true);
   const [now] = useState(() => new Date());
@@ -54,6 +56,8 @@ export function CallOutcomeSheet({lead}) {
       showToast({message: 'Call logged', tone: 'success'});
     },
   });
+  // An open sheet unmounts when another call starts or this one expires.
+  const draft = useFormDraft(`call ${lead.id}`, form, {shouldKeepOnUnmount: isOpen});
   const {control, getValues, setValue} = form;
   const [outcome, note] = useWatch({control, name: ['outcome', 'note']});
   const isDismissible = note === '' && !form.isSubmitting;
@@ -79,7 +83,7 @@ export function CallOutcomeSheet({lead}) {
       subtitle={getLeadName(lead)}
       isDismissible={isDismissible}
       onClose={() => setIsOpen(false)}
-      onClosed={() => dispatch(clearPendingCall())}
+      onClosed={() => dispatch(clearPendingCall(call))}
       footer={
         <Grid>
           <Button
@@ -92,6 +96,7 @@ export function CallOutcomeSheet({lead}) {
         </Grid>
       }>
       <SubmitError form={form} />
+      <DraftBanner draft={draft} />
       <FormChoiceField control={control} name="outcome" label="Outcome" options={OUTCOME_OPTIONS} />
       <FormTextField
         control={control}

@@ -7,6 +7,8 @@ import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {getRecordRoute, selectIsRecordMissing} from '../alertRoutes';
 
+const TITLES_BY_RECORD_TYPE = {lead: 'Lead', deal: 'Deal'};
+
 /** Fetches the record of an alert that is not in the cache, and then gives way to its screen. */
 export function AlertRecordScreen({navigation, route: {params}}) {
   const dispatch = useDispatch();
@@ -27,7 +29,10 @@ export function AlertRecordScreen({navigation, route: {params}}) {
   const isLoading = !isMissing || isRefreshing || fetchedRecordId !== recordId;
   if (!isLoading && !isOffline) return <RecordNotAvailable onBack={navigation.goBack} />;
   return (
-    <Screen width="narrow" onBack={navigation.goBack}>
+    <Screen
+      title={TITLES_BY_RECORD_TYPE[params.recordType]}
+
+      onBack={navigation.goBack}>
       {isLoading ? (
         <ListSkeleton rowCount={3} />
       ) : (
