@@ -11,6 +11,16 @@ export function isE164Phone(phone) {
   return E164_PATTERN.test(phone);
 }
 
+function parseInRegions(text, regions) {
+  let firstCandidate;
+  for (const defaultCountry of [...regions.filter(isSupportedRegion), undefined]) {
+    const candidate = parsePhoneNumberFromString(text, {defaultCountry, extract: false});
+    if (candidate?.isValid()) return candidate;
+    firstCandidate ??= candidate;
+  }
+  return firstCandidate;
+}
+
 /**
  * Returns `input` in E.164, or null when it is not a phone number of 8 to 15 digits.
  * The first of `regions` in which the number is valid wins; otherwise the first that parses it.
@@ -18,10 +28,7 @@ export function isE164Phone(phone) {
  */
 export function normalizePhone(input, regions = []) {
   const text = removeInvisibleCharacters(input).replace(/\s+/g, ' ').trim();
-  const candidates = [...regions.filter(isSupportedRegion), undefined]
-    .map(defaultCountry => parsePhoneNumberFromString(text, {defaultCountry, extract: false}))
-    .filter(Boolean);
-  const phoneNumber = candidates.find(candidate => candidate.isValid()) ?? candidates[0];
+  const phoneNumber = parseInRegions(text, regions);
   return phoneNumber && !phoneNumber.ext && isE164Phone(phoneNumber.number)
     ? phoneNumber.number
     : null;

@@ -3,3 +3,4 @@ export {leadImportPurgeJob} from './leadImportPurgeJob.js';
 export {mediaPurgeJob} from './mediaPurgeJob.js';
 export {notificationPurgeJob} from './notificationPurgeJob.js';
 export {purgeJob} from './purgeJob.js';
+export {stalledImportJob} from './stalledImportJob.js';
