@@ -1,9 +1,14 @@
-/** Opens a deal from the dashboard's search, and then its row `rowName`. */
-export async function openDealRow(app, {title, query = title}, rowName) {
+/** Opens a deal from the dashboard's search. */
+export async function openDeal(app, {title, query = title}) {
   await app.press('Search');
   await app.fill('Leads, deals and products', query);
   await app.getByText(title).first().click();
   await app.waitForText('Deal value');
+}
+
+/** Opens a deal, and then its row `rowName`. */
+export async function openDealRow(app, deal, rowName) {
+  await openDeal(app, deal);
   await app
     .getByRole('button', {name: new RegExp(`^${rowName}`)})
     .last()

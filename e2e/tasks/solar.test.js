@@ -13,7 +13,7 @@ import {
 } from '../../server/test/index.js';
 import {createProposal} from '../../server/test/solarFactories.js';
 import {openApp, useAppHarness} from '../support/harness.js';
-import {addProposalItem, openDealRow, takeSitePhoto} from '../support/solarActions.js';
+import {addProposalItem, openDeal, openDealRow, takeSitePhoto} from '../support/solarActions.js';
 
 useAppHarness();
 
@@ -127,6 +127,26 @@ test('adding an estimate keeps the unsaved items of a proposal', async () => {
   expect((await pullRecords(rep)).proposals).toMatchObject([
     {lines: [{description: 'System'}], estimate: {systemSizeKw: 5, annualUsageKwh: 7000}},
   ]);
+});
+
+test('a draft does not hide a discount that was changed while the app was closed', async () => {
+  const {rep, manager, deal} = await createOwnDeal();
+  const {updatedAt} = await createProposal({user: rep, deal});
+  const app = await openApp({user: rep});
+  await openDealRow(app, deal, 'Proposal');
+  await app.fill('Discount', '50');
+  await expect.poll(async () => (await app.getState()).storedValues.user.formDrafts).toBeDefined();
+  await app.setOffline(true);
+  await app.restart();
+  await createClient(manager).patch(`/deals/${deal.id}/proposal`, {discount: 20000, updatedAt});
+  await app.setOffline(false);
+  await openDeal(app, deal);
+  await app.waitForText(/^\$2,832\.50/);
+
+  await app.press(/^Proposal.*\$/);
+
+  await expect(app.getByText('You have an older draft')).toBeVisible();
+  await expect(app.getByRole('textbox', {name: /^Discount/})).toHaveValue('200');
 });
 
 test('sharing a proposal is recorded on the timeline', async () => {

@@ -173,7 +173,7 @@ export const scenarios = [
     await app.waitForText(/^Page 1 of/);
   }),
   createScenario('proposal-pdf-unprintable', 'rep', async (app, {users}) => {
-    const lines = [{description: '隆基 440 W', quantity: 18, unitPrice: 18500}];
+    const lines = [{description: 'Արև 440 W', quantity: 18, unitPrice: 18500}];
     await addProposal(app, users.rep, {lines});
     await openPdf(app, BLANK_DEAL);
     await app.waitForText(/^Page 1 of/);
