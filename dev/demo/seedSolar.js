@@ -1,7 +1,7 @@
 import {getDefaultExpiryDate} from '@sunward/domain';
 import {Deal, Product} from '../../server/src/models/index.js';
+import {updateProduct} from '../../server/src/services/administration/productWrites.js';
 import {saveMedia} from '../../server/src/services/media/index.js';
-import {setProductPrice} from '../../server/src/services/productPriceService.js';
 import {saveProposal} from '../../server/src/services/proposals/proposalService.js';
 import {createSitePhoto, saveSiteSurvey} from '../../server/src/services/siteSurveyService.js';
 import {replaceSolarSettings} from '../../server/src/services/solarSettingsService.js';
@@ -40,7 +40,7 @@ function buildProductLine(description, quantity) {
   return {description, quantity, unitPrice: PRICE_BY_PRODUCT_NAME[description]};
 }
 
-async function seedSettings() {
+async function seedSettings(context) {
   const regions = Object.entries(DAILY_YIELD_BY_REGION).map(([name, dailyYieldKwhPerKw]) => ({
     name,
     dailyYieldKwhPerKw,
@@ -48,7 +48,7 @@ async function seedSettings() {
   }));
   await replaceSolarSettings({...DEFAULT_PRICES, taxPercent: TAX_PERCENT, regions, version: 0});
   for (const {id, name} of await Product.findAll({raw: true})) {
-    await setProductPrice(id, PRICE_BY_PRODUCT_NAME[name] ?? null);
+    await updateProduct(context, id, {price: PRICE_BY_PRODUCT_NAME[name] ?? null});
   }
 }
 
@@ -96,7 +96,7 @@ function seedProposal(context, dealId, now) {
 
 /** Adds the solar settings, product prices, and a survey and a proposal on one of the rep's deals. */
 export async function seedSolar({users, now, configuration}) {
-  await seedSettings();
+  await seedSettings({user: users.manager});
   const deal = await Deal.findOne({
     where: {ownerId: users.rep.id, ...FEATURED_DEAL},
     raw: true,

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {setProductPrice} from '../../server/src/services/productPriceService.js';
+import {setProductPrice} from '../../server/test/setProductPrice.js';
 import {
   getSolarSettings,
   replaceSolarSettings,

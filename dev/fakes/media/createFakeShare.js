@@ -4,9 +4,10 @@ function saveInBrowser(uri, name) {
   Object.assign(document.createElement('a'), {href: uri, download: name}).click();
 }
 
-/** Controls: `sharedFiles` lists `{name, type, title, blob}`; `cancelNextShare()`. */
+/** Controls: `sharedFiles` lists `{name, type, title, blob}`; `sharedTexts`; `cancelNextShare()`. */
 export function createFakeShare() {
   const sharedFiles = [];
+  const sharedTexts = [];
   let shouldCancelNextShare = false;
 
   return {
@@ -21,7 +22,12 @@ export function createFakeShare() {
       return true;
     },
 
+    async shareText(message) {
+      sharedTexts.push(message);
+    },
+
     sharedFiles,
+    sharedTexts,
     cancelNextShare() {
       shouldCancelNextShare = true;
     },

@@ -12,4 +12,8 @@ export const share = {
     });
     return success;
   },
+
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
 };

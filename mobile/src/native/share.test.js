@@ -21,3 +21,9 @@ test('returns false when the user closes the sheet', async () => {
 
   expect(await share.shareFile(FILE)).toBe(false);
 });
+
+test('opens the share sheet with a text', async () => {
+  await share.shareText('Hello');
+
+  expect(Share.open).toHaveBeenLastCalledWith({message: 'Hello', failOnCancel: false});
+});

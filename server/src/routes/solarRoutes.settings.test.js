@@ -6,7 +6,7 @@ import {
   pullChanges,
   useTestServer,
 } from '../../test/index.js';
-import {setProductPrice} from '../services/productPriceService.js';
+import {setProductPrice} from '../../test/setProductPrice.js';
 
 useTestServer();
 
