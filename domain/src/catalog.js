@@ -23,6 +23,7 @@ export const PRODUCT_DEFAULTS = {description: '', specs: {}, imagePaths: [], vid
 
 const MEDIA_PATH_PATTERN = /^\/media\/[0-9a-f-]{36}\.[a-z0-9]{2,5}$/;
 const SUMMARY_SPEC_COUNT = 2;
+const MAX_SIMILAR_PRODUCT_COUNT = 3;
 
 /** Tells a file on our own server, given as a path, from an address elsewhere. */
 export function isMediaPath(url) {
@@ -110,6 +111,13 @@ export function listProductCategories(products) {
 /** Returns the values of the first specs, such as "440 W · 22.5%". */
 export function getProductSummary({specs}) {
   return Object.values(specs).slice(0, SUMMARY_SPEC_COUNT).join(' · ');
+}
+
+/** Returns the first other `products` in the category of `product`. */
+export function findSimilarProducts(products, product) {
+  return products
+    .filter(({id, category}) => category === product.category && id !== product.id)
+    .slice(0, MAX_SIMILAR_PRODUCT_COUNT);
 }
 
 function buildProductSearchText({name, category, description, specs}) {

@@ -70,7 +70,8 @@ export const scenarios = [
     async run(app) {
       await openProduct(app);
       await app.getByRole('button', {name: /image 2 of 2/}).scrollIntoViewIfNeeded();
-      await app.getByText('Halo 440 datasheet').scrollIntoViewIfNeeded();
+      await app.waitForText('Halo 440 datasheet');
+      await app.getByText('Meridian 580').scrollIntoViewIfNeeded();
     },
   },
   {

@@ -6,6 +6,7 @@ import {MissingProduct} from '../components/MissingProduct';
 import {ProductFacts} from '../components/ProductFacts';
 import {ProductGallery} from '../components/ProductGallery';
 import {ProductMedia} from '../components/ProductMedia';
+import {SimilarProducts} from '../components/SimilarProducts';
 
 export function ProductDetailScreen({navigation, route}) {
   const {productId} = route.params;
@@ -41,6 +42,7 @@ export function ProductDetailScreen({navigation, route}) {
           </Stack>
           <Stack flex={1}>
             <ProductFacts product={product} />
+            <SimilarProducts product={product} products={productQuery.data} />
           </Stack>
         </Row>
       ) : (
@@ -48,6 +50,7 @@ export function ProductDetailScreen({navigation, route}) {
           <ProductGallery product={product} />
           <ProductFacts product={product} />
           <ProductMedia product={product} products={productQuery.data} />
+          <SimilarProducts product={product} products={productQuery.data} />
         </>
       )}
     </Screen>

@@ -37,3 +37,14 @@ test('says when the product has left the catalog', async () => {
 
   expect(await screen.findByText('This product is no longer listed')).toBeOnTheScreen();
 });
+
+test('offers the other products of the same category', async () => {
+  const product = buildProduct({name: 'Halo 440', category: 'Panels'});
+  const otherPanel = buildProduct({name: 'Eclipse 415', category: 'Panels'});
+  const battery = buildProduct({name: 'Reserve 13', category: 'Batteries'});
+
+  await renderDetail(product, {products: [product, otherPanel, battery]});
+
+  expect(await screen.findByRole('button', {name: /Eclipse 415/})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Halo 440|Reserve 13/})).toBeNull();
+});

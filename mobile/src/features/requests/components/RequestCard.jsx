@@ -2,7 +2,6 @@ import {ENQUIRY_KIND_LABELS} from '@sunward/domain';
 import {Badge, Card, Icon, IconTile, Row, Stack, Text} from '../../../design-system';
 import {ChevronRightIcon, MessageSquareIcon, ReceiptIcon} from '../../../design-system/icons';
 import {formatDateTime} from '../../../utils/formatDate';
-import {joinDetails} from '../../../utils/formatText';
 import {useRequestProgress} from '../useRequestProgress';
 
 export function RequestCard({request, onPress}) {
@@ -14,10 +13,9 @@ export function RequestCard({request, onPress}) {
       <Row gap="md">
         <IconTile icon={fields.kind === 'quote' ? ReceiptIcon : MessageSquareIcon} size={44} />
         <Stack gap="none" flex={1}>
+          <Text variant="caption">{ENQUIRY_KIND_LABELS[fields.kind]}</Text>
           <Text variant="bodyBold">{fields.productName ?? 'General request'}</Text>
-          <Text variant="secondary">
-            {joinDetails(ENQUIRY_KIND_LABELS[fields.kind], formatDateTime(createdAt))}
-          </Text>
+          <Text variant="secondary">{formatDateTime(createdAt)}</Text>
         </Stack>
         <Icon icon={ChevronRightIcon} size={18} />
       </Row>

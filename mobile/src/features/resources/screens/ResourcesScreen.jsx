@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {
   EmptyState,
   Grid,
-  ListSkeleton,
   RowGroup,
   Screen,
   SearchField,
@@ -17,6 +16,7 @@ import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useResources} from '../api';
 import {ResourceRow} from '../components/ResourceRow';
+import {ResourcesSkeleton} from '../components/ResourcesSkeleton';
 
 function renderSection({group, resources}) {
   return (
@@ -42,7 +42,7 @@ export function ResourcesScreen({navigation, route}) {
     if (!resources && error && !isFetching) {
       return <QueryFailure subject="the resources" query={resourceQuery} />;
     }
-    if (!resources) return <ListSkeleton label="Loading resources" />;
+    if (!resources) return <ResourcesSkeleton />;
     if (resources.length === 0) {
       return (
         <EmptyState
