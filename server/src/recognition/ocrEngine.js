@@ -51,9 +51,12 @@ export async function createOcrEngine() {
     },
   );
 
-  /** Returns a box per text line, with `points` clockwise from the top left corner. */
-  function detectBoxes(image) {
-    return detectionService.run(image);
+  /**
+   * Returns a box per text line, with `points` clockwise from the top left corner. The model sees
+   * `image` reduced to `maxSidePixels`.
+   */
+  function detectBoxes(image, maxSidePixels) {
+    return detectionService.run(image, {maxSideLength: maxSidePixels});
   }
 
   // The boxes that determine the orientation are not recognised a second time.

@@ -1,6 +1,5 @@
 import {measureBox, rotateBoxCorners} from './boxGeometry.js';
 
-const SAMPLE_BOX_COUNT = 4;
 const UPRIGHT_CONFIDENCE = 0.93;
 
 function getAspectRatio(box) {
@@ -20,22 +19,23 @@ function getCandidateRotations(boxes) {
   return verticalLength > horizontalLength ? [90, 270] : [0, 180];
 }
 
-/** Returns the mean confidence of the longest lines, read as if `image` were rotated. */
-async function scoreRotation(engine, image, boxes, degrees) {
-  const sampleBoxes = boxes
-    .map(box => rotateBoxCorners(box, degrees))
-    .sort((left, right) => getAspectRatio(right) - getAspectRatio(left))
-    .slice(0, SAMPLE_BOX_COUNT);
-  const results = await engine.recognizeBoxes(image, sampleBoxes);
-  return sumValues(results.map(result => result.confidence)) / sampleBoxes.length;
-}
+/**
+ * Returns the clockwise rotation (0, 90, 180 or 270) that makes the text in `boxes` upright, from
+ * the confidence with which the `sampleCount` longest lines are read in each direction.
+ */
+export async function detectRotation(engine, {image, boxes, sampleCount}) {
+  async function scoreRotation(degrees) {
+    const sampleBoxes = boxes
+      .map(box => rotateBoxCorners(box, degrees))
+      .sort((left, right) => getAspectRatio(right) - getAspectRatio(left))
+      .slice(0, sampleCount);
+    const results = await engine.recognizeBoxes(image, sampleBoxes);
+    return sumValues(results.map(result => result.confidence)) / sampleBoxes.length;
+  }
 
-/** Returns the clockwise rotation (0, 90, 180 or 270) that makes the text in `boxes` upright. */
-export async function detectRotation(engine, image, boxes) {
   if (boxes.length === 0) return 0;
   const [degrees, oppositeDegrees] = getCandidateRotations(boxes);
-  const score = await scoreRotation(engine, image, boxes, degrees);
+  const score = await scoreRotation(degrees);
   if (score >= UPRIGHT_CONFIDENCE) return degrees;
-  const oppositeScore = await scoreRotation(engine, image, boxes, oppositeDegrees);
-  return oppositeScore > score ? oppositeDegrees : degrees;
+  return (await scoreRotation(oppositeDegrees)) > score ? oppositeDegrees : degrees;
 }

@@ -3,10 +3,10 @@ import {fileURLToPath} from 'node:url';
 import workerpool from 'workerpool';
 
 const WORKER_PATH = fileURLToPath(new URL('scanWorker.js', import.meta.url));
-// A process holds about 600 MB, and one core stays free for other requests.
+// A process holds about 550 MB, and one core stays free for other requests.
 const DEFAULT_PROCESS_COUNT = availableParallelism() > 2 ? 2 : 1;
 const QUEUE_SIZE_PER_PROCESS = 5;
-// Includes the time in the queue, and is below the 15 s after which the app stops waiting.
+// Includes the time in the queue.
 const DEFAULT_TIMEOUT_MS = 12_000;
 const CLOSE_TIMEOUT_MS = 2000;
 
