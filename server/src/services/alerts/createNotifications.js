@@ -1,4 +1,4 @@
-import {User} from '../../models/index.js';
+import {findRecords} from '../sync/recordReads.js';
 import {insertRecords} from '../sync/recordWrites.js';
 
 const TOGGLES_BY_KIND = {
@@ -14,17 +14,13 @@ const TOGGLES_BY_KIND = {
  */
 export async function createNotifications(write, {kind, itemsByUserId, buildContent}) {
   if (itemsByUserId.size === 0) return [];
-  const recipients = await User.findAll({
-    attributes: ['id'],
-    where: {
-      id: [...itemsByUserId.keys()],
-      teamId: write.teamId,
-      active: true,
-      [TOGGLES_BY_KIND[kind]]: true,
-    },
-    raw: true,
-    transaction: write.transaction,
-  });
+  const where = {
+    id: [...itemsByUserId.keys()],
+    teamId: write.teamId,
+    active: true,
+    [TOGGLES_BY_KIND[kind]]: true,
+  };
+  const recipients = await findRecords('users', where, write);
   const notifications = recipients.map(({id: userId}) => ({
     userId,
     kind,
