@@ -42,11 +42,12 @@ export function simulateTextScale(textScale) {
     const newElements = [...document.querySelectorAll(TEXT_SELECTOR)].filter(
       element => !visitedElements.has(element),
     );
+    // Children come first, so each is measured before its parent grows.
+    const unscaledElements = newElements
+      .filter(element => !(visitedElements.has(element.parentElement) && inheritsFontSize(element)))
+      .reverse();
     newElements.forEach(element => visitedElements.add(element));
-    newElements
-      .filter(element => !inheritsFontSize(element))
-      .reverse()
-      .forEach(element => scaleText(element, textScale));
+    unscaledElements.forEach(element => scaleText(element, textScale));
   }
 
   reportFontScale();

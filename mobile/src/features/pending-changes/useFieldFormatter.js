@@ -1,4 +1,5 @@
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
+import {selectRecord} from '../../sync/recordSelectors';
 import {useRegionalSettings} from '../organization/useRegionalSettings';
 import {selectUserName} from '../team/teamSelectors';
 import {RECORD_FIELDS} from './recordFields';
@@ -7,11 +8,17 @@ export function isEmptyValue(value) {
   return value === null || value === undefined || value === '';
 }
 
-/** Returns `formatField(name, value)`, which gives the text of a value in an outbox entry. */
-export function useFieldFormatter() {
+/**
+ * Returns `formatField(name, value)`, which gives the text of a value of the record `recordId`.
+ * Amounts take the currency of the deal with that id, which a proposal shares.
+ */
+export function useFieldFormatter(recordId) {
   const store = useStore();
+  const regionalSettings = useRegionalSettings();
+  const currency = useSelector(state => selectRecord(state, 'deals', recordId)?.currency);
   const formatters = {
-    ...useRegionalSettings(),
+    ...regionalSettings,
+    formatMoney: amount => regionalSettings.formatMoney(amount, currency),
     getUserName: userId => selectUserName(store.getState(), userId),
   };
 

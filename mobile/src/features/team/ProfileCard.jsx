@@ -1,11 +1,12 @@
 import {ROLE_LABELS} from '@sunward/domain';
-import {Avatar, Badge, Card, Row, Stack, Text} from '../../design-system';
+import {Avatar, Badge, Card, Row, Stack, Text, useLayout} from '../../design-system';
 
 export function ProfileCard({user}) {
+  const {isLargeText} = useLayout();
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={user.name} size={56} />
+        {isLargeText ? null : <Avatar name={user.name} size={56} />}
         <Stack gap="xxs" flex={1}>
           <Text variant="heading">{user.name}</Text>
           <Text variant="secondary">{user.email}</Text>

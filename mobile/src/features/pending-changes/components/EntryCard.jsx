@@ -20,7 +20,7 @@ function describeProblem(entry) {
 }
 
 export function EntryCard({entry}) {
-  const formatField = useFieldFormatter();
+  const formatField = useFieldFormatter(entry.recordId);
   const {label, isCreate} = getOperation(entry);
   const fieldNames = Object.keys(RECORD_FIELDS).filter(
     name => name in entry.fields && !(isCreate && isEmptyValue(entry.fields[name])),

@@ -20,7 +20,7 @@ import {useFieldFormatter} from '../useFieldFormatter';
 
 function ConflictChooser({entry, onBack}) {
   const saveAction = useSaveAction();
-  const formatField = useFieldFormatter();
+  const formatField = useFieldFormatter(entry.recordId);
   const fields = listConflictingFields(entry);
   // A field that both sides changed has no entry here until the user chooses.
   const [sidesByName, setSidesByName] = useState(() =>

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildLead} from '../../../../test/builders';
+import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {updateDeal} from '../../deals/dealChanges';
 import {syncNow} from '../../../sync/syncThunks';
 import {updateLead} from '../../leads/leadChanges';
 import {PendingChangesScreen} from './PendingChangesScreen';
@@ -39,4 +40,17 @@ test('offers a new lead when the lead is gone', async () => {
   await renderRefusedEdit(404, {code: 'not_found', message: 'Record not available'});
 
   expect(screen.getByRole('button', {name: 'Save as new lead'})).toBeOnTheScreen();
+});
+
+test("shows an amount in its deal's currency", async () => {
+  const lead = buildLead();
+  const deal = buildDeal({lead, currency: 'JPY'});
+
+  await renderWithProviders(PendingChangesScreen, {
+    records: {leads: [lead], deals: [deal]},
+    isOffline: true,
+    beforeRender: ({store}) => store.dispatch(updateDeal(deal, {value: 123_456})),
+  });
+
+  expect(await screen.findByText(/123,456$/)).toBeOnTheScreen();
 });
