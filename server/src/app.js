@@ -7,11 +7,14 @@ import {logRequest} from './middleware/requestLog.js';
 import * as routers from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
+// Each chunk takes a turn of the event loop, during which the whole response stays in memory.
+const COMPRESSION_CHUNK_SIZE = 256 * 1024;
 // Sync pages shrink about fivefold at the fastest level; a small response is not worth the delay.
 const COMPRESSION_OPTIONS = {
   threshold: '64kb',
+  chunkSize: COMPRESSION_CHUNK_SIZE,
   level: constants.Z_BEST_SPEED,
-  brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
+  brotli: {chunkSize: COMPRESSION_CHUNK_SIZE, params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
 };
 
 export function createApp(configuration) {

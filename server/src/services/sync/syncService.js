@@ -12,17 +12,26 @@ import {querySyncPage} from './syncPageQuery.js';
 
 const syncQuerySchema = object({cursor: createTextField(MAX_CURSOR_LENGTH)});
 
+/** Returns the JSON text of an object from `[key, JSON text of its value]` entries. */
+function joinJsonEntries(entries) {
+  return `{${entries.map(([key, json]) => `"${key}":${json}`).join(',')}}`;
+}
+
+// The records stay the text that PostgreSQL wrote, so a page is neither parsed nor serialised here.
 function formatPage(context, cursor, page, {shouldResetCache}) {
   const position = page.lastPosition ?? null;
   const baseVersion = position ? cursor.baseVersion : page.changeVersion;
-  return {
-    changes: Object.fromEntries(Object.keys(SYNCED_TYPES).map(type => [type, page[type] ?? []])),
-    removals: page.removals ?? [],
+  const pageState = {
     cursor: encodeSyncCursor({scopeKey: cursor.scopeKey, baseVersion, position}),
     hasMore: position !== null,
     shouldResetCache,
     currentUser: context.user,
   };
+  return joinJsonEntries([
+    ['changes', joinJsonEntries(Object.keys(SYNCED_TYPES).map(type => [type, page[type] ?? '[]']))],
+    ['removals', page.removals ?? '[]'],
+    ...Object.entries(pageState).map(([key, value]) => [key, JSON.stringify(value)]),
+  ]);
 }
 
 async function pullFirstPage(context, {shouldResetCache}) {
@@ -30,7 +39,7 @@ async function pullFirstPage(context, {shouldResetCache}) {
   return formatPage(context, cursor, await querySyncPage(context.user, cursor), {shouldResetCache});
 }
 
-/** Returns the next page of what changed in the caller's scope since `query.cursor`. */
+/** Returns, as JSON text, the next page of changes in the caller's scope since `query.cursor`. */
 export async function pullChanges(context, query) {
   const cursorText = validateFields(syncQuerySchema, query).cursor;
   if (!cursorText) return pullFirstPage(context, {shouldResetCache: false});
