@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {IconButton, Stack, Text, Touchable} from '../../design-system';
+import {Banner, IconButton, Stack, Text, Touchable} from '../../design-system';
 import {FlashlightIcon, FlashlightOffIcon} from '../../design-system/icons';
 import {selectIsAppActive} from '../../sync/connectionSlice';
 import {CameraFrame} from './CameraFrame';
@@ -15,7 +15,7 @@ export function Viewfinder({title, hint, guideAspectRatio, fallback, onStored, o
   const {camera} = useAdapters();
   const isFocused = useIsFocused();
   const isAppActive = useSelector(selectIsAppActive);
-  const {cameraRef, isCapturing, capturePhoto} = usePhotoCapture(onStored);
+  const {cameraRef, isCapturing, hasFailed, capturePhoto} = usePhotoCapture(onStored);
   const [capabilities, setCapabilities] = useState(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isActive = isFocused && isAppActive;
@@ -67,10 +67,17 @@ export function Viewfinder({title, hint, guideAspectRatio, fallback, onStored, o
       controls={controls}>
       {cameraView}
       {guideAspectRatio ? <CaptureGuide aspectRatio={guideAspectRatio} /> : null}
+      {/* A toast would cover the shutter. */}
+      {hasFailed ? (
+        <View style={styles.failure}>
+          <Banner tone="error" message="Could not take the photo. Try again." />
+        </View>
+      ) : null}
     </CameraFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  failure: {width: '100%', maxWidth: 420, alignSelf: 'center', padding: 16},
   fallback: {minHeight: 44, justifyContent: 'center', marginVertical: -8},
 });

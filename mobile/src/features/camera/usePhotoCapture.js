@@ -1,7 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useAdapters} from '../../adapters/AdaptersContext';
-import {showToast} from '../../design-system';
 import {discardPhoto} from '../../sync/discardPhoto';
 import {logError} from '../../utils/logError';
 import {recordCapturedPhoto} from './capturedPhotos';
@@ -23,6 +22,7 @@ export function usePhotoCapture(onStored) {
   const cameraRef = useRef(null);
   const isMountedRef = useRef(false);
   const [isCapturing, setIsCapturing] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -33,6 +33,7 @@ export function usePhotoCapture(onStored) {
 
   async function capturePhoto() {
     setIsCapturing(true);
+    setHasFailed(false);
     adapters.haptics.trigger('selection');
     try {
       const fileName = await captureToStorage(adapters, cameraRef.current);
@@ -41,12 +42,10 @@ export function usePhotoCapture(onStored) {
       else await discardPhoto(adapters.files, fileName);
     } catch (error) {
       logError('take a photo', error);
-      if (isMountedRef.current) {
-        showToast({message: 'Could not take the photo. Try again.', tone: 'error'});
-      }
+      setHasFailed(true);
     }
     setIsCapturing(false);
   }
 
-  return {cameraRef, isCapturing, capturePhoto};
+  return {cameraRef, isCapturing, hasFailed, capturePhoto};
 }

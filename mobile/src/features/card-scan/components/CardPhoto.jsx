@@ -5,4 +5,4 @@ export function CardPhoto(previewProps) {
   return <PhotoPreview label="Business card photo" style={styles.photo} {...previewProps} />;
 }
 
-const styles = StyleSheet.create({photo: {width: '100%', maxWidth: 608, aspectRatio: 2}});
+const styles = StyleSheet.create({photo: {width: '100%', maxWidth: 608, aspectRatio: 1.8}});
