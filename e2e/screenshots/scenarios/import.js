@@ -1,4 +1,4 @@
-import {INTERRUPTED_MESSAGE} from '../../../server/src/services/import/importJobs.js';
+import {INTERRUPTED_MESSAGE} from '../../../server/src/services/import/endImport.js';
 import {chooseImportFile, openImportExport} from '../../support/importActions.js';
 
 const HOME_SHOW_CSV = [

@@ -9,9 +9,6 @@ const JOB_COLUMNS = `
   failed_count AS "failedCount", skipped_columns AS "skippedColumns",
   skipped_sheets AS "skippedSheets", created_at AS "createdAt"`;
 
-export const INTERRUPTED_MESSAGE =
-  'The import was interrupted. Import the file again to add the remaining rows; nothing is added twice.';
-
 export function insertJob(values) {
   return queryRow(
     `INSERT INTO lead_imports
@@ -53,21 +50,19 @@ export async function recordBatch(id, {createdCount, duplicateRows, failedRows},
   );
 }
 
-/** Ends the job `id` as failed with `failureMessage`, or as completed if that is null. */
-export async function finishJob(id, failureMessage, {transaction}) {
-  await queryRows(
-    `UPDATE lead_imports SET status = $status, failure_message = $failureMessage WHERE id = $id`,
+/** Returns the job `id` with its new status, or undefined if it had already ended. */
+export function finishJob(id, failureMessage, {transaction}) {
+  return queryRow(
+    `UPDATE lead_imports SET status = $status, failure_message = $failureMessage
+     WHERE id = $id AND status = 'running' RETURNING ${JOB_COLUMNS}, user_id AS "userId"`,
     {bind: {id, failureMessage, status: failureMessage ? 'failed' : 'completed'}, transaction},
   );
 }
 
-/** Ends the team's jobs whose process has stopped saving batches. */
-export async function failStalledJobs(teamId) {
-  await queryRows(
-    `UPDATE lead_imports SET status = 'failed', failure_message = $message
-     WHERE team_id = $teamId AND status = 'running'
-       AND updated_at < now() - interval '${STALL_TIMEOUT}'`,
-    {bind: {teamId, message: INTERRUPTED_MESSAGE}},
+export function listStalledJobs() {
+  return queryRows(
+    `SELECT id, team_id AS "teamId" FROM lead_imports
+     WHERE status = 'running' AND updated_at < now() - interval '${STALL_TIMEOUT}'`,
   );
 }
 

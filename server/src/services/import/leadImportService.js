@@ -11,13 +11,8 @@ import {object} from 'yup';
 import {NotFoundError} from '../../errors.js';
 import {createRateLimiter} from '../rateLimiter.js';
 import {assertCanAssign} from '../reassignmentService.js';
-import {
-  failStalledJobs,
-  findJob,
-  insertJob,
-  listRecentJobs,
-  listRejectedRows,
-} from './importJobs.js';
+import {endStalledImports} from './endImport.js';
+import {findJob, insertJob, listRecentJobs, listRejectedRows} from './importJobs.js';
 
 const uploadLimiter = createRateLimiter({name: 'lead-import', maxCount: 200, windowSeconds: 600});
 const importSchema = object({ownerId: allowEmpty(createIdField()), fileName: createTextField(255)});
@@ -75,7 +70,7 @@ export async function startLeadImport({user, organization}, {importRunner, fileP
 
 /** Resolves with the team's job `id`. Its rejected rows are listed once it has ended. */
 export async function getLeadImport({user}, id) {
-  await failStalledJobs(user.teamId);
+  await endStalledImports();
   const job = isUuid(id) && (await findJob(user.teamId, id));
   if (!job) throw new NotFoundError();
   if (job.status === 'running') return {...job, rowErrors: [], duplicateRows: []};
@@ -87,6 +82,6 @@ export async function getLeadImport({user}, id) {
 }
 
 export async function listLeadImports({user}) {
-  await failStalledJobs(user.teamId);
+  await endStalledImports();
   return {items: await listRecentJobs(user.teamId), nextCursor: null};
 }

@@ -2,6 +2,7 @@ import {getColumnMappingError} from '@sunward/domain';
 import {suggestColumnMapping} from './file/headerFields.js';
 import {ImportFileError} from './file/ImportFileError.js';
 import {readTable} from './file/readTable.js';
+import {encodeBatches} from './rowBatches.js';
 import {formatExcerpt} from './rows/CellError.js';
 import {resolveColumnConvention} from './rows/columnConventions.js';
 import {readLeadRow} from './rows/readLeadRow.js';
@@ -20,9 +21,20 @@ function describeColumn({headers, rows}, index) {
   };
 }
 
+/** A file does not name its code page, so the user gets a value by which to check it. */
+function listCodePageRules({codePage, headers, rows}, {regionName}) {
+  const isNonAscii = cell => /\P{ASCII}/u.test(cell);
+  const row = codePage && rows.find(({cells}) => cells.some(isNonAscii));
+  if (!row) return [];
+  const index = row.cells.findIndex(isNonAscii);
+  const rule = `“${formatExcerpt(row.cells[index])}” in row ${row.rowNumber} is read as ${codePage}, as is usual in ${regionName}. If its letters are wrong, save the file as “CSV UTF-8”.`;
+  return [{header: formatExcerpt(headers[index] ?? headers.at(-1)), rule}];
+}
+
 /** Resolves with the file's `summary`, as a preview shows it, and its `rows` with their `layout`. */
 async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZone}) {
-  const table = await readTable(bytes);
+  const regionalFormats = getRegionalFormats(region);
+  const table = await readTable(bytes, regionalFormats);
   const {rows, headers, maxCellCount, sheetName, skippedSheets, headerRowNumber} = table;
   if (chosenMapping && chosenMapping.length !== headers.length) {
     throw new ImportFileError(`Send one entry for each of the file’s ${headers.length} columns`, {
@@ -31,7 +43,6 @@ async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZon
   }
   const columns = headers.map((_header, index) => describeColumn(table, index));
   const columnMapping = chosenMapping ?? suggestColumnMapping(columns);
-  const regionalFormats = getRegionalFormats(region);
   const {monthsByName} = regionalFormats;
   const mappedColumns = columns
     .map(({index, header}) => ({index, header, field: columnMapping[index]}))
@@ -51,9 +62,10 @@ async function analyzeFile(bytes, {columnMapping: chosenMapping, region, timeZon
     skippedColumns: columns
       .filter(({index, valueCount}) => valueCount > 0 && !columnMapping[index])
       .map(column => column.header),
-    readingRules: mappedColumns
-      .filter(column => column.rule)
-      .map(({header, rule}) => ({header, rule})),
+    readingRules: [
+      ...listCodePageRules(table, regionalFormats),
+      ...mappedColumns.filter(column => column.rule).map(({header, rule}) => ({header, rule})),
+    ],
   };
   return {
     summary,
@@ -68,7 +80,7 @@ export async function previewLeadFile(bytes, options) {
   return {...summary, rows: rows.slice(0, PREVIEW_ROW_COUNT).map(row => readLeadRow(row, layout))};
 }
 
-/** Resolves with the summary of the file `bytes` and the results of all its rows. */
+/** Resolves with the summary of the file `bytes` and the results of all its rows as `batches`. */
 export async function readLeadFile(bytes, options) {
   const {summary, rows, layout} = await analyzeFile(bytes, options);
   const mappingError = getColumnMappingError(summary.columnMapping);
@@ -78,5 +90,5 @@ export async function readLeadFile(bytes, options) {
       fieldName: 'columnMapping',
     });
   }
-  return {...summary, rows: rows.map(row => readLeadRow(row, layout))};
+  return {...summary, batches: encodeBatches(rows, row => readLeadRow(row, layout))};
 }

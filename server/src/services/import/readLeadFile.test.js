@@ -1,18 +1,10 @@
 import iconv from 'iconv-lite';
 import {describe, expect, test} from 'vitest';
 import {buildWorkbook} from '../../../test/buildWorkbook.js';
-import {readLeadFile} from './readLeadFile.js';
-
-function readFile(content, options) {
-  return readLeadFile(Buffer.from(content), {
-    region: 'AU',
-    timeZone: 'Australia/Sydney',
-    ...options,
-  });
-}
+import {readImportFile} from '../../../test/readImportFile.js';
 
 async function readLeads(content, options) {
-  const {rows} = await readFile(content, options);
+  const {rows} = await readImportFile(content, options);
   return rows.map(row => row.lead ?? row.message);
 }
 
@@ -45,8 +37,45 @@ describe('a file as people save it', () => {
     expect((await readLeads(iconv.encode(csv, encoding))).at(-1).firstName).toBe('Zoë');
   });
 
+  test.each([
+    ['PL', 'win1250', 'Małgorzata'],
+    ['BG', 'win1251', 'Иван'],
+    ['GR', 'win1253', 'Γιώργος'],
+    ['TR', 'win1254', 'Ayşe'],
+    ['IL', 'win1255', 'דוד'],
+    ['AE', 'win1256', 'محمد'],
+    ['LT', 'win1257', 'Eglė'],
+    ['VN', 'win1258', 'Đông'],
+    ['TH', 'win874', 'สมชาย'],
+    ['JP', 'cp932', '太郎'],
+    ['KR', 'cp949', '민준'],
+    ['CN', 'gbk', '小明'],
+    ['TW', 'big5', '志明'],
+  ])('reads the code page that Excel uses in %s', async (region, encoding, firstName) => {
+    const content = iconv.encode(`First name,Email\n${firstName},ann@example.com`, encoding);
+
+    expect(await readLeads(content, {region})).toMatchObject([{firstName}]);
+  });
+
+  test('names the code page with a value by which to check it', async () => {
+    const {readingRules} = await readImportFile(iconv.encode(CSV, 'win1252'));
+
+    expect(readingRules).toEqual([
+      {
+        header: 'Name',
+        rule: '“Zoë O’Hara” in row 2 is read as Windows-1252, as is usual in Australia. If its letters are wrong, save the file as “CSV UTF-8”.',
+      },
+    ]);
+  });
+
+  test('names no code page for UTF-8', async () => {
+    expect((await readImportFile(CSV)).readingRules).toEqual([]);
+  });
+
   test('numbers rows as a spreadsheet does', async () => {
-    const {rows} = await readFile('Leads\n\nName,Phone,Notes\nAnn,0491570156,"One\nTwo"\n\nBo,,');
+    const {rows} = await readImportFile(
+      'Leads\n\nName,Phone,Notes\nAnn,0491570156,"One\nTwo"\n\nBo,,',
+    );
 
     expect(rows.map(row => row.rowNumber)).toEqual([4, 6]);
   });
@@ -72,7 +101,7 @@ describe('a file as people save it', () => {
     ['Name,Roof\nAnn,Tin', 'Choose the column that holds the phone or the email'],
     ['%PDF-1.7 text', 'This is not a CSV or Excel (.xlsx) file'],
   ])('refuses %j with its cause', async (content, message) => {
-    await expect(readFile(content)).rejects.toThrow(message);
+    await expect(readImportFile(content)).rejects.toThrow(message);
   });
 });
 
@@ -145,12 +174,17 @@ describe('workbooks', () => {
       ],
     });
 
-    expect(await readFile(workbook)).toMatchObject({sheetName: 'Leads', skippedSheets: ['Cover']});
+    expect(await readImportFile(workbook)).toMatchObject({
+      sheetName: 'Leads',
+      skippedSheets: ['Cover'],
+    });
   });
 
   test('refuses a truncated workbook', async () => {
     const workbook = buildWorkbook({Leads: [['Name', 'Phone']]});
 
-    await expect(readFile(workbook.subarray(0, -40))).rejects.toThrow('This workbook is damaged');
+    await expect(readImportFile(workbook.subarray(0, -40))).rejects.toThrow(
+      'This workbook is damaged',
+    );
   });
 });

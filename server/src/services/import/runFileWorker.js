@@ -4,10 +4,12 @@ import workerpool from 'workerpool';
 import {ApiError} from '../../errors.js';
 
 const WORKER_PATH = fileURLToPath(new URL('fileWorker.js', import.meta.url));
-const MAX_HEAP_MEGABYTE_COUNT = 256;
+const MAX_HEAP_MEGABYTE_COUNT = 192;
+// V8 otherwise lets its young generation grow to 48 MB.
+const SEMI_SPACE_MEGABYTE_COUNT = 2;
 const TIMEOUT_MS = 180_000;
 const TOO_COMPLEX_MESSAGE =
-  'This file is too large to read. Remove the sheets and columns you do not need, or split it.';
+  'This file is too large to read. Remove the columns you do not need, split it, or save a workbook as CSV.';
 
 function translateWorkerError(error) {
   if (error.name === 'ImportFileError') {
@@ -31,7 +33,10 @@ export async function runFileWorker(methodName, parameters) {
     maxWorkers: 1,
     forkOpts: {
       serialization: 'advanced',
-      execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTE_COUNT}`],
+      execArgv: [
+        `--max-old-space-size=${MAX_HEAP_MEGABYTE_COUNT}`,
+        `--max-semi-space-size=${SEMI_SPACE_MEGABYTE_COUNT}`,
+      ],
     },
   });
   try {

@@ -1,15 +1,16 @@
 import {FieldValidationError} from '@sunward/domain';
-import {notifyLeadsAssigned} from '../alerts/index.js';
 import {insertLeads} from '../leadService.js';
 import {assertCanAssign} from '../reassignmentService.js';
 import {runTeamWrite} from '../sync/teamWrite.js';
 import {separateDuplicateRows} from './duplicateRows.js';
-import {finishJob, INTERRUPTED_MESSAGE, recordBatch} from './importJobs.js';
+import {endImport, INTERRUPTED_MESSAGE} from './endImport.js';
+import {recordBatch} from './importJobs.js';
+import {decodeBatch} from './rowBatches.js';
 
 const OWNER_LEFT_MESSAGE =
   'The owner is no longer an active member of your team. Import the file again with another owner to add the remaining rows.';
 
-/** Saves `rows` and the job's progress in one transaction. Resolves with the new leads. */
+/** Saves `rows` and the job's progress in one transaction. */
 function saveBatch(job, rows, {user, rowNumbersByKey}) {
   const {ownerId} = job;
   return runTeamWrite(user.teamId, async write => {
@@ -22,33 +23,23 @@ function saveBatch(job, rows, {user, rowNumbersByKey}) {
     );
     const failedRows = rows.filter(row => !row.lead);
     await recordBatch(job.id, {createdCount: leads.length, duplicateRows, failedRows}, write);
-    return leads;
   });
 }
 
-/**
- * Saves `batches`, JSON arrays of row results, and ends `job`. The batches saved before a failure
- * stay, and the owner gets one alert for them all.
- */
+/** Saves the encoded `batches`, and ends `job`. The batches saved before a failure stay. */
 export async function runImport(job, {user, batches, signal}) {
   const rowNumbersByKey = new Map();
-  const leads = [];
   let failureMessage = INTERRUPTED_MESSAGE;
   try {
     for (const batch of batches) {
       if (signal.aborted) return;
-      const newLeads = await saveBatch(job, JSON.parse(batch), {user, rowNumbersByKey});
-      // An alert describes only a single lead, and counts any more.
-      leads.push(...newLeads.map(lead => (leads.length === 0 ? lead : {ownerId: lead.ownerId})));
+      await saveBatch(job, decodeBatch(batch), {user, rowNumbersByKey});
     }
     failureMessage = null;
   } catch (error) {
     if (!(error instanceof FieldValidationError)) throw error;
     failureMessage = OWNER_LEFT_MESSAGE;
   } finally {
-    await runTeamWrite(user.teamId, async write => {
-      await finishJob(job.id, failureMessage, write);
-      await notifyLeadsAssigned(write, {leads, actor: user});
-    });
+    await endImport({id: job.id, teamId: user.teamId}, failureMessage);
   }
 }

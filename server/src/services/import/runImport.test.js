@@ -9,7 +9,9 @@ import {
 import {queryRows} from '../../database/queries.js';
 import {runTeamWrite} from '../sync/teamWrite.js';
 import {updateUser} from '../userService.js';
-import {deleteExpiredJobs, findJob, insertJob} from './importJobs.js';
+import {endStalledImports} from './endImport.js';
+import {deleteExpiredJobs, findJob, insertJob, recordBatch} from './importJobs.js';
+import {encodeBatches} from './rowBatches.js';
 import {runImport} from './runImport.js';
 
 useTestServer();
@@ -28,11 +30,12 @@ function createJob(manager, owner = manager) {
 
 /** Saves two batches of one lead each. */
 function runJob(job, user, signal = new AbortController().signal) {
-  const batches = [2, 3].map(rowNumber =>
-    JSON.stringify([
-      {rowNumber, name: 'Ann', lead: {firstName: 'Ann', email: `ann${rowNumber}@example.com`}},
-    ]),
-  );
+  const buildResult = rowNumber => ({
+    rowNumber,
+    name: 'Ann',
+    lead: {firstName: 'Ann', email: `ann${rowNumber}@example.com`},
+  });
+  const batches = [2, 3].flatMap(rowNumber => encodeBatches([rowNumber], buildResult));
   return runImport(job, {user, batches, signal});
 }
 
@@ -96,6 +99,19 @@ test('reports a job whose process died as failed', async () => {
     status: 'failed',
     failureMessage: expect.stringContaining('interrupted'),
   });
+});
+
+test('alerts the owner once to the leads of a job whose process died', async () => {
+  const {manager, rep} = await createTeam();
+  const job = await createJob(manager, rep);
+  await recordBatch(job.id, {createdCount: 250, duplicateRows: [], failedRows: []}, {});
+  await backdateJob(job, '61 seconds');
+
+  await Promise.all([endStalledImports(), endStalledImports()]);
+
+  expect((await createClient(rep).get('/notifications')).body.items).toMatchObject([
+    {title: '250 new leads'},
+  ]);
 });
 
 test('deletes a report after 30 days', async () => {

@@ -3,12 +3,12 @@ import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {ImportFileError} from './ImportFileError.js';
 
-// With more candidates, a short Windows-1252 file is taken for another code page: Zoë becomes Zoл.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const UNICODE_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be'];
 
-function decodeText(bytes) {
+/** A list of names is too little text to tell code pages apart, so only one is a candidate. */
+function detectEncoding(bytes, regionalCodePage) {
   const {encoding} = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
+    includeEncodings: [...UNICODE_ENCODINGS, regionalCodePage],
     maxBytes: Math.max(1, bytes.length),
   });
   if (!encoding) {
@@ -16,12 +16,16 @@ function decodeText(bytes) {
       'This file holds characters that are not text. Choose a CSV or Excel (.xlsx) file, or save it again as one.',
     );
   }
-  return iconv.decode(bytes, encoding);
+  return encoding;
 }
 
-/** Returns the rows of the delimited text in `bytes`, including the empty ones. */
-export function readCsv(bytes) {
-  const text = decodeText(bytes);
+/**
+ * Returns the `rows` of the delimited text in `bytes`, including the empty ones, and the name of its
+ * `codePage`, which is null for Unicode.
+ */
+export function readCsv(bytes, regionalCodePage) {
+  const encoding = detectEncoding(bytes, regionalCodePage);
+  const text = iconv.decode(bytes, encoding);
   // Empty rows mislead the parser's choice of delimiter, but the row numbers must count them.
   const {delimiter, linebreak} = Papa.parse(text, {preview: 1, skipEmptyLines: 'greedy'}).meta;
   // Splitting CRLF at its LF also reads a file with mixed line ends. Cells are trimmed later.
@@ -31,5 +35,5 @@ export function readCsv(bytes) {
       `Row ${errors[0].row + 1} has a quotation mark (") without its pair. Remove it, or save the file again from a spreadsheet.`,
     );
   }
-  return data;
+  return {rows: data, codePage: /^utf/i.test(encoding) ? null : encoding};
 }

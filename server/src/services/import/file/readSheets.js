@@ -11,12 +11,12 @@ const REFUSALS_BY_EXTENSION = {
   pdf: 'This is not a CSV or Excel (.xlsx) file',
 };
 
-/** Resolves with the `{name, rows}` of each sheet in `bytes`. A cell is a string or a number. */
-export async function readSheets(bytes) {
+/** Resolves with the `{name, rows, codePage?}` of each sheet in `bytes`. A cell is a string or a number. */
+export async function readSheets(bytes, regionalCodePage) {
   const extension = (await fileTypeFromBuffer(bytes))?.ext;
   if (extension in REFUSALS_BY_EXTENSION) {
     throw new ImportFileError(REFUSALS_BY_EXTENSION[extension]);
   }
   if (extension === 'xlsx' || extension === 'xlsm') return readWorkbook(bytes);
-  return [{name: null, rows: readCsv(bytes)}];
+  return [{name: null, ...readCsv(bytes, regionalCodePage)}];
 }

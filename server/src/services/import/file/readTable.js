@@ -3,6 +3,7 @@ import {unescapeFormula} from '../../export/formulaEscaping.js';
 import {findHeaderField} from './headerFields.js';
 import {ImportFileError} from './ImportFileError.js';
 import {readSheets} from './readSheets.js';
+import {replaceCells} from './replaceCells.js';
 
 const MAX_COLUMN_COUNT = 1000;
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -22,8 +23,8 @@ const countKnownHeaders = ({cells}) => new Set(cells.map(findHeaderField).filter
 
 function listFilledRows(sheet) {
   const rows = [];
-  sheet.rows.forEach((cells, index) => {
-    const row = {rowNumber: index + 1, cells: cells.map(cleanCell)};
+  replaceCells(sheet.rows, cleanCell).forEach((cells, index) => {
+    const row = {rowNumber: index + 1, cells};
     if (countValues(row) > 0) rows.push(row);
   });
   return rows;
@@ -78,9 +79,9 @@ function assertSize(rowCount, columnCount) {
  * Resolves with the table of leads in the file `bytes`: its `headers`, and its non-empty `rows` as
  * `{rowNumber, cells}`, numbered as a spreadsheet shows them.
  */
-export async function readTable(bytes) {
-  const sheets = (await readSheets(bytes))
-    .map(sheet => ({name: sheet.name, rows: listFilledRows(sheet)}))
+export async function readTable(bytes, {codePage}) {
+  const sheets = (await readSheets(bytes, codePage))
+    .map(sheet => ({...sheet, rows: listFilledRows(sheet)}))
     .filter(sheet => sheet.rows.length > 0);
   if (sheets.length === 0) throw new ImportFileError('This file is empty');
 
@@ -94,6 +95,7 @@ export async function readTable(bytes) {
   assertSize(rows.length, columnCount);
   return {
     sheetName: sheet.name,
+    codePage: sheet.codePage,
     skippedSheets: sheets.filter(other => other !== sheet).map(other => other.name),
     headerRowNumber: headerRow?.rowNumber ?? null,
     headers: Array.from({length: columnCount}, (_value, index) =>

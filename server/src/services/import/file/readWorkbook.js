@@ -1,8 +1,9 @@
 import {unzipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import {ImportFileError} from './ImportFileError.js';
+import {replaceCells} from './replaceCells.js';
 
-const MAX_EXPANDED_MEGABYTE_COUNT = 80;
+const MAX_EXPANDED_MEGABYTE_COUNT = 60;
 
 /** The reader inflates an entry into a buffer of its declared size, so the sum bounds memory. */
 function assertExpandedSize(bytes) {
@@ -37,10 +38,7 @@ export async function readWorkbook(bytes) {
   try {
     assertExpandedSize(bytes);
     const sheets = await readExcelFile(new Blob([bytes]));
-    return sheets.map(({sheet, data}) => ({
-      name: sheet,
-      rows: data.map(row => row.map(convertCell)),
-    }));
+    return sheets.map(({sheet, data}) => ({name: sheet, rows: replaceCells(data, convertCell)}));
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
     throw new ImportFileError('This workbook is damaged. Save it again as .xlsx or CSV.', {

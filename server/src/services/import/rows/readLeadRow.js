@@ -7,12 +7,17 @@ import {
   leadSchema,
   validateFields,
 } from '@sunward/domain';
+import {mixed} from 'yup';
 import {CellError, formatExcerpt} from './CellError.js';
 import {readDateCell} from './dateCells.js';
 import {readSizeCell} from './sizeCells.js';
 import {readFullNameCell, readPhoneCell, readPostcodeCell, readStatusCell} from './textCells.js';
 
-const importedLeadSchema = leadSchema.shape({createdAt: createDateTimeField()});
+// `readPhoneCell` validates the phone, which is the costliest step of a row.
+const importedLeadSchema = leadSchema.shape({
+  phone: mixed().nullable(),
+  createdAt: createDateTimeField(),
+});
 const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|none|null|nil|nan|unknown|tb[acd])$/i;
 // Google Contacts joins values with ":::". A comma between digit groups is not a separator.
 const LIST_SEPARATOR_PATTERN = /:::|[;\n]| \/ |,(?!\d{3}(?:,|$)|\d*e\+|0+$)/i;

@@ -1,14 +1,13 @@
 import {describe, expect, test} from 'vitest';
-import {readLeadFile} from '../readLeadFile.js';
+import {readImportFile} from '../../../../test/readImportFile.js';
 
 /** Resolves with the result of a file whose column `field` holds `values`. */
 async function readColumn(field, values, {region = 'AU'} = {}) {
   const csv = ['Name,Email,Value', ...values.map(value => `Ann,ann@example.com,"${value}"`)].join(
     '\n',
   );
-  const {rows, readingRules} = await readLeadFile(Buffer.from(csv), {
+  const {rows, readingRules} = await readImportFile(csv, {
     region,
-    timeZone: 'Australia/Sydney',
     columnMapping: ['fullName', 'email', field],
   });
   return {
@@ -53,9 +52,7 @@ describe('values', () => {
   });
 
   test('reads a name written surname first', async () => {
-    const {rows} = await readLeadFile(Buffer.from('Name,Email\n"Park, Ann",ann@example.com'), {
-      region: 'AU',
-    });
+    const {rows} = await readImportFile('Name,Email\n"Park, Ann",ann@example.com');
 
     expect(rows[0].lead).toMatchObject({firstName: 'Ann', lastName: 'Park'});
   });
