@@ -66,6 +66,12 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'Organisation');
     await app.waitForText('Time zone');
   },
+  async 'organization-currency-change'(app) {
+    await openAdministration(app, 'Organisation');
+    await app.page.getByText('Australian Dollar (AUD)').click();
+    await app.page.getByText('Argentine Peso (ARS)').click();
+    await app.waitForText('Prices are not converted');
+  },
   async 'products-administration'(app) {
     await openAdministration(app, 'Products');
     await app.waitForText(/^\d+ products$/);

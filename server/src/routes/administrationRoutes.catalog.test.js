@@ -92,6 +92,17 @@ describe('products', () => {
     expect((await visitor.get(`/products/${id}`)).body).not.toHaveProperty('price');
   });
 
+  test('a changed price reaches a device that had caught up', async () => {
+    const admin = await createAdminClient();
+    const {id} = (await admin.post('/admin/products', {...PRODUCT, price: 28900})).body;
+    const {cursor} = await pullChanges(admin);
+
+    await admin.patch(`/admin/products/${id}`, {price: 27500});
+
+    const {changes} = await pullChanges(admin, cursor);
+    expect(changes.productPrices).toContainEqual({id, price: 27500});
+  });
+
   test('a repeated create makes one product', async () => {
     const admin = await createAdminClient();
     const product = {...PRODUCT, id: randomUUID(), name: 'Repeated'};

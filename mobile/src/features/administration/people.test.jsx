@@ -60,6 +60,18 @@ test('a new password code is shown', async () => {
   expect(await screen.findByText('ABCD-EFGH-JKMN')).toBeOnTheScreen();
 });
 
+test('a password code goes to the share sheet', async () => {
+  const passwordCode = {code: 'ABCD-EFGH-JKMN', expiresAt: '2030-01-01T00:00:00.000Z'};
+  const {adapters} = await renderScreen(PersonDetailScreen, {
+    'POST /admin/users/mia/password-code': passwordCode,
+  });
+  await press(/Issue a password code/);
+
+  await press('Send the code');
+
+  expect(adapters.share.sharedTexts).toEqual([expect.stringContaining('ABCD-EFGH-JKMN')]);
+});
+
 test('deactivation offers only teammates as successors', async () => {
   await renderScreen(PersonDetailScreen);
 

@@ -8,6 +8,7 @@ import {
 import {queryRow, runTransaction} from '../../database/queries.js';
 import {NotFoundError} from '../../errors.js';
 import {attachMedia, detachMedia} from '../media/index.js';
+import {runSharedWrite} from '../sync/sharedWrite.js';
 
 // True if a visitor can reach the file, false if only members can, and null if nothing uses it.
 const SELECT_IS_PUBLIC_SQL = `
@@ -18,10 +19,12 @@ const SELECT_IS_PUBLIC_SQL = `
 
 /**
  * Runs `callback(write)` in a transaction. Catalog writes run one at a time, because a file's
- * access depends on every product and resource that uses it.
+ * access depends on every product and resource that uses it. `isPriceWrite` makes devices pull
+ * the prices again.
  */
-export function runCatalogWrite({user}, callback) {
-  return runTransaction(async transaction => {
+export function runCatalogWrite({user}, callback, {isPriceWrite = false} = {}) {
+  const runWrite = isPriceWrite ? runSharedWrite : runTransaction;
+  return runWrite(async transaction => {
     await queryRow("SELECT pg_advisory_xact_lock(hashtext('catalog'))", {transaction});
     return callback({transaction, uploaderId: user.id});
   });

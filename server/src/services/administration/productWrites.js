@@ -4,8 +4,7 @@ import {
   pricedProductSchema,
   validateFields,
 } from '@sunward/domain';
-import {Product} from '../../models/index.js';
-import {setProductPrice} from '../productPriceService.js';
+import {Product, ProductPrice} from '../../models/index.js';
 import {
   assertMediaKind,
   getCatalogItem,
@@ -24,35 +23,37 @@ async function updateProductMedia(write, previousProduct, product) {
   }
 }
 
-async function saveProduct(write, product, values) {
+async function saveProduct(write, product, {price, ...values}) {
   const previousProduct = {...PRODUCT_DEFAULTS, ...product.toJSON()};
   product.set(values);
   // Sequelize compares JSON without regard to key order, and would not save reordered specs.
   product.changed('specs', true);
   await product.save({transaction: write.transaction});
+  if (price !== undefined) {
+    await ProductPrice.upsert({id: product.id, price}, {transaction: write.transaction});
+  }
   await updateProductMedia(write, previousProduct, product);
   return product;
 }
 
 /** A repeated `id` overwrites that product, so that a retry after a lost reply creates one. */
-export async function createProduct(context, input) {
-  const {id, price = null, ...values} = validateFields(createProductSchema, input);
-  const product = await runCatalogWrite(context, async write => {
+export function createProduct(context, input) {
+  const {id, ...values} = validateFields(createProductSchema, input);
+  async function upsertProduct(write) {
     const existingProduct = await Product.findByPk(id, {transaction: write.transaction});
     const baseProduct = existingProduct ?? Product.build({id, createdAt: new Date()});
-    return saveProduct(write, baseProduct, {...PRODUCT_DEFAULTS, ...values});
-  });
-  await setProductPrice(product.id, price);
-  return product;
+    return saveProduct(write, baseProduct, {...PRODUCT_DEFAULTS, price: null, ...values});
+  }
+  return runCatalogWrite(context, upsertProduct, {isPriceWrite: true});
 }
 
-export async function updateProduct(context, id, input) {
-  const {price, ...values} = validateFields(pricedProductSchema.partial(), input);
-  const product = await runCatalogWrite(context, async write =>
-    saveProduct(write, await getCatalogItem(write, Product, id), values),
+export function updateProduct(context, id, input) {
+  const values = validateFields(pricedProductSchema.partial(), input);
+  return runCatalogWrite(
+    context,
+    async write => saveProduct(write, await getCatalogItem(write, Product, id), values),
+    {isPriceWrite: values.price !== undefined},
   );
-  if (price !== undefined) await setProductPrice(id, price);
-  return product;
 }
 
 export function deleteProduct(context, id) {

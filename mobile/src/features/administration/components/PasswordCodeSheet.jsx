@@ -1,5 +1,5 @@
-import {Share} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useAdapters} from '../../../adapters/AdaptersContext';
 import {Button, Card, Sheet, showToast, Text} from '../../../design-system';
 import {ShareIcon} from '../../../design-system/icons';
 import {formatDateTime} from '../../../utils/formatDate';
@@ -7,15 +7,14 @@ import {selectOrganization} from '../../organization/organization';
 
 /** Shows `passwordCode`, `{code, expiresAt}`, which the server cannot show again. */
 export function PasswordCodeSheet({person, passwordCode, isOpen, onClose}) {
+  const {share} = useAdapters();
   const organization = useSelector(selectOrganization);
   if (!passwordCode) return null;
   const steps = `In Sunward, tap Sign in, then “Set or reset your password”, and enter ${person.email} with the code.`;
 
   async function shareCode() {
     try {
-      await Share.share({
-        message: `Your ${organization.name} code: ${passwordCode.code}\n${steps}`,
-      });
+      await share.shareText(`Your ${organization.name} code: ${passwordCode.code}\n${steps}`);
     } catch {
       showToast({message: 'Could not share. Press and hold the code to copy it.', tone: 'error'});
     }

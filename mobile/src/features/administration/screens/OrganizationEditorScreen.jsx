@@ -14,6 +14,7 @@ import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {refreshOrganization} from '../../organization/organization';
 import {ConnectionBanner} from '../components/ConnectionBanner';
+import {CurrencyChangeBanner} from '../components/CurrencyChangeBanner';
 import {FormPlaceholder} from '../components/FormPlaceholder';
 import {UrlField} from '../components/UrlField';
 import {useGetOrganizationSettingsQuery, useUpdateOrganizationMutation} from '../organizationApi';
@@ -72,6 +73,7 @@ function OrganizationEditor({navigation, settings}) {
         hint="For new deals. Existing deals keep theirs."
         options={options.currencies}
       />
+      <CurrencyChangeBanner control={control} savedCurrency={organization.currency} />
       <FormSelectField
         control={control}
         name="timeZone"
