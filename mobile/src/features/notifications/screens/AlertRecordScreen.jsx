@@ -31,7 +31,7 @@ export function AlertRecordScreen({navigation, route: {params}}) {
   return (
     <Screen
       title={TITLES_BY_RECORD_TYPE[params.recordType]}
-
+      width="narrow"
       onBack={navigation.goBack}>
       {isLoading ? (
         <ListSkeleton rowCount={3} />
