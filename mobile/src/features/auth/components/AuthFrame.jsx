@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({colors, spacing}) => ({
   hero: {justifyContent: 'flex-end', paddingBottom: CARD_OVERLAP + spacing.xxl, overflow: 'hidden'},
   column: {width: '100%', maxWidth: 480, alignSelf: 'center'},
   sun: {position: 'absolute', right: -52, bottom: -16},
-  compactSun: {bottom: -40},
+  compactSun: {bottom: -30},
   brand: {paddingHorizontal: spacing.xl},
   content: {marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.lg},
   card: {borderRadius: 24, padding: spacing.sm},
