@@ -32,8 +32,7 @@ export function Avatar({name, size = 44, tone}) {
 
   return (
     <View
-      accessibilityElementsHidden
-      importantForAccessibility="no-hide-descendants"
+      aria-hidden
       style={[styles.avatar, {width: size, height: size, backgroundColor: colors[background]}]}>
       {initials ? (
         <Text
