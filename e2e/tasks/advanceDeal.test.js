@@ -1,5 +1,11 @@
 import {expect, test} from 'vitest';
-import {createClient, createDeal, createUser} from '../../server/test/index.js';
+import {
+  createClient,
+  createDeal,
+  createLead,
+  createTeam,
+  createUser,
+} from '../../server/test/index.js';
 import {openApp, useAppHarness} from '../support/harness.js';
 
 useAppHarness();
@@ -64,6 +70,29 @@ test('a lead created, converted, won and edited offline replays without a confli
     {from: 'site_survey', to: 'proposal'},
     {from: 'prospect', to: 'site_survey'},
   ]);
+});
+
+test('a rep wins, offline, a deal whose lead belongs to someone else', async () => {
+  const {rep, otherRep} = await createTeam();
+  const lead = await createLead({owner: otherRep});
+  await createDeal({lead, owner: rep, title: 'Shed', stage: 'negotiation'});
+  const app = await openApp({user: rep});
+  await app.setOffline(true);
+
+  await app.openTab('Deals');
+  await app.press(/^Shed/);
+  await app.waitForText('This lead belongs to someone else');
+  await app.press('Log activity');
+  await app.fill('What happened', 'Signed on site');
+  await app.press('Save activity');
+  await app.press('Mark as won');
+  await app.waitForText('Reopen deal');
+  await app.setOffline(false);
+  await app.waitForSync();
+
+  expect(await listItems(rep, '/deals')).toMatchObject([{stage: 'won'}]);
+  expect(await listItems(rep, '/activities')).toMatchObject([{text: 'Signed on site'}]);
+  expect(await listItems(otherRep, '/leads')).toMatchObject([{status: 'converted'}]);
 });
 
 test.each(['Australia/Sydney', 'America/Los_Angeles'])(

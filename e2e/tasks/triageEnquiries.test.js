@@ -51,7 +51,7 @@ test('a manager converts an enquiry for a rep and opens the lead', async () => {
   const app = await openEnquiry(manager);
 
   await app.press('Convert to lead');
-  await app.press(/^Omar Haddad/);
+  await app.press(/Omar Haddad/);
   await app.press(/Assigned to Omar Haddad/);
 
   await expect(app.getByText(/^Enquiry K7RW-4H2X\s+Please call me$/)).toBeVisible();
@@ -65,7 +65,7 @@ test('a conversion whose reply is lost shows as converted, with one lead', async
   app.proxy.addRule({fault: 'dropReply', method: 'POST', path: /convert$/});
 
   await app.press('Convert to lead');
-  await app.press(/^Omar Haddad/);
+  await app.press(/Omar Haddad/);
 
   await expect(app.getByText('Assigned to Omar Haddad')).toBeVisible();
   expect(await listLeads(manager)).toHaveLength(1);

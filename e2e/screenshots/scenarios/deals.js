@@ -1,3 +1,5 @@
+import {createDeal, createLead} from '../../../server/test/factories.js';
+
 const DEAL_TITLE = 'Home 10 kW + battery';
 
 async function searchFor(app, text) {
@@ -49,6 +51,34 @@ export const scenarios = [
   createScenario('pipeline-won', 'rep', async app => {
     await app.press(/^Deals won this month/);
     await app.waitForText('Won this month');
+  }),
+  createScenario('pipeline-no-match', 'manager', async app => {
+    await app.openTab('Deals');
+    await app.waitForText(/weighted$/);
+    // A tablet in landscape shows the field itself.
+    const searchButton = app.getByRole('button', {name: 'Search deals'});
+    if (await searchButton.isVisible()) await searchButton.click();
+    await app.getByRole('searchbox').fill('zzz');
+    await app.waitForText('No deals match');
+  }),
+  createScenario('detail-without-lead', 'newRep', async (app, {users}) => {
+    await createDeal({
+      lead: await createLead({owner: users.rep}),
+      owner: users.newRep,
+      title: 'Southern Highlands Regional Aquatic Centre 420 kW with batteries',
+      value: 123_456_789,
+    });
+    await app.openTab('Deals');
+    await app.press(/^Southern Highlands/);
+    await app.waitForText('This lead belongs to someone else');
+  }),
+  createScenario('detail-lost-offline', 'rep', async app => {
+    await app.setOffline(true);
+    await openStagePicker(app);
+    await app.press('Lost');
+    await app.press('Chose another installer');
+    await app.press('Mark as lost');
+    await app.waitForText('Reopen deal');
   }),
   createScenario('detail', 'rep', openDeal),
   createScenario('detail-history', 'rep', async app => {

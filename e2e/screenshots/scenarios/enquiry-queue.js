@@ -35,7 +35,7 @@ export const scenarios = [
     async run(app) {
       await openEnquiry(app, 'Hannah Brooks');
       await app.press('Convert to lead');
-      await app.press(/^Mia Chen/);
+      await app.press(/Mia Chen/);
       await app.waitForText('Assigned to Mia Chen');
     },
   },

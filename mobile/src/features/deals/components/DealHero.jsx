@@ -33,18 +33,22 @@ export function DealHero({deal, now}) {
       <Text variant="secondary" color="onHeroSecondary">
         Deal value
       </Text>
-      <Text
-        variant={total.length > 10 ? 'figure' : 'hero'}
-        color="onHero"
-        numberOfLines={1}
-        adjustsFontSizeToFit>
-        {total}
-      </Text>
+      <View style={styles.value}>
+        <Text
+          variant={total.length > 10 ? 'figure' : 'hero'}
+          color="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit>
+          {total}
+        </Text>
+      </View>
     </HeroCard>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  // The height of a hero figure, which keeps the progress bar below the sun for a smaller one.
+  value: {minHeight: 42, justifyContent: 'center'},
   segment: {flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.onHero},
   unreached: {opacity: 0.25},
 }));

@@ -29,8 +29,8 @@ const NAME_FLEX = 5;
 export function MemberTable({members, currency}) {
   const {isTablet, isCompact, isLargeText} = useLayout();
   const {formatMoney} = useRegionalSettings();
-  const columns = COLUMNS.filter(column => isTablet || column.isOnPhone);
   const hasColumns = !isCompact && !isLargeText;
+  const columns = COLUMNS.filter(column => isTablet || !hasColumns || column.isOnPhone);
 
   function renderMember(member) {
     const values = columns.map(({format}) =>
