@@ -24,7 +24,7 @@ function buildKeysSql({type, keySource, scopeClause}) {
 
 function buildRecordsSql({type, tableName, selectList}) {
   return `(
-    SELECT coalesce(array_to_json(array_agg(page_record)), '[]') FROM (
+    SELECT array_to_json(array_agg(page_record))::text FROM (
       SELECT ${selectList} FROM ${tableName}
       WHERE id = ANY(ARRAY(SELECT id FROM page WHERE page.type = '${type}'))
     ) AS page_record
@@ -90,8 +90,9 @@ function getLowerBound(type, {baseVersion, position}) {
 }
 
 /**
- * Returns the page after `cursor`: one array per synced type, `removals`, the team's versions,
- * and `lastPosition` if more rows follow. It is one statement, and therefore one snapshot.
+ * Returns the page after `cursor`: for each synced type and for `removals`, an array as JSON text
+ * or null; the team's versions; and `lastPosition` if more rows follow. It is one statement, and
+ * therefore one snapshot.
  */
 export function querySyncPage(user, cursor) {
   if (!pageSqlByRole.has(user.role)) pageSqlByRole.set(user.role, buildPageSql(user));
