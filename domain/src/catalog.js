@@ -1,8 +1,9 @@
-import {array, mixed, object} from 'yup';
+import {mixed, object} from 'yup';
 import {RESOURCE_GROUPS, RESOURCE_KINDS} from './enums.js';
 import {
   createBooleanField,
   createEnumField,
+  createListField,
   createTextField,
   createUrlField,
   requireValue,
@@ -38,13 +39,6 @@ function createMediaUrlField() {
     'Upload a file, or enter a link that starts with https://',
     url => !url || isMediaPath(url) || webUrlField.isValidSync(url),
   );
-}
-
-function createListField(itemField, maxCount) {
-  return array(itemField)
-    .typeError('Send a list')
-    .nonNullable('Send a list')
-    .max(maxCount, `Add at most ${maxCount}`);
 }
 
 // A JSON object cannot keep the position of a key that is an integer.

@@ -1,10 +1,11 @@
 import {addDays, format} from 'date-fns';
-import {array, object} from 'yup';
+import {object} from 'yup';
 import {getLeadName} from './leads.js';
 import {MAX_MONEY_AMOUNT} from './money.js';
 import {
   createDateField,
   createIntegerField,
+  createListField,
   createMoneyField,
   createTextField,
   requireValue,
@@ -44,9 +45,7 @@ function createAdjustmentField() {
 
 /** The editable fields of a proposal, each optional. */
 export const proposalSchema = object({
-  lines: array(proposalLineSchema)
-    .typeError('Send a list of lines')
-    .max(MAX_PROPOSAL_LINE_COUNT, PROPOSAL_LINE_LIMIT_MESSAGE),
+  lines: createListField(proposalLineSchema, MAX_PROPOSAL_LINE_COUNT, PROPOSAL_LINE_LIMIT_MESSAGE),
   discount: createAdjustmentField(),
   rebate: createAdjustmentField(),
   taxPercent: createPercentField().optional(),

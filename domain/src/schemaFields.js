@@ -1,5 +1,5 @@
 import {isValid, parseISO} from 'date-fns';
-import {mixed} from 'yup';
+import {array, mixed} from 'yup';
 import {parseDecimal} from './decimal.js';
 import {MAX_MONEY_AMOUNT, parseMoney} from './money.js';
 import {isE164Phone, normalizePhone} from './phone.js';
@@ -158,4 +158,15 @@ export function createDateTimeField() {
     message: 'Enter a time like 2027-03-15T09:30:00Z',
     parseText: text => (isDateTime(text) ? parseISO(text).toISOString() : null),
   });
+}
+
+/** A list of at most `maxCount` items, each checked by `itemField`. */
+export function createListField(itemField, maxCount, tooManyMessage = `Add at most ${maxCount}`) {
+  // yup checks every item even of an oversized list, and overflows the stack on enough errors.
+  // One item past the limit is enough to refuse the list.
+  return array(itemField)
+    .transform(items => (Array.isArray(items) ? items.slice(0, maxCount + 1) : items))
+    .typeError('Send a list')
+    .nonNullable('Send a list')
+    .max(maxCount, tooManyMessage);
 }

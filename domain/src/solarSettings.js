@@ -1,8 +1,9 @@
-import {array, object} from 'yup';
+import {object} from 'yup';
 import {getCurrencyExponent, toMajorUnits} from './money.js';
 import {
   allowEmpty,
   createEnumField,
+  createListField,
   createMoneyField,
   createNumberField,
   createTextField,
@@ -73,10 +74,12 @@ function hasUniqueNames(regions) {
 export const solarSettingsSchema = object({
   ...PRICE_FIELDS,
   taxPercent: createPercentField(),
-  regions: array(solarRegionSchema)
-    .typeError('Send a list of regions')
+  regions: createListField(
+    solarRegionSchema,
+    MAX_SOLAR_REGION_COUNT,
+    `Keep at most ${MAX_SOLAR_REGION_COUNT} regions`,
+  )
     .required('Send a list of regions')
-    .max(MAX_SOLAR_REGION_COUNT, `Keep at most ${MAX_SOLAR_REGION_COUNT} regions`)
     .test({message: 'Give each region its own name', test: hasUniqueNames, skipAbsent: true}),
 });
 

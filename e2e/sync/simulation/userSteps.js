@@ -61,12 +61,12 @@ const addActivity = createRecordStep('leads', (context, {id}) => {
   );
 });
 
-const addDeal = createRecordStep('leads', (context, {id}) => {
+const addDeal = createRecordStep('leads', (context, lead) => {
   const text = context.ledger.createText('deal');
   return saveEdit(
     context,
-    {kind: 'deal', text, leadId: id},
-    convertLead(id, {title: text, value: 900000}),
+    {kind: 'deal', text, leadId: lead.id},
+    convertLead(lead, {title: text, value: 900000}),
   );
 });
 
