@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSelector} from 'react-redux';
 import {TabBar, useLayout} from '../design-system';
 import {selectOrganization} from '../features/organization/organization';
-import {CatalogPreloader} from '../features/proposals/CatalogPreloader';
+import {CatalogPreloader} from '../features/catalog/CatalogPreloader';
 import {selectProblemCount} from '../sync/outboxSelectors';
 import {selectIsSignedIn} from '../sync/sessionSlice';
 import {renderScreenLayout} from './renderScreenLayout';

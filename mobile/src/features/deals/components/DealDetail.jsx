@@ -13,7 +13,7 @@ import {
 import {PencilIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
-import {ProposalRow} from '../../proposals/ProposalRow';
+import {ProposalRow} from './ProposalRow';
 import {SurveyRow} from '../../survey/SurveyRow';
 import {RecordProblemBanner} from '../../sync-status/RecordProblemBanner';
 import {SyncBadge} from '../../sync-status/SyncBadge';

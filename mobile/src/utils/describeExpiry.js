@@ -1,5 +1,5 @@
 import {isProposalExpired} from '@sunward/domain';
-import {formatDate} from '../../utils/formatDate';
+import {formatDate} from './formatDate';
 
 /** Returns "Valid until 15 Mar" or "Expired 15 Mar", or null without an expiry date. */
 export function describeExpiry(proposal) {
