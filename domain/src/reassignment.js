@@ -10,7 +10,7 @@ const idListField = createListField(
   createIdField(),
   MAX_REASSIGNMENT_COUNT,
   `Reassign at most ${MAX_REASSIGNMENT_COUNT} at a time`,
-);
+).typeError('Send a list of ids');
 
 /** What a manager chooses for the selected leads or deals. */
 export const reassignmentChoiceSchema = object({

@@ -79,6 +79,7 @@ export const solarSettingsSchema = object({
     MAX_SOLAR_REGION_COUNT,
     `Keep at most ${MAX_SOLAR_REGION_COUNT} regions`,
   )
+    .typeError('Send a list of regions')
     .required('Send a list of regions')
     .test({message: 'Give each region its own name', test: hasUniqueNames, skipAbsent: true}),
 });

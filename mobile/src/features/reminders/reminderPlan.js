@@ -1,6 +1,7 @@
 import {getLeadName} from '@sunward/domain';
 import {createSortedRecordsSelector, selectRecord} from '../../sync/recordSelectors';
 import {selectCurrentUser} from '../../sync/sessionSlice';
+import {compareText} from '../../utils/compareText';
 import {joinDetails} from '../../utils/formatText';
 
 // Android holds at most 50 scheduled notifications, and iOS 64.
@@ -9,15 +10,12 @@ const MAX_REMINDER_COUNT = 48;
 const MAX_ALARM_DELAY_MS = 3 * 60 * 60 * 1000;
 const REMINDER_ID_PREFIX = 'reminder-';
 
-function compareFollowUps(left, right) {
-  const [leftTime, rightTime] = [left.nextFollowUpAt, right.nextFollowUpAt];
-  if (leftTime === rightTime) return 0;
-  if (!leftTime || !rightTime) return leftTime ? -1 : 1;
-  return leftTime < rightTime ? -1 : 1;
-}
-
-/** Returns every lead, earliest follow-up first and those without one last. */
-export const selectLeadsByFollowUp = createSortedRecordsSelector('leads', compareFollowUps);
+/** Returns the leads that have a follow-up, earliest first. */
+export const selectLeadsByFollowUp = createSortedRecordsSelector(
+  'leads',
+  (left, right) => compareText(left.nextFollowUpAt, right.nextFollowUpAt),
+  lead => lead.nextFollowUpAt !== null,
+);
 
 function buildReminder(lead, isExact) {
   const {id, ownerId, phone, company, address, nextFollowUpAt} = lead;
@@ -46,7 +44,7 @@ export function planReminders({sortedLeads, userId, scheduledReminders, now, isE
   const reminders = [];
   for (const lead of sortedLeads) {
     const {id, ownerId, nextFollowUpAt} = lead;
-    if (!nextFollowUpAt || reminders.length === MAX_REMINDER_COUNT) break;
+    if (reminders.length === MAX_REMINDER_COUNT) break;
     const isPending = nextFollowUpAt > nowText || nextFollowUpAt === scheduledTimesByLeadId.get(id);
     if (ownerId === userId && isPending) reminders.push(buildReminder(lead, isExact));
   }
