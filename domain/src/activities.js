@@ -9,7 +9,7 @@ import {
 } from './schemaFields.js';
 import {createCrossFieldTest} from './validation.js';
 
-export const MAX_ACTIVITY_TEXT_LENGTH = 5000;
+const MAX_ACTIVITY_TEXT_LENGTH = 5000;
 
 function getActivityRuleErrors({type, text}) {
   return type === 'note' && !text ? {text: 'Write a note'} : {};

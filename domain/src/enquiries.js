@@ -14,8 +14,8 @@ import {
 } from './schemaFields.js';
 import {createCrossFieldTest} from './validation.js';
 
-export const MAX_ENQUIRY_MESSAGE_LENGTH = 4000;
-export const MAX_QUOTE_QUANTITY = 100000;
+const MAX_ENQUIRY_MESSAGE_LENGTH = 4000;
+const MAX_QUOTE_QUANTITY = 100000;
 
 export const ENQUIRY_KIND_LABELS = {enquiry: 'Enquiry', quote: 'Quote request'};
 

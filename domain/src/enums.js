@@ -10,4 +10,3 @@ export const ENQUIRY_KINDS = ['enquiry', 'quote'];
 export const ENQUIRY_STATUSES = ['open', 'converted', 'closed'];
 export const RESOURCE_GROUPS = ['products', 'projects'];
 export const RESOURCE_KINDS = ['pdf', 'link', 'video'];
-export const NOTIFICATION_KINDS = ['new_lead', 'deal_update', 'new_enquiry'];

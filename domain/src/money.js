@@ -26,7 +26,7 @@ export function toMajorUnits(amount, currency) {
 }
 
 /** Returns the number of fraction digits to show for `amount`: none for a whole amount. */
-export function getFractionDigitCount(amount, currency) {
+function getFractionDigitCount(amount, currency) {
   return Number.isInteger(toMajorUnits(amount, currency)) ? 0 : getCurrencyExponent(currency);
 }
 

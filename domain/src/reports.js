@@ -5,7 +5,7 @@ import {createDateTimeField, createEnumField, requireValue} from './schemaFields
 import {createCrossFieldTest} from './validation.js';
 
 export const REPORT_PERIODS = ['week', 'month', 'quarter'];
-export const REPORT_SCOPES = ['me', 'team'];
+const REPORT_SCOPES = ['me', 'team'];
 
 const SUBTRACT_BY_PERIOD = {week: subWeeks, month: subMonths, quarter: subQuarters};
 

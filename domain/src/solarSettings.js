@@ -12,7 +12,7 @@ import {
 import {calculateAnnualUsage, suggestSystemSize} from './solarEstimate.js';
 import {assertNoFieldErrors, validateFields} from './validation.js';
 
-export const MAX_SOLAR_REGION_COUNT = 200;
+const MAX_SOLAR_REGION_COUNT = 200;
 
 export const USAGE_SOURCE_LABELS = {
   quarterlyBill: 'Quarterly bill',

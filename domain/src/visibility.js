@@ -10,10 +10,6 @@ export function getVisibilityScope(user) {
   return isManager(user) ? {teamId: user.teamId} : {teamId: user.teamId, ownerId: user.id};
 }
 
-export function canAccessRecord(user, record) {
-  return Object.entries(getVisibilityScope(user)).every(([name, value]) => record[name] === value);
-}
-
 /** Only a manager deletes a lead whose `deals` include a won deal or another user's deal. */
 export function canDeleteLead(user, deals) {
   return isManager(user) || deals.every(deal => deal.stage !== 'won' && deal.ownerId === user.id);

@@ -23,8 +23,7 @@ function createTableSelector(type) {
 const TABLE_SELECTORS = mapRecordTypes(createTableSelector);
 const LIST_SELECTORS = mapRecordTypes(type => createSelector([TABLE_SELECTORS[type]], listRecords));
 
-/** Returns the table of `type`, for repeated `findRecord` calls inside another selector. */
-export function selectTable(state, type) {
+function selectTable(state, type) {
   return TABLE_SELECTORS[type](state);
 }
 

@@ -10,7 +10,7 @@ import {sessionClosed, sessionOpened} from './sessionSlice';
 export const FORM_DRAFTS_NAME = 'formDrafts';
 
 export const deviceValuesLoaded = createAction('storedValues/deviceValuesLoaded');
-export const valueStored = createAction('storedValues/valueStored');
+const valueStored = createAction('storedValues/valueStored');
 
 export function storedValuesReducer(state = {device: {}, user: {}}, {type, payload}) {
   switch (type) {

@@ -2,7 +2,7 @@ const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Returns an exponential backoff with jitter, so that devices do not retry in step. */
-export function getRetryDelay(failureCount) {
+function getRetryDelay(failureCount) {
   const delayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }
