@@ -11,7 +11,7 @@ export const callOutcomeListeners = [
   {
     actionCreator: callStarted,
     effect: async ({payload}, {dispatch, extra}) => {
-      if (extra.session) await dispatch(savePendingCall(payload.leadId));
+      if (extra.session) await dispatch(savePendingCall(payload));
     },
   },
   {

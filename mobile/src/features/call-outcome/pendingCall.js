@@ -9,8 +9,8 @@ import {listLeadUpdates} from '../leads/leadChanges';
 const MAX_CALL_AGE_MS = 4 * 60 * 60 * 1000;
 
 /**
- * Returns the last call without an outcome, as `{leadId, startedAt, hasReturned}`, or null. It is
- * stored, because the system can end the app while the user is on the phone.
+ * Returns the last call without an outcome, as `{leadId, dealId?, startedAt, hasReturned}`, or null.
+ * It is stored, because the system can end the app while the user is on the phone.
  */
 export function selectPendingCall(state) {
   return selectStoredValue(state, 'user', 'pendingCall') ?? null;
@@ -20,8 +20,8 @@ function updatePendingCall(getNextCall) {
   return updateStoredValue('user', 'pendingCall', getNextCall);
 }
 
-export function savePendingCall(leadId) {
-  return updatePendingCall(() => ({leadId, startedAt: Date.now(), hasReturned: false}));
+export function savePendingCall({leadId, dealId}) {
+  return updatePendingCall(() => ({leadId, dealId, startedAt: Date.now(), hasReturned: false}));
 }
 
 /** Notes that the user is back from the dialer, or forgets a call that is too old. */
@@ -42,9 +42,12 @@ export function clearPendingCall({startedAt}) {
     );
 }
 
-/** Logs the call and updates `lead` in one atomic save. `values` follow `callOutcomeSchema`. */
-export function saveCallOutcome(lead, values) {
-  const parent = {type: 'lead', id: lead.id, leadId: lead.id};
+/**
+ * Logs the call on `deal`, or on `lead` without one, and updates `lead` in one atomic save. `values`
+ * follow `callOutcomeSchema`.
+ */
+export function saveCallOutcome({lead, deal}, values) {
+  const parent = {type: deal ? 'deal' : 'lead', id: (deal ?? lead).id, leadId: lead.id};
   return enqueueChanges([
     buildActivityCreation(parent, {type: 'call', text: formatCallSummary(values)}),
     ...listLeadUpdates(lead, buildCallLeadPatch(lead, values)),

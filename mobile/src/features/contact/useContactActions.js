@@ -20,8 +20,8 @@ export function useContactActions() {
 
   return useMemo(
     () => ({
-      callPhone: (phone, leadId) =>
-        dispatch(startCall({phone, leadId})).catch(() =>
+      callPhone: (phone, leadId, dealId) =>
+        dispatch(startCall({phone, leadId, dealId})).catch(() =>
           showFallback(`This device cannot make calls. The number is ${formatPhone(phone)}`),
         ),
       sendText: phone =>

@@ -1,6 +1,6 @@
 import {getMorningAfterDays} from '@sunward/domain';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildLead} from '../../../../test/builders';
+import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {selectRecords} from '../../../sync/recordSelectors';
@@ -14,22 +14,23 @@ const NOTE_LABEL = 'Note (optional)';
 
 async function renderPrompt() {
   const lead = buildLead({status: 'new'});
+  const deal = buildDeal({lead});
   const runtime = await renderWithProviders(<CallOutcomePrompt />, {
-    records: {leads: [lead]},
+    records: {leads: [lead], deals: [deal]},
     isOffline: true,
   });
-  return {...runtime, getLead: () => selectLead(runtime.store.getState(), lead.id)};
+  return {...runtime, deal, getLead: () => selectLead(runtime.store.getState(), lead.id)};
 }
 
-async function startLeadCall({store, adapters, getLead}) {
+async function startLeadCall({store, adapters, getLead}, dealId) {
   const {id, phone} = getLead();
-  await act(() => store.dispatch(startCall({phone, leadId: id})));
+  await act(() => store.dispatch(startCall({phone, leadId: id, dealId})));
   await waitFor(() => expect(selectPendingCall(store.getState())?.hasReturned).toBe(false));
   act(() => adapters.appState.setActive(false));
 }
 
-async function completeCall(runtime) {
-  await startLeadCall(runtime);
+async function completeCall(runtime, dealId) {
+  await startLeadCall(runtime, dealId);
   act(() => runtime.adapters.appState.setActive(true));
   await screen.findByText(TITLE);
   return runtime;
@@ -75,6 +76,18 @@ test('logs the outcome and the note as a call', async () => {
 
   expect(selectRecords(store.getState(), 'activities')).toMatchObject([
     {type: 'call', text: 'Voicemail – Try the office'},
+  ]);
+});
+
+test('logs a call that started from a deal on that deal', async () => {
+  const runtime = await renderPrompt();
+  await completeCall(runtime, runtime.deal.id);
+
+  chooseOption('Reached');
+  await saveCall();
+
+  expect(selectRecords(runtime.store.getState(), 'activities')).toMatchObject([
+    {type: 'call', parentType: 'deal', parentId: runtime.deal.id},
   ]);
 });
 

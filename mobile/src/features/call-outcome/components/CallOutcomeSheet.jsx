@@ -43,14 +43,14 @@ const OUTCOME_OPTIONS = toOptions(CALL_OUTCOME_LABELS).map(option => ({
   icon: OUTCOME_ICONS[option.value],
 }));
 
-export function CallOutcomeSheet({call, lead}) {
+export function CallOutcomeSheet({call, lead, deal}) {
   const dispatch = useDispatch();
   const [isOpen, setIsOpen] = useState(true);
   const [now] = useState(() => new Date());
   const form = useValidatedForm({
     schema: callOutcomeSchema,
     defaultValues: {outcome: null, note: '', nextFollowUpAt: suggestNextFollowUp(lead, null, now)},
-    onSubmit: values => dispatch(saveCallOutcome(lead, values)),
+    onSubmit: values => dispatch(saveCallOutcome({lead, deal}, values)),
     onSaved: () => {
       setIsOpen(false);
       showToast({message: 'Call logged', tone: 'success'});

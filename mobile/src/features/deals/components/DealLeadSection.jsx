@@ -32,7 +32,7 @@ function LinkedLead({deal, lead}) {
                 variant="tonal"
                 icon={PhoneIcon}
                 label={`Call ${name}`}
-                onPress={() => callPhone(lead.phone, lead.id)}
+                onPress={() => callPhone(lead.phone, lead.id, deal.id)}
               />
             ) : null
           }
