@@ -6,6 +6,7 @@ import {useValidatedForm} from './useValidatedForm';
  * Edits one item of a list that a larger form holds. `renderFields(form)` draws the fields, and
  * `onSave(item)` receives their normalised values. `onRemove` is absent for a new item.
  * `schema`, `context` and `defaultValues` are those of `useValidatedForm`.
+ * Once a field is edited, only the footer's buttons close the sheet.
  */
 export function ItemSheet({
   isOpen,
@@ -41,18 +42,29 @@ export function ItemSheet({
     onClose();
   }
 
-  const saveButton = <Button label={submitLabel} onPress={form.submit} />;
-  const footer = onRemove ? (
+  const {hasUnsavedChanges} = form;
+  const footer = (
     <Grid>
-      <Button variant="danger" label="Remove" onPress={handleRemove} />
-      {saveButton}
+      {onRemove && !hasUnsavedChanges ? (
+        <Button variant="danger" label="Remove" onPress={handleRemove} />
+      ) : (
+        <Button
+          variant="outline"
+          label={hasUnsavedChanges ? 'Discard' : 'Cancel'}
+          onPress={() => onClose()}
+        />
+      )}
+      <Button label={submitLabel} onPress={form.submit} />
     </Grid>
-  ) : (
-    saveButton
   );
 
   return (
-    <Sheet isOpen={isOpen} title={title} footer={footer} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      footer={footer}
+      isDismissible={!hasUnsavedChanges}
+      onClose={onClose}>
       {renderFields(form)}
     </Sheet>
   );

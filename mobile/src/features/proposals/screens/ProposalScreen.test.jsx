@@ -92,6 +92,30 @@ test('removes an item', async () => {
   expect((await saveForm()).fields).toEqual({lines: []});
 });
 
+describe('an item with an edited field', () => {
+  async function editItem() {
+    await renderProposal();
+    fireEvent.press(screen.getByText('Halo 440'));
+    fireEvent.changeText(await screen.findByLabelText('Description'), 'Halo 450');
+    await screen.findByRole('button', {name: 'Discard'});
+  }
+
+  test('cannot be dismissed', async () => {
+    await editItem();
+
+    expect(screen.getByRole('button', {name: 'Close'})).toBeDisabled();
+  });
+
+  test('keeps its description after Discard', async () => {
+    await editItem();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Discard'}));
+
+    await waitFor(() => expect(screen.queryByLabelText('Description')).toBeNull());
+    expect(screen.getByText('Halo 440')).toBeOnTheScreen();
+  });
+});
+
 test('offers a product at its price', async () => {
   await renderProposal();
 
