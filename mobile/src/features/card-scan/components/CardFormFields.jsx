@@ -1,9 +1,10 @@
 import {useWatch} from 'react-hook-form';
-import {Field, FormTextField, Grid} from '../../../design-system';
+import {Field, FormTextField, Grid, useLayout} from '../../../design-system';
 import {isLowConfidence} from '../cardFields';
 import {ConfidenceBadge} from './ConfidenceBadge';
 
 export function CardFormFields({form: {control, setFocus}, recognition}) {
+  const {isTablet} = useLayout();
   const values = useWatch({control});
   const {result, recognizedValues} = recognition;
 
@@ -52,23 +53,25 @@ export function CardFormFields({form: {control, setFocus}, recognition}) {
         label="Company"
         onNext={() => setFocus('phone')}
       />
-      <FormTextField
-        {...textProps}
-        {...getConfidenceProps('phone')}
-        name="phone"
-        label="Phone"
-        keyboardType="phone-pad"
-        onNext={() => setFocus('email')}
-      />
-      <FormTextField
-        {...textProps}
-        {...getConfidenceProps('email')}
-        name="email"
-        label="Email"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        returnKeyType="done"
-      />
+      <Grid columnCount={isTablet ? 2 : 1}>
+        <FormTextField
+          {...textProps}
+          {...getConfidenceProps('phone')}
+          name="phone"
+          label="Phone"
+          keyboardType="phone-pad"
+          onNext={() => setFocus('email')}
+        />
+        <FormTextField
+          {...textProps}
+          {...getConfidenceProps('email')}
+          name="email"
+          label="Email"
+          keyboardType="email-address"
+          autoCapitalize="none"
+          returnKeyType="done"
+        />
+      </Grid>
     </>
   );
 }

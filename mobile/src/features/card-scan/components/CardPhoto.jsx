@@ -1,8 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {PhotoPreview} from '../../media/PhotoPreview';
 
-export function CardPhoto(previewProps) {
-  return <PhotoPreview label="Business card photo" style={styles.photo} {...previewProps} />;
+export function CardPhoto({style, ...previewProps}) {
+  return (
+    <PhotoPreview label="Business card photo" style={[styles.photo, style]} {...previewProps} />
+  );
 }
 
 const styles = StyleSheet.create({photo: {width: '100%', maxWidth: 608, aspectRatio: 1.8}});

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Badge} from '../../../design-system';
 import {CheckIcon} from '../../../design-system/icons';
 import {isLowConfidence} from '../cardFields';
@@ -7,7 +8,7 @@ export function ConfidenceBadge({confidence}) {
   const percentage = `${Math.round(confidence * 100)}%`;
 
   if (isLowConfidence(confidence)) {
-    return <Badge tone="warning" label={`${percentage} · please check`} />;
+    return <Badge tone="warning" label={`${percentage} · please check`} style={styles.badge} />;
   }
   return (
     <Badge
@@ -16,6 +17,10 @@ export function ConfidenceBadge({confidence}) {
       tone="success"
       icon={CheckIcon}
       label={percentage}
+      style={styles.badge}
     />
   );
 }
+
+// The badge is 4 taller than a label. Without this margin, its field moves when it appears.
+const styles = StyleSheet.create({badge: {marginTop: -4}});

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {Button, Card, FormScreen, Grid, Text} from '../../../design-system';
+import {StyleSheet} from 'react-native';
+import {Button, Card, FormScreen, Grid, spacing, Text, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {SubmitError} from '../../forms/SubmitError';
@@ -13,6 +14,7 @@ import {useCardRecognition} from '../useCardRecognition';
 
 export function CardReviewScreen({navigation, route}) {
   const {fileName} = route.params;
+  const {isLandscape} = useLayout();
   const {form, photoUri, matches, saveAsNew, saveAsUpdate} = useCardForm(fileName, leadId =>
     navigation.replace(ROUTES.leadDetail, {leadId}),
   );
@@ -44,6 +46,7 @@ export function CardReviewScreen({navigation, route}) {
           label="Update existing"
           isDisabled={form.isSubmitting}
           onPress={() => openUpdate()}
+          style={styles.updateButton}
         />
       </Grid>
     );
@@ -55,7 +58,7 @@ export function CardReviewScreen({navigation, route}) {
       actions={retakeButton}
       banner={<SubmitError form={form} />}
       footer={footer}>
-      <CardPhoto uri={photoUri} />
+      <CardPhoto uri={photoUri} style={isLandscape ? styles.landscapePhoto : null} />
       <RecognitionStatus recognition={recognition} />
       <MatchBanner matches={matches} />
       <CardFormFields form={form} recognition={recognition} />
@@ -76,3 +79,10 @@ export function CardReviewScreen({navigation, route}) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for every field without scrolling on a landscape tablet.
+  landscapePhoto: {maxWidth: 440, alignSelf: 'center'},
+  // Keeps the label on one line at a window width of 320.
+  updateButton: {paddingHorizontal: spacing.xs},
+});
