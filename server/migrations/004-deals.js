@@ -32,5 +32,6 @@ export async function up({runSql}) {
     CREATE INDEX deals_team_list ON deals (team_id, created_at, id) WHERE NOT deleted;
     CREATE INDEX deals_owner_list ON deals (owner_id, created_at, id) WHERE NOT deleted;
     CREATE INDEX stage_changes_deal ON stage_changes (deal_id);
+    CREATE INDEX stage_changes_team_list ON stage_changes (team_id, at, id) WHERE NOT deleted;
   `);
 }
