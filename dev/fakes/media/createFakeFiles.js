@@ -24,6 +24,10 @@ export function createFakeFiles({openBackingDatabase = openMemoryDatabase} = {})
     return uriByPath.get(path);
   }
 
+  function writeNamedFile(path, blob) {
+    return writeFile(path, new File([blob], path.split('/').at(-1), {type: blob.type}));
+  }
+
   async function removeFiles(isMatch) {
     await loaded;
     const paths = [...uriByPath.keys()].filter(isMatch);
@@ -59,10 +63,10 @@ export function createFakeFiles({openBackingDatabase = openMemoryDatabase} = {})
         throw new Error(`Area "${area}" was cleared during the download`);
       }
       onProgress?.(1);
-      return writeFile(path, new File([blob], path.split('/').at(-1), {type: blob.type}));
+      return writeNamedFile(path, blob);
     },
     copyToDownloads: async ({uri, area, fileName}) =>
-      writeFile(getDownloadPath({area, fileName}), getBlob(uri)),
+      writeNamedFile(getDownloadPath({area, fileName}), getBlob(uri)),
     async findDownload({area, fileName}) {
       await loaded;
       return uriByPath.get(getDownloadPath({area, fileName})) ?? null;

@@ -30,6 +30,15 @@ export function createAdapterPool(databaseUrl) {
 }
 
 /**
+ * Leaves one idle connection in `pool`, which a new adapter acquires first, to listen. Otherwise
+ * its heartbeat's connection can open sooner, and `waitUntilListening` would wait for that one.
+ */
+export async function openIdleConnection(pool) {
+  const client = await pool.connect();
+  client.release();
+}
+
+/**
  * Resolves when a new adapter on `pool` is ready, for which it has no event: its first connection
  * has run LISTEN, and it has had a turn to store that connection, which its `close` releases.
  */

@@ -1,6 +1,11 @@
 import {setImmediate} from 'node:timers/promises';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import {createAdapterPool, logAdapterError, waitUntilListening} from './adapterPool.js';
+import {
+  createAdapterPool,
+  logAdapterError,
+  openIdleConnection,
+  waitUntilListening,
+} from './adapterPool.js';
 import {getSessionRoom, getUserRoom} from './rooms.js';
 
 // The adapter relays to every process, so any one attached server reaches all sockets.
@@ -15,6 +20,7 @@ function selectRooms(rooms) {
 /** Connects `socketServer` to the other processes and publishes through it. Returns `{close}`. */
 export async function attachPublisher(socketServer, databaseUrl) {
   const pool = createAdapterPool(databaseUrl);
+  await openIdleConnection(pool);
   socketServer.adapter(createAdapter(pool, {errorHandler: logAdapterError}));
   await waitUntilListening(pool);
   socketServers.add(socketServer);
