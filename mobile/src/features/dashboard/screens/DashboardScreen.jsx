@@ -1,7 +1,7 @@
 import {isManager} from '@sunward/domain';
 import {format} from 'date-fns';
 import {useSelector} from 'react-redux';
-import {Grid, IconButton, Screen, Stack, useLayout} from '../../../design-system';
+import {IconButton, Screen, Stack, useLayout} from '../../../design-system';
 import {BellIcon, SearchIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectCurrentUser} from '../../../sync/sessionSlice';
@@ -11,9 +11,11 @@ import {selectUnreadCount} from '../../notifications/notificationSelectors';
 import {FirstSyncGate} from '../../sync-status/FirstSyncGate';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
+import {DashboardColumns} from '../components/DashboardColumns';
 import {DashboardSkeleton} from '../components/DashboardSkeleton';
 import {DashboardTiles} from '../components/DashboardTiles';
 import {PipelineHero} from '../components/PipelineHero';
+import {StageValueSection} from '../components/StageValueSection';
 import {TodayList} from '../components/TodayList';
 import {useDashboardFigures} from '../useDashboardFigures';
 
@@ -23,7 +25,8 @@ function getGreeting(now) {
 }
 
 export function DashboardScreen({navigation}) {
-  const {isTablet} = useLayout();
+  const {isTablet, isLargeText} = useLayout();
+  const hasTwoColumns = isTablet && !isLargeText;
   const now = useCurrentTime();
   const user = useSelector(selectCurrentUser);
   const unreadCount = useSelector(selectUnreadCount);
@@ -57,7 +60,7 @@ export function DashboardScreen({navigation}) {
       }
       {...refreshProps}>
       <FirstSyncGate skeleton={<DashboardSkeleton />}>
-        <Grid columnCount={isTablet ? 2 : 1} gap={isTablet ? 'xl' : 'md'}>
+        <DashboardColumns>
           <Stack>
             <PipelineHero
               pipeline={figures.pipeline}
@@ -66,6 +69,7 @@ export function DashboardScreen({navigation}) {
             />
             {isManager(user) ? <WaitingEnquiriesCard now={now} /> : null}
             <DashboardTiles figures={figures} onOpenList={openList} />
+            {hasTwoColumns ? <StageValueSection pipeline={figures.pipeline} /> : null}
           </Stack>
           <TodayList
             leads={figures.followUpLeads}
@@ -73,7 +77,7 @@ export function DashboardScreen({navigation}) {
             now={now}
             onSeeAll={() => openList(ROUTES.leads, 'today')}
           />
-        </Grid>
+        </DashboardColumns>
       </FirstSyncGate>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {setWindowSize} from '../../../../test/setWindowSize';
 import {DashboardScreen} from './DashboardScreen';
 
 test('adds up the open deals only', async () => {
@@ -14,6 +15,16 @@ test('adds up the open deals only', async () => {
   await renderWithProviders(DashboardScreen, {records: {leads: [lead], deals}});
 
   expect(screen.getByRole('button', {name: 'Open deal value, $8,500'})).toBeOnTheScreen();
+});
+
+test('charts the value of each open stage on a tablet', async () => {
+  setWindowSize('tablet');
+  const lead = buildLead();
+  const deals = [buildDeal({lead, value: 800000, stage: 'proposal'})];
+
+  await renderWithProviders(DashboardScreen, {records: {leads: [lead], deals}});
+
+  expect(screen.getByRole('img', {name: 'Proposal · 1 deal, $8,000'})).toBeOnTheScreen();
 });
 
 test('lists follow-ups by due time', async () => {

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {MenuRow, RowGroup, Screen, Section} from '../../../design-system';
+import {Grid, MenuRow, RowGroup, Screen, Section, useLayout} from '../../../design-system';
 import {selectProblemCount, selectUnsentCount} from '../../../sync/outboxSelectors';
 import {selectCurrentUser} from '../../../sync/sessionSlice';
 import {SignOutRow} from '../../auth/components/SignOutRow';
@@ -15,20 +15,35 @@ export function MoreScreen({navigation}) {
   const unreadCount = useSelector(selectUnreadCount);
   const unsentCount = useSelector(selectUnsentCount);
   const problemCount = useSelector(selectProblemCount);
-  const sections = listMenuSections({user, organization, unreadCount, unsentCount, problemCount});
+  const {isTablet} = useLayout();
+  const [sales, records, account] = listMenuSections({
+    user,
+    organization,
+    unreadCount,
+    unsentCount,
+    problemCount,
+  });
+
+  function renderSection({title, rows}) {
+    return (
+      <Section title={title}>
+        <RowGroup>
+          {rows.map(({route, ...rowProps}) => (
+            <MenuRow key={route} onPress={() => navigation.navigate(route)} {...rowProps} />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+  }
 
   return (
-    <Screen title="More" subtitle={organization.name} width="narrow" banner={<SyncBanner />}>
+    <Screen title="More" subtitle={organization.name} banner={<SyncBanner />}>
       <ProfileCard user={user} />
-      {sections.map(({title, rows}) => (
-        <Section key={title} title={title}>
-          <RowGroup>
-            {rows.map(({route, ...rowProps}) => (
-              <MenuRow key={route} onPress={() => navigation.navigate(route)} {...rowProps} />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+      <Grid columnCount={isTablet ? 2 : 1}>
+        {renderSection(sales)}
+        {renderSection(records)}
+      </Grid>
+      {renderSection(account)}
       <RowGroup>
         <SignOutRow />
       </RowGroup>
