@@ -162,10 +162,11 @@ export function createDateTimeField() {
 
 /** A list of at most `maxCount` items, each checked by `itemField`. */
 export function createListField(itemField, maxCount, tooManyMessage = `Add at most ${maxCount}`) {
-  // yup checks every item even of an oversized list, and overflows the stack on enough errors.
-  // One item past the limit is enough to refuse the list.
-  return array(itemField)
-    .transform(items => (Array.isArray(items) ? items.slice(0, maxCount + 1) : items))
+  // The items of an oversized list go unchecked, because yup overflows the stack on enough errors.
+  return array()
+    .when('.', ([items], listField) =>
+      items?.length > maxCount ? listField : listField.of(itemField),
+    )
     .typeError('Send a list')
     .nonNullable('Send a list')
     .max(maxCount, tooManyMessage);

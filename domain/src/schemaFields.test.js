@@ -7,6 +7,6 @@ test('refuses a very long list of invalid items for its length', () => {
   const schema = object({ids: createListField(createIdField(), 2)});
 
   expect(() => validateFields(schema, {ids: Array(125_000).fill(0)})).toThrow(
-    expect.objectContaining({fieldErrors: expect.objectContaining({ids: 'Add at most 2'})}),
+    expect.objectContaining({fieldErrors: {ids: 'Add at most 2'}}),
   );
 });
