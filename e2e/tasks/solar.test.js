@@ -165,6 +165,21 @@ test('sharing a proposal is recorded on the timeline', async () => {
   ]);
 });
 
+test('a shared proposal is named after its deal', async () => {
+  const {rep, deal} = await createOwnDeal();
+  await createProposal({user: rep, deal});
+  const app = await openApp({user: rep});
+  await openDealRow(app, deal, 'Proposal');
+
+  await app.press('Preview and share');
+  await app.press('Share PDF');
+  await app.waitForText('Added to the timeline');
+
+  expect(await app.withAdapters(({share}) => share.sharedFiles[0].name)).toBe(
+    `Proposal - ${deal.title}.pdf`,
+  );
+});
+
 test('a proposal PDF is downloaded again on each opening', async () => {
   const {rep, deal} = await createOwnDeal();
   await createProposal({user: rep, deal});

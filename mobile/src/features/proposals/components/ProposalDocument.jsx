@@ -14,10 +14,17 @@ import {PdfViewer} from '../../resources/components/PdfViewer';
 import {LoadFailure} from '../../sync-status/LoadFailure';
 import {PreviewFrame, PreviewSkeleton} from './PreviewFrame';
 
+const MAX_TITLE_LENGTH = 50;
+
+/** The file name that the recipient sees, in place of the download's cache key. */
+function buildSharedFileName(deal) {
+  return `Proposal - ${[...deal.title].slice(0, MAX_TITLE_LENGTH).join('')}.pdf`;
+}
+
 /** Downloads the PDF of a synced `proposal` as `fileName`, shows it, and shares it. */
 export function ProposalDocument({deal, proposal, fileName, banner, onBack}) {
   const saveAction = useSaveAction();
-  const {share} = useAdapters();
+  const {files, share} = useAdapters();
   const {formatMoney} = useRegionalSettings();
   const [isSharing, setIsSharing] = useState(false);
   const path = `/deals/${deal.id}/proposal/pdf`;
@@ -35,7 +42,16 @@ export function ProposalDocument({deal, proposal, fileName, banner, onBack}) {
   async function handleShare() {
     setIsSharing(true);
     try {
-      const isShared = await share.shareFile({uri, type: 'application/pdf', title: deal.title});
+      const copyUri = await files.copyToDownloads({
+        uri,
+        area: 'private',
+        fileName: buildSharedFileName(deal),
+      });
+      const isShared = await share.shareFile({
+        uri: copyUri,
+        type: 'application/pdf',
+        title: deal.title,
+      });
       if (isShared) await logShare();
     } catch (shareError) {
       logError('share a proposal', shareError);

@@ -23,7 +23,7 @@ function selectHasUnsentContent(state, deal) {
   );
 }
 
-/** The name is also the key of the downloaded copy, so an outdated copy is never shown offline. */
+/** The name is the cache key of the download, so an outdated copy is never shown offline. */
 function buildFileName(deal, records) {
   const changedAt = max(records.filter(Boolean).map(({updatedAt}) => parseISO(updatedAt)));
   return `Proposal-${deal.id.slice(0, 8)}-${format(changedAt, 'yyyyMMdd-HHmmssSSS')}.pdf`;
