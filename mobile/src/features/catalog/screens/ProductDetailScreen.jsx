@@ -29,7 +29,7 @@ export function ProductDetailScreen({navigation, route}) {
       onBack={navigation.goBack}
       banner={<StoredResultBanner query={productQuery} />}
       footer={
-        <Grid>
+        <Grid gap={isTablet ? 'xl' : 'md'}>
           <Button variant="tonal" label="Enquire" onPress={() => openForm('enquiry')} />
           <Button label="Request quote" onPress={() => openForm('quote')} />
         </Grid>

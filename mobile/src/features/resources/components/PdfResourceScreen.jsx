@@ -61,7 +61,6 @@ export function PdfResourceScreen({resource, onBack}) {
   return (
     <Screen
       title={resource.title}
-      width="full"
       isScrollable={false}
       onBack={onBack}
       actions={

@@ -72,6 +72,7 @@ export function ResourcesScreen({navigation, route}) {
   return (
     <Screen
       title="Resources"
+      width="full"
       onBack={route.name === ROUTES.resources ? navigation.goBack : undefined}
       banner={<StoredResultBanner query={resourceQuery} />}
       toolbar={

@@ -8,6 +8,7 @@ import {
   IconButton,
   ProgressBar,
   Screen,
+  useLayout,
 } from '../../../design-system';
 import {
   ArrowLeftIcon,
@@ -24,6 +25,7 @@ import {useWebPage} from '../useWebPage';
 export function WebPageScreen({title, subject, url, onClose}) {
   const styles = useStyles();
   const {WebView} = useAdapters();
+  const {isTablet} = useLayout();
   const page = useWebPage();
   const isCovered = !page.isConnected || page.hasFailed;
   // There is no address bar, so another site would pass for the one that `title` names.
@@ -62,7 +64,9 @@ export function WebPageScreen({title, subject, url, onClose}) {
     />
   );
 
-  // Beside a close button the header has no room for the controls, so they move to the footer.
+  // Beside a close button a phone's header has no room for the controls.
+  const hasFooterControls = Boolean(onClose) && !isTablet;
+
   return (
     <Screen
       title={title}
@@ -76,8 +80,8 @@ export function WebPageScreen({title, subject, url, onClose}) {
           <Banner tone="info" isCompact icon={GlobeIcon} title="Another site" message={page.host} />
         ) : null
       }
-      actions={onClose ? null : controls}
-      footer={onClose ? <View style={styles.controls}>{controls}</View> : null}>
+      actions={hasFooterControls ? null : controls}
+      footer={hasFooterControls ? <View style={styles.controls}>{controls}</View> : null}>
       <View style={styles.frame}>
         {/* The view stays mounted under a message, so that a gap in signal keeps the page. */}
         <View aria-hidden={isCovered} style={styles.fill}>
