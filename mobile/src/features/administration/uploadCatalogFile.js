@@ -13,7 +13,7 @@ async function convertImage(imageResizer, file) {
 }
 
 /** Uploads a picked `file` of `kind`, and resolves with its path. `onProgress` receives 0 to 1. */
-export function uploadCatalogFile(kind, file, {signal, onProgress}) {
+export function uploadCatalogFile({kind, file}, {signal, onProgress}) {
   return async (_dispatch, _getState, {adapters: {files, imageResizer}, session}) => {
     const uploadedFile = kind === 'image' ? await convertImage(imageResizer, file) : file;
     try {

@@ -4,8 +4,8 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {selectCurrentUser} from '../../sync/sessionSlice';
 import {logError} from '../../utils/logError';
+import {UNREADABLE_FILE_MESSAGE, useUpload} from '../media/useUpload';
 import {previewImport, startImport} from './importRequests';
-import {UNREADABLE_FILE_MESSAGE, useImportUpload} from './useImportUpload';
 
 export const IMPORT_STEPS = ['file', 'columns', 'review'];
 
@@ -13,7 +13,7 @@ export const IMPORT_STEPS = ['file', 'columns', 'review'];
 export function useImportWizard(onStarted) {
   const {documentPicker, files} = useAdapters();
   const userId = useSelector(state => selectCurrentUser(state)?.id);
-  const upload = useImportUpload();
+  const upload = useUpload();
   const [step, setStep] = useState('file');
   const [file, setFile] = useState(null);
   const [preview, setPreview] = useState(null);
@@ -48,7 +48,7 @@ export function useImportWizard(onStarted) {
       );
       return;
     }
-    const newPreview = await upload.send(previewImport, {file: pickedFile});
+    const newPreview = await upload.sendFile(previewImport, {file: pickedFile});
     if (!newPreview) return;
     setPreview(newPreview);
     setColumnMapping(newPreview.columnMapping);
@@ -68,14 +68,14 @@ export function useImportWizard(onStarted) {
     if (mappingError) return;
     const newPreview = shallowEqual(columnMapping, preview.columnMapping)
       ? preview
-      : await upload.send(previewImport, {file, columnMapping});
+      : await upload.sendFile(previewImport, {file, columnMapping});
     if (!newPreview) return;
     setPreview(newPreview);
     setStep('review');
   }
 
   async function confirmImport() {
-    const job = await upload.send(startImport, {file, columnMapping, ownerId});
+    const job = await upload.sendFile(startImport, {file, columnMapping, ownerId});
     if (job) onStarted(job);
   }
 

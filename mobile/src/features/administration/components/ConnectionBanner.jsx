@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
 import {Banner} from '../../../design-system';
-import {WifiOffIcon} from '../../../design-system/icons';
 import {selectIsOffline} from '../../../sync/connectionSlice';
 import {SubmitError} from '../../forms/SubmitError';
+import {OfflineNotice} from '../../sync-status/OfflineNotice';
 
 /** Shows why `form` was not saved, or that the screen is offline, or that `query` is out of date. */
 export function ConnectionBanner({query, form}) {
@@ -10,15 +10,7 @@ export function ConnectionBanner({query, form}) {
 
   if (form?.submitError) return <SubmitError form={form} />;
   if (isOffline) {
-    return (
-      <Banner
-        tone="warning"
-        isCompact
-        icon={WifiOffIcon}
-        title="Offline"
-        message="Changes here need a connection"
-      />
-    );
+    return <OfflineNotice message="Changes here need a connection" />;
   }
   if (query?.error && query.data) {
     return (
