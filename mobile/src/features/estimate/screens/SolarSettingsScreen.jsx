@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {ListSkeleton, Screen} from '../../../design-system';
+import {Screen} from '../../../design-system';
 import {QueryFailure} from '../../sync-status/QueryFailure';
 import {SolarSettingsForm} from '../components/SolarSettingsForm';
+import {SolarSettingsSkeleton} from '../components/SolarSettingsSkeleton';
 import {refreshSolarSettings, selectSolarSettings} from '../solarSettings';
 
 const TITLE = 'Solar settings';
@@ -27,7 +28,7 @@ export function SolarSettingsScreen({navigation}) {
   return (
     <Screen title={TITLE} width="narrow" onBack={navigation.goBack}>
       {load.status === 'loading' ? (
-        <ListSkeleton rowCount={5} />
+        <SolarSettingsSkeleton />
       ) : (
         <QueryFailure
           subject="the settings"
