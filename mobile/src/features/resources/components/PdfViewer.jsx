@@ -6,6 +6,7 @@ import {
   ErrorState,
   Spinner,
   Text,
+  useLayout,
   useScreenInsets,
 } from '../../../design-system';
 import {useContactActions} from '../../contact/useContactActions';
@@ -18,12 +19,14 @@ import {useLinkFilter} from '../../storefront/useLinkFilter';
 export function PdfViewer({uri, onRetry}) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const {isTablet} = useLayout();
   const {PdfView} = useAdapters();
   const {openLink} = useContactActions();
   const filterLink = useLinkFilter();
   // 'shown', 'failed' or 'retrying'.
   const [status, setStatus] = useState('shown');
   const [position, setPosition] = useState(null);
+  const frameStyle = [styles.frame, isTablet && styles.tabletFrame];
 
   async function handleRetry() {
     setStatus('retrying');
@@ -42,13 +45,13 @@ export function PdfViewer({uri, onRetry}) {
   }
   if (status === 'retrying') {
     return (
-      <View style={styles.frame}>
+      <View style={frameStyle}>
         <Spinner label="Loading the document" size="large" />
       </View>
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={frameStyle}>
       <PdfView
         uri={uri}
         style={styles.pages}
@@ -68,8 +71,9 @@ export function PdfViewer({uri, onRetry}) {
   );
 }
 
-const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
+const useStyles = createThemedStyles(({colors, radius, sizes, spacing}) => ({
   frame: {flex: 1, justifyContent: 'center', backgroundColor: colors.neutralContainer},
+  tabletFrame: {marginTop: spacing.xs, marginHorizontal: sizes.gutter},
   pages: {flex: 1, backgroundColor: colors.neutralContainer},
   position: {
     position: 'absolute',
