@@ -30,12 +30,12 @@ export function createRetryingTask(runTask) {
     }
   }
 
-  function run() {
+  function requestRun() {
     if (isStopped) return Promise.resolve();
     if (activeRun) {
       queuedRun ??= activeRun.then(() => {
         queuedRun = null;
-        return run();
+        return requestRun();
       });
       return queuedRun;
     }
@@ -44,15 +44,15 @@ export function createRetryingTask(runTask) {
       .then(attemptTask)
       .then(nextDelayMs => {
         activeRun = null;
-        if (!isStopped && Number.isFinite(nextDelayMs)) timer = setTimeout(run, nextDelayMs);
+        if (!isStopped && Number.isFinite(nextDelayMs)) timer = setTimeout(requestRun, nextDelayMs);
       });
     return activeRun;
   }
 
-  function stop() {
+  function stopTask() {
     isStopped = true;
     clearTimeout(timer);
   }
 
-  return {run, stop};
+  return {run: requestRun, stop: stopTask};
 }
