@@ -1,6 +1,6 @@
 import {useContext} from 'react';
 import {PlusIcon} from '../icons';
-import {useScreenInsets} from '../layout/useScreenInsets';
+import {useIsAboveTabBar, useScreenInsets} from '../layout/useScreenInsets';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useLayout} from '../theme/useLayout';
 import {ToastVisibilityContext} from '../toast/toastContexts';
@@ -15,7 +15,9 @@ export function FloatingActionButton({icon = PlusIcon, label, ...touchableProps}
   const styles = useStyles();
   const insets = useScreenInsets();
   const isToastVisible = useContext(ToastVisibilityContext);
-  const toastClearance = TOAST_CLEARANCE * Math.max(useLayout().fontScale, 1);
+  // A toast stays above the height of a tab bar, also on a screen that has none.
+  const toastOffset = useIsAboveTabBar() ? 0 : sizes.tabBar;
+  const toastClearance = toastOffset + TOAST_CLEARANCE * Math.max(useLayout().fontScale, 1);
   const bottom = insets.bottom + sizes.gutter + (isToastVisible ? toastClearance : 0);
 
   return (
