@@ -16,6 +16,7 @@ export function Screen({
   isRefreshing,
   onRefresh,
   footer,
+  footerWidth = width,
   floatingAction,
   children,
   ...frameProps
@@ -47,7 +48,7 @@ export function Screen({
         )}
         {floatingAction}
       </View>
-      {footer ? <ScreenFooter maxWidth={maxWidth}>{footer}</ScreenFooter> : null}
+      {footer ? <ScreenFooter maxWidth={MAX_WIDTHS[footerWidth]}>{footer}</ScreenFooter> : null}
     </ScreenFrame>
   );
 }

@@ -35,7 +35,11 @@ export const BoardCard = memo(function BoardCardContent({deal, now, onPickStage,
           <StaleBadge deal={deal} now={now} />
           <SyncBadge recordId={deal.id} />
         </Row>
-        <Row wrap gap="xs" justify="space-between" style={styles.figures}>
+        <Row
+          wrap
+          gap="xs"
+          justify="space-between"
+          style={[styles.figures, !isSelecting && styles.besideStageButton]}>
           <Text variant="figureSmall">{formatMoney(deal.value, deal.currency)}</Text>
           <DealDate deal={deal} now={now} />
         </Row>
@@ -61,7 +65,7 @@ const styles = StyleSheet.create({
     minHeight: 30,
     marginTop: 'auto',
     alignContent: 'center',
-    paddingRight: spacing.xxl + spacing.xs,
   },
+  besideStageButton: {paddingRight: spacing.xxl + spacing.xs},
   stageButton: {position: 'absolute', right: sizes.cardPadding, bottom: sizes.cardPadding},
 });

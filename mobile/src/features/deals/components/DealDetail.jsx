@@ -53,6 +53,7 @@ export function DealDetail({deal}) {
         </>
       }
       footer={<NextStageButton deal={deal} onReopen={openStagePicker} />}
+      footerWidth="narrow"
       {...refreshProps}>
       <Stack gap="sm">
         <Text variant="title" role="heading" selectable>

@@ -6,6 +6,11 @@ import {joinDetails} from '../../../utils/formatText';
 import {selectLead} from '../../leads/leadSelectors';
 import {selectUserName} from '../../team/teamSelectors';
 
+/** Returns `title` with a no-break space between a number and "kW". */
+function preventUnitWrap(title) {
+  return title.replace(/(\d) kW/g, '$1\u00A0kW');
+}
+
 function selectPeopleText(state, deal) {
   const lead = selectLead(state, deal.leadId);
   return joinDetails(
@@ -21,7 +26,7 @@ export function DealTitle({deal}) {
   return (
     <Stack gap="none" flex={1}>
       <Text variant="bodyBold" numberOfLines={2}>
-        {deal.title}
+        {preventUnitWrap(deal.title)}
       </Text>
       <Text variant="secondary" numberOfLines={1}>
         {peopleText}

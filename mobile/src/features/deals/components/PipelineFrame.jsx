@@ -80,6 +80,7 @@ export function PipelineFrame({pipeline, selection, children}) {
       title="Deals"
       subtitle={hasDeals ? summary : undefined}
       width="full"
+      footerWidth="narrow"
       isScrollable={false}
       actions={hasDeals ? actions : null}
       banner={<SyncBanner />}
