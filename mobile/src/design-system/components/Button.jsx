@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({radius, sizes, spacing}) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  regular: {minHeight: 50},
+  regular: {minHeight: 50, paddingHorizontal: spacing.md},
   medium: {minHeight: sizes.touchTarget},
   small: {minHeight: 36, gap: 6, borderRadius: radius.pill},
   textButton: {paddingHorizontal: 0},

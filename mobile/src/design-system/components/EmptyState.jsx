@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {InboxIcon} from '../icons';
 import {Stack} from '../layout/Stack';
+import {useLayout} from '../theme/useLayout';
 import {spacing} from '../tokens/spacing';
 import {Button} from './Button';
 import {IconTile} from './IconTile';
@@ -18,12 +19,15 @@ export function EmptyState({
   isCompact = false,
   children,
 }) {
+  const {isCompact: isSmallScreen} = useLayout();
+  const regularStyle = [styles.regular, isSmallScreen && styles.smallScreen];
+
   return (
     <Stack
       gap={isCompact ? 'md' : 'lg'}
       align="center"
       justify="center"
-      style={isCompact ? styles.compact : styles.regular}>
+      style={isCompact ? styles.compact : regularStyle}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 44 : 68} />
       <Stack gap="xs" style={styles.text}>
         {title ? (
@@ -57,6 +61,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   regular: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: 48},
+  smallScreen: {paddingVertical: spacing.xl},
   compact: {padding: spacing.md},
   text: {width: '100%', maxWidth: 340},
   actions: {minWidth: 200, maxWidth: '100%'},

@@ -15,8 +15,8 @@ export function TabBar({items, selectedKey, onSelect, isRail = false}) {
   const insetStyle = {
     paddingTop: isRail ? insets.top + spacing.md : 0,
     paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: isRail ? 0 : insets.right,
+    paddingLeft: isRail ? insets.left : insets.left + spacing.xs,
+    paddingRight: isRail ? 0 : insets.right + spacing.xs,
   };
 
   return (
@@ -44,7 +44,7 @@ export function TabBar({items, selectedKey, onSelect, isRail = false}) {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={isCompact ? 1 : 1.2}
-              style={isSelected ? styles.selectedLabel : null}>
+              style={[isSelected && styles.selectedLabel, isCompact && styles.compactLabel]}>
               {label}
             </Text>
           </Touchable>
@@ -75,5 +75,6 @@ const useStyles = createThemedStyles(({colors, fonts}) => ({
   },
   selectedIndicator: {backgroundColor: colors.primaryContainer},
   selectedLabel: {fontFamily: fonts.semiBold},
+  compactLabel: {letterSpacing: -0.3},
   badge: {right: spacing.xs},
 }));

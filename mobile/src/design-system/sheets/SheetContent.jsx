@@ -26,7 +26,7 @@ export function SheetContent({isOpen, title, subtitle, footer, isDismissible, on
         <Stack
           style={[
             styles.content,
-            {paddingBottom: footer ? footerHeight + spacing.sm : bottomPadding},
+            {paddingBottom: footer ? footerHeight + spacing.md : bottomPadding},
           ]}>
           <Row>
             <Stack gap="xxs" flex={1}>
@@ -75,6 +75,8 @@ const useStyles = createThemedStyles(({colors, sizes}) => ({
   footer: {
     paddingTop: spacing.md,
     paddingHorizontal: sizes.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

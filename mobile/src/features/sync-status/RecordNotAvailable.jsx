@@ -6,7 +6,7 @@ import {SyncBanner} from './SyncBanner';
 /** The screen for a record that is not in the cache. */
 export function RecordNotAvailable({onBack, children}) {
   return (
-    <Screen onBack={onBack} banner={<SyncBanner />}>
+    <Screen width="narrow" onBack={onBack} banner={<SyncBanner />}>
       <FirstSyncGate skeleton={<ListSkeleton rowCount={3} />}>
         <EmptyState
           icon={SearchXIcon}

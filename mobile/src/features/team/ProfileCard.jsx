@@ -9,7 +9,9 @@ export function ProfileCard({user}) {
         {isLargeText ? null : <Avatar name={user.name} size={56} />}
         <Stack gap="xxs" flex={1}>
           <Text variant="heading">{user.name}</Text>
-          <Text variant="secondary">{user.email}</Text>
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
           <Row wrap gap="xs">
             <Badge label={ROLE_LABELS[user.role]} tone="primary" />
             {user.isAdmin ? <Badge label="Administrator" tone="info" /> : null}
