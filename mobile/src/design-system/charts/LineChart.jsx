@@ -93,7 +93,7 @@ export function LineChart({
     <Stack gap="xxs" accessible role="img" aria-label={summary}>
       <Row wrap justify="space-between">
         <ZeroCrossingKey label={hasCrossingLabel ? crossingLabel : null} />
-        <Text variant="label">{formatY(last.y)}</Text>
+        <Text variant="label">{describePoint(last)}</Text>
       </Row>
       <View style={{height}} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         <View style={StyleSheet.absoluteFill}>
