@@ -20,7 +20,7 @@ export async function createDemoTemplate() {
     });
   }
 
-  async function close() {
+  async function removeTemplate() {
     await template.drop();
     await rm(mediaDirectory, {recursive: true, force: true});
   }
@@ -34,8 +34,8 @@ export async function createDemoTemplate() {
   try {
     await prepareDemoDatabase(configureServer(template));
   } catch (error) {
-    await close();
+    await removeTemplate();
     throw error;
   }
-  return {startServerOnCopy, close};
+  return {startServerOnCopy, close: removeTemplate};
 }

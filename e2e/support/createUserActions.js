@@ -5,14 +5,14 @@ const PRESSABLE_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch',
 /** Returns the things that a user does, built on the locators of `createLocators`. */
 export function createUserActions({getByRole, getByText, getByTestId}) {
   /** Presses the last control named `name`: a sheet or dialog comes after the screen below it. */
-  async function press(name) {
+  async function pressControl(name) {
     const controls = PRESSABLE_ROLES.map(role => getByRole(role, {name})).reduce((union, locator) =>
       union.or(locator),
     );
     await controls.last().click();
   }
 
-  async function fill(label, text) {
+  async function fillField(label, text) {
     await getByRole('textbox', {name: label})
       .or(getByRole('searchbox', {name: label}))
       .last()
@@ -35,22 +35,23 @@ export function createUserActions({getByRole, getByText, getByTestId}) {
     const monthTitle = await picker.getByText(/^\w+ \d{4}$/).textContent();
     const monthCount = differenceInCalendarMonths(date, new Date(`1 ${monthTitle}`));
     for (let index = 0; index < Math.abs(monthCount); index += 1) {
-      await press(monthCount > 0 ? 'Next month' : 'Previous month');
+      await pressControl(monthCount > 0 ? 'Next month' : 'Previous month');
     }
-    await press(format(date, 'd MMMM yyyy'));
-    if (await picker.getByLabel('Time').isVisible()) await fill('Time', format(date, 'HH:mm'));
-    await press('OK');
+    await pressControl(format(date, 'd MMMM yyyy'));
+    if (await picker.getByLabel('Time').isVisible()) await fillField('Time', format(date, 'HH:mm'));
+    await pressControl('OK');
   }
 
   /** Signs in from the visitor's Catalog or the Sign In screen, and waits for the Dashboard. */
   async function signIn({email, password}) {
     await getByRole('button', {name: 'Sign in'}).first().waitFor();
-    if (!(await getByRole('textbox', {name: 'Password'}).isVisible())) await press('Sign in');
-    await fill('Email', email);
-    await fill('Password', password);
-    await press('Sign in');
+    if (!(await getByRole('textbox', {name: 'Password'}).isVisible()))
+      await pressControl('Sign in');
+    await fillField('Email', email);
+    await fillField('Password', password);
+    await pressControl('Sign in');
     await getByRole('tab', {name: /^Dashboard/}).waitFor();
   }
 
-  return {press, fill, openTab, waitForText, pickDate, signIn};
+  return {press: pressControl, fill: fillField, openTab, waitForText, pickDate, signIn};
 }

@@ -37,7 +37,7 @@ export async function openDevice({
   let isConnected = !isOffline;
 
   /** Starts the app again, keeping its storage and the connection state. */
-  async function restart() {
+  async function restartApp() {
     const settings = {apiUrl: proxy.url, device, platform, textScale, isConnected};
     await page.goto(`${previewUrl}${buildDevicePath(settings)}`);
     if (!(await page.evaluate(() => 'sunward' in window))) {
@@ -71,16 +71,16 @@ export async function openDevice({
     await waitForSync();
   }
 
-  async function close() {
+  async function closeDevice() {
     await context.close();
     await proxy.close();
   }
 
   if (isOffline) proxy.setMode('offline');
   try {
-    await restart();
+    await restartApp();
   } catch (error) {
-    await close();
+    await closeDevice();
     throw error;
   }
 
@@ -91,7 +91,7 @@ export async function openDevice({
     pageErrors,
     ...locators,
     ...createUserActions(locators),
-    restart,
+    restart: restartApp,
     startSession,
     waitForSync,
     withAdapters,
@@ -99,6 +99,6 @@ export async function openDevice({
     setActive: isActive => withAdapters(({appState}, value) => appState.setActive(value), isActive),
     getOpenedUrls: () => withAdapters(({links}) => links.openedUrls),
     getState: () => page.evaluate(() => window.sunward.getStore().getState()),
-    close,
+    close: closeDevice,
   };
 }

@@ -33,7 +33,7 @@ function formatUrl({address, family, port}) {
 /** Starts the API, the socket server and the jobs in this process. Returns `{url, close}`. */
 export async function startServer(configuration) {
   const cleanupSteps = [];
-  async function close() {
+  async function closeServer() {
     while (cleanupSteps.length > 0) await cleanupSteps.pop()();
   }
 
@@ -53,9 +53,9 @@ export async function startServer(configuration) {
     cleanupSteps.push(startScheduler(configuration).stop);
 
     await once(httpServer.listen(configuration.port, configuration.host), 'listening');
-    return {url: formatUrl(httpServer.address()), close};
+    return {url: formatUrl(httpServer.address()), close: closeServer};
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -16,7 +16,7 @@ export function createFakeLocalNotifications() {
 
   const listDisplayedExcept = id => displayed.getValue().filter(other => other.id !== id);
 
-  async function display(notification) {
+  async function displayNotification(notification) {
     if ((await permission.getPermissionStatus()) !== 'granted') return;
     displayed.setValue([...listDisplayedExcept(notification.id), notification]);
   }
@@ -35,7 +35,7 @@ export function createFakeLocalNotifications() {
       canScheduleExactAlarms = true;
     },
 
-    display,
+    display: displayNotification,
     async schedule(notification) {
       if (notification.timestamp <= Date.now()) return false;
       if (!scheduledById.has(notification.id) && scheduledById.size >= MAX_SCHEDULED_COUNT) {
@@ -78,7 +78,7 @@ export function createFakeLocalNotifications() {
       const notification = scheduledById.get(id);
       if (!notification) throw new Error(`No notification with id "${id}" is scheduled`);
       scheduledById.delete(id);
-      await display(notification);
+      await displayNotification(notification);
     },
     setCanScheduleExactAlarms(isAllowed) {
       canScheduleExactAlarms = isAllowed;

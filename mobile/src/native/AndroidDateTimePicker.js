@@ -21,7 +21,7 @@ export function AndroidDateTimePicker({mode, value, minimumDate, onConfirm, onCa
   useEffect(() => {
     let isOpen = true;
 
-    function settle(date) {
+    function finishPicking(date) {
       if (!isOpen) return;
       isOpen = false;
       handleResult(date);
@@ -30,9 +30,9 @@ export function AndroidDateTimePicker({mode, value, minimumDate, onConfirm, onCa
     DateTimePickerAndroid.open({
       ...getDialogOptions(),
       mode: dialogMode,
-      onValueChange: (_event, date) => settle(date),
-      onDismiss: () => settle(null),
-      onError: () => settle(null),
+      onValueChange: (_event, date) => finishPicking(date),
+      onDismiss: () => finishPicking(null),
+      onError: () => finishPicking(null),
     });
 
     return () => {

@@ -30,9 +30,9 @@ export function startScheduler(configuration) {
     cron.schedule(job.schedule, () => runScheduledJob(job)),
   );
 
-  async function stop() {
+  async function stopScheduler() {
     await Promise.all(tasks.map(task => task.destroy()));
     await Promise.all(activeRuns);
   }
-  return {stop};
+  return {stop: stopScheduler};
 }

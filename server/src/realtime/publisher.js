@@ -25,14 +25,14 @@ export async function attachPublisher(socketServer, databaseUrl) {
   await waitUntilListening(pool);
   socketServers.add(socketServer);
 
-  async function close() {
+  async function closePublisher() {
     socketServers.delete(socketServer);
     await socketServer.close();
     // An ending pool drops the messages that still wait for a connection.
     while (pool.waitingCount > 0) await setImmediate();
     await pool.end();
   }
-  return {close};
+  return {close: closePublisher};
 }
 
 /** Tells the devices of `userIds` to pull. Without an attached server, nothing is sent. */

@@ -59,7 +59,7 @@ export function createScanPool({
   }
 
   /** Rejects the unfinished scans and stops the processes. */
-  async function close() {
+  async function closePool() {
     try {
       await pool.terminate(true, CLOSE_TIMEOUT_MS);
     } catch (error) {
@@ -68,5 +68,5 @@ export function createScanPool({
     }
   }
 
-  return {scanCard, close};
+  return {scanCard, close: closePool};
 }

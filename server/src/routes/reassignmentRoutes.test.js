@@ -15,7 +15,7 @@ useTestServer();
 
 const getIds = records => records.map(record => record.id);
 
-function reassign(user, body, idempotencyKey = randomUUID()) {
+function postReassignment(user, body, idempotencyKey = randomUUID()) {
   return createClient(user).post('/reassignments', body, {
     headers: {'Idempotency-Key': idempotencyKey},
   });
@@ -32,7 +32,7 @@ test('moves a lead with its open deal and reports both with their previous versi
   const deal = await createDeal({lead});
   await createDeal({lead, stage: 'won'});
 
-  const {body} = await reassign(manager, {ownerId: otherRep.id, leadIds: [lead.id]});
+  const {body} = await postReassignment(manager, {ownerId: otherRep.id, leadIds: [lead.id]});
 
   expect(body.relatedRecords).toMatchObject([
     {type: 'leads', record: {id: lead.id, ownerId: otherRep.id}, previousUpdatedAt: lead.updatedAt},
@@ -44,7 +44,7 @@ test('leaves the lead of a deal with its owner', async () => {
   const {manager, rep, otherRep} = await createTeam();
   const deal = await createDeal({owner: rep});
 
-  await reassign(manager, {ownerId: otherRep.id, dealIds: [deal.id]});
+  await postReassignment(manager, {ownerId: otherRep.id, dealIds: [deal.id]});
 
   expect(await pullRecords(otherRep)).toMatchObject({leads: [], deals: [{id: deal.id}]});
 });
@@ -53,7 +53,7 @@ test('moves 2,000 leads in one request', async () => {
   const {manager, rep, otherRep} = await createTeam();
   const leads = await createLeads({owner: rep, count: 2000});
 
-  const {body} = await reassign(manager, {ownerId: otherRep.id, leadIds: getIds(leads)});
+  const {body} = await postReassignment(manager, {ownerId: otherRep.id, leadIds: getIds(leads)});
 
   expect(body.relatedRecords).toHaveLength(2000);
 });
@@ -62,7 +62,7 @@ test('raises one summary for several leads', async () => {
   const {manager, rep, otherRep} = await createTeam();
   const leads = await createLeads({owner: rep, count: 3});
 
-  await reassign(manager, {ownerId: otherRep.id, leadIds: getIds(leads)});
+  await postReassignment(manager, {ownerId: otherRep.id, leadIds: getIds(leads)});
 
   const {notifications} = await pullRecords(otherRep);
   expect(notifications).toMatchObject([{kind: 'new_lead', recordId: null}]);
@@ -73,7 +73,7 @@ test('raises one summary for deals that move with their leads', async () => {
   const deals = [await createDeal({owner: rep}), await createDeal({owner: rep})];
   const leadIds = deals.map(deal => deal.leadId);
 
-  await reassign(manager, {ownerId: otherRep.id, dealIds: getIds(deals), leadIds});
+  await postReassignment(manager, {ownerId: otherRep.id, dealIds: getIds(deals), leadIds});
 
   const {notifications} = await pullRecords(otherRep);
   expect(notifications).toMatchObject([{kind: 'deal_update', recordId: null}]);
@@ -83,10 +83,10 @@ test('a replayed request does not undo a later reassignment', async () => {
   const {manager, rep, otherRep} = await createTeam();
   const lead = await createLead({owner: rep});
   const request = {ownerId: otherRep.id, leadIds: [lead.id]};
-  const firstResponse = await reassign(manager, request, 'first');
-  await reassign(manager, {ownerId: rep.id, leadIds: [lead.id]});
+  const firstResponse = await postReassignment(manager, request, 'first');
+  await postReassignment(manager, {ownerId: rep.id, leadIds: [lead.id]});
 
-  const replayResponse = await reassign(manager, request, 'first');
+  const replayResponse = await postReassignment(manager, request, 'first');
 
   expect(replayResponse.body).toEqual(firstResponse.body);
   expect((await createClient(manager).get(`/leads/${lead.id}`)).body.ownerId).toBe(rep.id);
@@ -96,10 +96,10 @@ test('a replayed response omits a lead that was deleted since', async () => {
   const {manager, rep, otherRep} = await createTeam();
   const lead = await createLead({owner: rep});
   const request = {ownerId: otherRep.id, leadIds: [lead.id]};
-  await reassign(manager, request, 'first');
+  await postReassignment(manager, request, 'first');
   await createClient(manager).delete(`/leads/${lead.id}`);
 
-  const {body} = await reassign(manager, request, 'first');
+  const {body} = await postReassignment(manager, request, 'first');
 
   expect(body).toEqual({relatedRecords: []});
 });
@@ -108,7 +108,7 @@ test('skips the records of another team', async () => {
   const {manager, rep} = await createTeam();
   const deal = await createDeal({owner: await createUser()});
 
-  const {body} = await reassign(manager, {
+  const {body} = await postReassignment(manager, {
     ownerId: rep.id,
     leadIds: [deal.leadId],
     dealIds: [deal.id],
@@ -122,7 +122,7 @@ test('refuses an owner from another team', async () => {
   const lead = await createLead({owner: rep});
   const outsider = await createUser();
 
-  const {body} = await reassign(manager, {ownerId: outsider.id, leadIds: [lead.id]});
+  const {body} = await postReassignment(manager, {ownerId: outsider.id, leadIds: [lead.id]});
 
   expect(body.error.fieldErrors).toEqual({ownerId: 'Choose an active member of your team'});
 });
@@ -131,7 +131,7 @@ test('returns 403 to a rep', async () => {
   const {rep, otherRep} = await createTeam();
   const lead = await createLead({owner: rep});
 
-  const {status} = await reassign(rep, {ownerId: otherRep.id, leadIds: [lead.id]});
+  const {status} = await postReassignment(rep, {ownerId: otherRep.id, leadIds: [lead.id]});
 
   expect(status).toBe(403);
 });
@@ -149,7 +149,7 @@ test.each([
 ])('refuses %s', async (_description, leadIds, fieldErrors) => {
   const {manager, rep} = await createTeam();
 
-  const {body} = await reassign(manager, {ownerId: rep.id, leadIds});
+  const {body} = await postReassignment(manager, {ownerId: rep.id, leadIds});
 
   expect(body.error.fieldErrors).toEqual(fieldErrors);
 });

@@ -36,7 +36,7 @@ export function createImportRunner() {
   }
 
   /** Ends each running job as failed after its current batch. */
-  async function close() {
+  async function closeRunner() {
     abortController.abort();
     await Promise.all(activeRuns);
   }
@@ -45,6 +45,6 @@ export function createImportRunner() {
     previewFile: (filePath, options) => readFile('previewFile', filePath, options),
     readBatches: (filePath, options) => readFile('readBatches', filePath, options),
     startJob,
-    close,
+    close: closeRunner,
   };
 }

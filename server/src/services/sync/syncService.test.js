@@ -26,12 +26,12 @@ const getIds = records => records.map(record => record.id);
 async function createSyncedDevice(user) {
   const client = createClient(user);
   let {cursor} = await pullChanges(client);
-  async function pull() {
+  async function pullNextPage() {
     const page = await pullChanges(client, cursor);
     cursor = page.cursor;
     return page;
   }
-  return {client, pull};
+  return {client, pull: pullNextPage};
 }
 
 describe('changes', () => {
