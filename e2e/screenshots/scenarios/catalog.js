@@ -2,12 +2,11 @@ import {Product} from '../../../server/src/models/index.js';
 
 const openProduct = app => app.press(/Halo 440/);
 
+/** Expects a device that started offline, so that it has no stored products. */
 async function restartWithRule(app, rule) {
-  await app.waitForText('Halo 440');
-  await app.withAdapters(({keyValueStorage}) =>
-    keyValueStorage.openDatabase('sunward-device').removeMany(['value:products']),
-  );
+  await app.waitForText('No connection');
   app.proxy.addRule({path: '/products', ...rule});
+  await app.setOffline(false);
   await app.restart();
 }
 
@@ -27,9 +26,14 @@ export const scenarios = [
     },
   },
   {name: 'catalog-no-match', run: app => app.fill('Search products', 'wind turbine')},
-  {name: 'catalog-loading', run: app => restartWithRule(app, {fault: 'holdRequest'})},
+  {
+    name: 'catalog-loading',
+    deviceOptions: {isOffline: true},
+    run: app => restartWithRule(app, {fault: 'holdRequest'}),
+  },
   {
     name: 'catalog-error',
+    deviceOptions: {isOffline: true},
     async run(app) {
       await restartWithRule(app, {fault: 'serverError'});
       await app.waitForText('Could not load the catalog');

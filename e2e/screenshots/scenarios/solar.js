@@ -136,6 +136,12 @@ export const scenarios = [
     await app.press(/^Halo 440/);
     await app.waitForText('Edit item');
   }),
+  createScenario('proposal-item-edited', 'rep', async app => {
+    await openDealRow(app, STARTED_DEAL, 'Proposal');
+    await app.press(/^Halo 440/);
+    await app.fill('Quantity', '24');
+    await app.waitForText('Discard');
+  }),
   createScenario('proposal-conflict', 'rep', async (app, {users}) => {
     await openDealRow(app, BLANK_DEAL, 'Proposal');
     await app.setOffline(true);
