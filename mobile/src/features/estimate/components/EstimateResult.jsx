@@ -5,6 +5,7 @@ import {useEstimateFormatters} from '../useEstimateFormatters';
 
 export function EstimateResult({estimate: {assumptions, projection}}) {
   const {formatEnergy, formatEstimatedMoney} = useEstimateFormatters();
+  const paybackYear = projection.cumulativeSavings.findIndex(amount => amount >= 0);
 
   return (
     <>
@@ -34,7 +35,7 @@ export function EstimateResult({estimate: {assumptions, projection}}) {
           points={projection.cumulativeSavings.map((amount, year) => ({x: year, y: amount}))}
           formatX={year => (year === 0 ? 'Today' : `Year ${year}`)}
           formatY={amount => formatEstimatedMoney(amount)}
-          crossingLabel="Paid off"
+          crossingLabel={`Paid off in year ${paybackYear}`}
         />
         <Text variant="caption">{ESTIMATE_DISCLAIMER}</Text>
       </Card>
