@@ -27,7 +27,7 @@ export function CardFormFields({form: {control, setFocus}, recognition}) {
   return (
     <>
       <Field label="Name" labelAccessory={nameProps.labelAccessory}>
-        <Grid gap="sm">
+        <Grid>
           <FormTextField
             {...textProps}
             name="firstName"
