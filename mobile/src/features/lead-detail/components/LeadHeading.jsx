@@ -1,6 +1,6 @@
 import {getLeadName, LEAD_STATUS_LABELS} from '@sunward/domain';
 import {useState} from 'react';
-import {Avatar, OptionPickerSheet, Row, Stack, Text} from '../../../design-system';
+import {Avatar, OptionPickerSheet, Row, Stack, Text, useLayout} from '../../../design-system';
 import {ChevronDownIcon} from '../../../design-system/icons';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {LeadStatusBadge} from '../../leads/components/LeadStatusBadge';
@@ -12,12 +12,13 @@ const LONG_NAME_LENGTH = 20;
 
 export function LeadHeading({lead}) {
   const saveAction = useSaveAction();
+  const {isLargeText} = useLayout();
   const [isPickingStatus, setIsPickingStatus] = useState(false);
   const name = getLeadName(lead);
 
   return (
     <Row gap="md" align="flex-start">
-      <Avatar name={name} size={60} />
+      {isLargeText ? null : <Avatar name={name} size={60} />}
       <Stack gap="xxs" flex={1}>
         <Text
           variant={name.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'}
