@@ -9,6 +9,7 @@ import {listStatusOptions} from '../../leads/leadStatusOptions';
 import {SyncBadge} from '../../sync-status/SyncBadge';
 
 const LONG_NAME_LENGTH = 20;
+const MAX_NAME_MULTIPLIER = 1.6;
 
 export function LeadHeading({lead}) {
   const saveAction = useSaveAction();
@@ -23,6 +24,7 @@ export function LeadHeading({lead}) {
         <Text
           variant={name.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'}
           role="heading"
+          maxFontSizeMultiplier={MAX_NAME_MULTIPLIER}
           selectable>
           {name}
         </Text>
