@@ -1,19 +1,18 @@
 import {removeInvisibleCharacters} from './text.js';
 
-const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
+const NEEDS_FOLDING_PATTERN = /['`\u0080-\uFFFF]/;
 const PHONE_QUERY_PATTERN = /^[\s+().-]*\d[\d\s().-]*$/;
 // Letters that Unicode decomposition leaves whole.
 const LETTER_REPLACEMENTS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
 
 /** Returns `text` in lower case, without accents and apostrophes. */
 export function normalizeSearchText(text) {
-  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase().replace(/['`]/g, '');
+  if (!NEEDS_FOLDING_PATTERN.test(text)) return text.toLowerCase();
   return removeInvisibleCharacters(text)
     .replace(/['`´‘’ʼ]/g, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[ßæœøđłı]/g, letter => LETTER_REPLACEMENTS[letter]);
+    .replace(/[\u0300-\u036F]|[ßæœøđłı]/g, character => LETTER_REPLACEMENTS[character] ?? '');
 }
 
 /**

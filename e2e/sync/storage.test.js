@@ -4,6 +4,7 @@ import {
   createLead as saveNewLead,
   updateLead,
 } from '../../mobile/src/features/leads/leadChanges.js';
+import {enqueueChanges} from '../../mobile/src/sync/enqueueChanges.js';
 import {createLead, createLeads, createUser, useTestServer} from '../../server/test/index.js';
 import {createDevice} from './createDevice.js';
 
@@ -72,4 +73,25 @@ test('one save rewrites one bucket', async () => {
 
   const writtenKeys = setMany.mock.calls.flatMap(([texts]) => Object.keys(texts));
   expect(writtenKeys.filter(key => key.startsWith('records:'))).toHaveLength(1);
+});
+
+test('an edit and a delete that were sent but never recorded as sent replay without a failure', async () => {
+  const rep = await createUser();
+  const lead = await createLead({owner: rep});
+  const device = await createDevice({user: rep});
+  device.setOffline(true);
+  await device.dispatch(updateLead(lead, {notes: 'Tile roof'}));
+  await device.dispatch(
+    enqueueChanges([
+      {operation: 'deleteLead', recordId: lead.id, leadIds: [lead.id], context: {dealIds: []}},
+    ]),
+  );
+  device.adapters.keyValueStorage.setWritesFailing(true);
+  device.setOffline(false);
+  await device.sync();
+
+  await device.restart();
+  await device.sync();
+
+  expect(device.getEntries()).toEqual([]);
 });

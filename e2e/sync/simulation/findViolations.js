@@ -41,7 +41,8 @@ async function findEditViolations({savedEdits, refusedTexts, shownTexts, selfCon
       .filter(text => findRows(text).length > 0)
       .map(text => `${text} was refused but stored`),
     ...selfConflicts.map(
-      ({operation, status}) => `${operation} was a ${status} with no other writer`,
+      ({operation, status, error}) =>
+        `${operation} ended as ${status} (${JSON.stringify(error)}) with no other writer`,
     ),
   ];
   for (const {kind, text, replacedText} of savedEdits.filter(edit => !shownTexts.has(edit.text))) {

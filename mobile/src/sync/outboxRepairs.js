@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {getKeptFields} from './conflicts';
 import {discardPhoto} from './discardPhoto';
 import {createAttempt, createEntry, editOutbox} from './enqueueChanges';
-import {getOperation} from './operations';
+import {getOperation, isEntryOnLead} from './operations';
 import {selectOutboxEntries, selectUploads} from './outboxSlice';
 
 /** Sends `entry` again, with `fields` when the user edited it. */
@@ -76,9 +76,7 @@ export function retryUpload(upload) {
 
 /** True when `entry` was refused because its lead was deleted or reassigned. */
 export function isLeadGone(entry) {
-  const isOnLead =
-    ['updateLead', 'convertLead'].includes(entry.operation) || entry.fields.parentType === 'lead';
-  return entry.error?.status === 404 && entry.lead !== null && isOnLead;
+  return entry.error?.status === 404 && entry.lead !== null && isEntryOnLead(entry);
 }
 
 function buildLeadCopy(lead, edits) {

@@ -1,6 +1,6 @@
 import {serializeError} from '../api/ApiError';
 import {listWrites} from './listWrites';
-import {getOperation} from './operations';
+import {getOperation, isEntryOnLead} from './operations';
 import {outboxEdited, selectOutboxEntries} from './outboxSlice';
 import {entryAcknowledged, entryConflicted} from './syncActions';
 
@@ -30,8 +30,16 @@ function findNextEntry(entries, skippedEntryIds) {
   return undefined;
 }
 
+/** True when the last change to the lead of `entry` is a delete that can no longer be undone. */
+function isLeadBeingDeleted(entries, entry) {
+  const lastEntry = entries.filter(({leadIds}) => leadIds.includes(entry.leadIds[0])).pop();
+  return (
+    isEntryOnLead(entry) && lastEntry?.operation === 'deleteLead' && getSendDelay(lastEntry) === 0
+  );
+}
+
 /** Resolves with the action for the server's verdict, or rejects when there is none yet. */
-async function sendEntry(http, entry) {
+async function sendEntry({http, getState}, entry) {
   const {buildRequest, readResult, getRemovals, isDoneWhenNotFound} = getOperation(entry);
   const createAcknowledgement = writes =>
     entryAcknowledged({entryId: entry.id, writes, removals: getRemovals?.(entry)});
@@ -45,7 +53,9 @@ async function sendEntry(http, entry) {
     );
   } catch (error) {
     if (error.isTransient !== false) throw error;
-    if (error.status === 404 && isDoneWhenNotFound) return createAcknowledgement([]);
+    const isObsolete =
+      isDoneWhenNotFound || isLeadBeingDeleted(selectOutboxEntries(getState()), entry);
+    if (error.status === 404 && isObsolete) return createAcknowledgement([]);
     if (error.status === 409 && error.currentRecord && entry.baseRecord) {
       return entryConflicted({
         entryId: entry.id,
@@ -68,7 +78,7 @@ export async function sendOutbox({http, getState, dispatch, saveState}) {
   const getNextEntry = () => findNextEntry(selectOutboxEntries(getState()), skippedEntryIds);
   for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
     try {
-      dispatch(await sendEntry(http, entry));
+      dispatch(await sendEntry({http, getState}, entry));
     } catch (error) {
       if (error.status !== 500) throw error;
       const serverErrorCount = entry.serverErrorCount + 1;

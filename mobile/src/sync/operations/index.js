@@ -29,3 +29,10 @@ const OPERATIONS = {
 export function getOperation(entry) {
   return OPERATIONS[entry.operation];
 }
+
+/** True when the request of `entry` addresses the lead itself, so a 404 means that it is gone. */
+export function isEntryOnLead({operation, fields}) {
+  return (
+    ['createLead', 'updateLead', 'convertLead'].includes(operation) || fields.parentType === 'lead'
+  );
+}
