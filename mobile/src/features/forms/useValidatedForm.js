@@ -59,7 +59,7 @@ export function useValidatedForm({schema, context, defaultValues, onSubmit, onSa
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setSubmitError(null);
@@ -68,7 +68,7 @@ export function useValidatedForm({schema, context, defaultValues, onSubmit, onSa
 
   return {
     ...form,
-    submit,
+    submit: submitForm,
     isSubmitting,
     submitError,
     hasSaved: completedSave !== null,

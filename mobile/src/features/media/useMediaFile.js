@@ -27,11 +27,11 @@ export function useMediaFile(path, {area, fileName, onProgress, shouldReplace} =
     };
   }, [area, dispatch, fileName, isOffline, onProgress, path, retryCount, shouldReplace]);
 
-  function retry() {
+  function retryDownload() {
     setResult(null);
     setRetryCount(count => count + 1);
   }
 
   const {uri = null, error = null} = result && result.path === path ? result : {};
-  return {uri, error, retry};
+  return {uri, error, retry: retryDownload};
 }

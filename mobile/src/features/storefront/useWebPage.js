@@ -29,16 +29,16 @@ export function useWebPage() {
   }
 
   /** Starts again at the first page with a new view, since a crashed one cannot reload. */
-  function restart() {
+  function restartPage() {
     setHasFailed(false);
     setPage(INITIAL_PAGE);
     setProgress(0);
     setViewKey(key => key + 1);
   }
 
-  const reload = () => (hasFailed ? restart() : viewRef.current.reload());
+  const reload = () => (hasFailed ? restartPage() : viewRef.current.reload());
 
-  const restartIfFailed = useEffectEvent(() => hasFailed && restart());
+  const restartIfFailed = useEffectEvent(() => hasFailed && restartPage());
   useEffect(() => {
     if (isConnected) restartIfFailed();
   }, [isConnected]);

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../design-system';
-import {WifiOffIcon} from '../../design-system/icons';
 import {ROUTES} from '../../navigation/routeNames';
 import {selectIsOffline} from '../../sync/connectionSlice';
 import {selectProblemCount, selectUnsentCount} from '../../sync/outboxSelectors';
 import {selectHasSynced} from '../../sync/recordSelectors';
 import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {formatCount} from '../../utils/formatText';
+import {OfflineNotice} from './OfflineNotice';
 
 function describeOfflineState({unsentCount, hasSavedData}) {
   if (unsentCount > 0) return `${formatCount(unsentCount, 'change')} will sync later`;
@@ -28,11 +28,7 @@ export function SyncBanner() {
 
   if (isOffline) {
     return (
-      <Banner
-        tone="warning"
-        isCompact
-        icon={WifiOffIcon}
-        title="Offline"
+      <OfflineNotice
         message={describeOfflineState({unsentCount, hasSavedData: hasSynced || !isSignedIn})}
         onPress={openPendingChanges}
       />

@@ -2,7 +2,6 @@ import {chooseEnquiryPhone, ENQUIRY_DEFAULTS, enquirySchema} from '@sunward/doma
 import {useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {Banner, Button, FormScreen} from '../../../design-system';
-import {WifiOffIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectIsConnected} from '../../../sync/connectionSlice';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
@@ -12,6 +11,7 @@ import {selectOrganization} from '../../organization/organization';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {getRefusalMessage} from '../../requests/getRefusalMessage';
 import {queueRequest, selectRequest} from '../../requests/requestOutbox';
+import {OfflineNotice} from '../../sync-status/OfflineNotice';
 import {EnquiryFormFields} from '../components/EnquiryFormFields';
 import {PrivacyNote} from '../components/PrivacyNote';
 import {useProductOptions} from '../useProductOptions';
@@ -73,15 +73,7 @@ export function EnquiryFormScreen({navigation, route: {params = {}}}) {
       {refusedRequest ? (
         <Banner tone="error" title="Not sent" message={getRefusalMessage(refusedRequest.error)} />
       ) : null}
-      {isConnected ? null : (
-        <Banner
-          tone="warning"
-          isCompact
-          icon={WifiOffIcon}
-          title="Offline"
-          message="We will save it and send it later"
-        />
-      )}
+      {isConnected ? null : <OfflineNotice message="We will save it and send it later" />}
       <EnquiryFormFields form={form} isQuote={isQuote} productOptions={productOptions} />
       <PrivacyNote />
       <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />

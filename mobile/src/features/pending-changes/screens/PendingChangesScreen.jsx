@@ -1,12 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import {Banner, Button, EmptyState, List, Screen} from '../../../design-system';
-import {CloudCheckIcon, RefreshCwIcon, WifiOffIcon} from '../../../design-system/icons';
+import {Button, EmptyState, List, Screen} from '../../../design-system';
+import {CloudCheckIcon, RefreshCwIcon} from '../../../design-system/icons';
 import {selectIsOffline} from '../../../sync/connectionSlice';
 import {selectOutboxEntries, selectUploads} from '../../../sync/outboxSlice';
 import {selectLastSyncedAt} from '../../../sync/recordSelectors';
 import {formatDateTime} from '../../../utils/formatDate';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
+import {OfflineNotice} from '../../sync-status/OfflineNotice';
 import {EntryCard} from '../components/EntryCard';
 import {UploadCard} from '../components/UploadCard';
 
@@ -44,17 +45,7 @@ export function PendingChangesScreen({navigation}) {
       width="narrow"
       isScrollable={false}
       onBack={navigation.goBack}
-      banner={
-        isOffline ? (
-          <Banner
-            tone="warning"
-            isCompact
-            icon={WifiOffIcon}
-            title="Offline"
-            message="Changes are safe on this device"
-          />
-        ) : null
-      }
+      banner={isOffline ? <OfflineNotice message="Changes are safe on this device" /> : null}
       footer={
         <Button
           variant="tonal"

@@ -1,8 +1,7 @@
 import {useSelector} from 'react-redux';
-import {Banner} from '../../../design-system';
-import {WifiOffIcon} from '../../../design-system/icons';
 import {selectIsConnected} from '../../../sync/connectionSlice';
 import {formatCount} from '../../../utils/formatText';
+import {OfflineNotice} from '../../sync-status/OfflineNotice';
 
 /** Counts the `requests` that wait for a connection. An attempt with no reply counts as offline. */
 export function UnsentRequestsBanner({requests}) {
@@ -12,13 +11,5 @@ export function UnsentRequestsBanner({requests}) {
   ).length;
 
   if (waitingCount === 0) return null;
-  return (
-    <Banner
-      tone="warning"
-      isCompact
-      icon={WifiOffIcon}
-      title="Offline"
-      message={`${formatCount(waitingCount, 'request')} will be sent later`}
-    />
-  );
+  return <OfflineNotice message={`${formatCount(waitingCount, 'request')} will be sent later`} />;
 }
