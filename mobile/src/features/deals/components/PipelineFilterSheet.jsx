@@ -1,8 +1,6 @@
-import {useSelector} from 'react-redux';
-import {Button, ChoiceField, SelectField, Sheet} from '../../../design-system';
-import {selectIsManager} from '../../../sync/sessionSlice';
+import {Button, ChoiceField, Sheet} from '../../../design-system';
 import {formatCount} from '../../../utils/formatText';
-import {useOwnerOptions} from '../../team/useOwnerOptions';
+import {OwnerFilterField} from '../../team/OwnerFilterField';
 import {PIPELINE_VIEWS} from '../pipelineViews';
 
 const VIEW_OPTIONS = Object.entries(PIPELINE_VIEWS).map(([value, {label}]) => ({value, label}));
@@ -12,9 +10,6 @@ export function PipelineFilterSheet({
   pipeline: {criteria, updateCriteria, deals},
   onClose,
 }) {
-  const isManager = useSelector(selectIsManager);
-  const ownerOptions = useOwnerOptions();
-
   return (
     <Sheet
       isOpen={isOpen}
@@ -29,16 +24,7 @@ export function PipelineFilterSheet({
         value={criteria.view}
         onChange={view => updateCriteria({view})}
       />
-      {isManager ? (
-        <SelectField
-          label="Owner"
-          placeholder="Anyone"
-          options={ownerOptions}
-          value={criteria.ownerId}
-          isClearable
-          onChange={ownerId => updateCriteria({ownerId})}
-        />
-      ) : null}
+      <OwnerFilterField value={criteria.ownerId} onChange={ownerId => updateCriteria({ownerId})} />
     </Sheet>
   );
 }

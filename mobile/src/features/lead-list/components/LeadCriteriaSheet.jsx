@@ -1,18 +1,14 @@
-import {useSelector} from 'react-redux';
-import {Button, ChoiceField, SelectField, Sheet} from '../../../design-system';
-import {selectIsManager} from '../../../sync/sessionSlice';
+import {Button, ChoiceField, Sheet} from '../../../design-system';
 import {formatCount} from '../../../utils/formatText';
 import {toOptions} from '../../forms/toOptions';
 import {LEAD_SORT_ORDERS} from '../../leads/leadSorting';
 import {QUICK_FILTER_LABELS} from '../../leads/useLeadList';
-import {useOwnerOptions} from '../../team/useOwnerOptions';
+import {OwnerFilterField} from '../../team/OwnerFilterField';
 
 const SORT_OPTIONS = Object.entries(LEAD_SORT_ORDERS).map(([value, {label}]) => ({value, label}));
 
 export function LeadCriteriaSheet({isOpen, leadList, onClose}) {
   const {criteria, updateCriteria, leads} = leadList;
-  const isManager = useSelector(selectIsManager);
-  const ownerOptions = useOwnerOptions();
 
   return (
     <Sheet
@@ -35,16 +31,7 @@ export function LeadCriteriaSheet({isOpen, leadList, onClose}) {
         isClearable
         onChange={quickFilter => updateCriteria({quickFilter})}
       />
-      {isManager ? (
-        <SelectField
-          label="Owner"
-          placeholder="Anyone"
-          options={ownerOptions}
-          value={criteria.ownerId}
-          isClearable
-          onChange={ownerId => updateCriteria({ownerId})}
-        />
-      ) : null}
+      <OwnerFilterField value={criteria.ownerId} onChange={ownerId => updateCriteria({ownerId})} />
     </Sheet>
   );
 }
