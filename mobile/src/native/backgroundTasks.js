@@ -1,4 +1,5 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import {logError} from '../utils/logError';
 
 // The shortest interval that either system grants.
 const INTERVAL_MINUTES = 15;
@@ -9,7 +10,7 @@ export const backgroundTasks = {
       try {
         await handler();
       } catch (error) {
-        console.warn(`Background task "${taskId}" failed`, error);
+        logError(`run background task "${taskId}"`, error);
       } finally {
         // The system penalises an app that leaves a task unfinished.
         BackgroundFetch.finish(taskId);
@@ -35,7 +36,7 @@ export const backgroundTasks = {
       );
     } catch (error) {
       // iOS rejects when Background App Refresh is off; the app then syncs when it opens.
-      console.warn('Background fetch is unavailable', error);
+      logError('configure background fetch', error);
     }
   },
 };

@@ -8,13 +8,13 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 
 /** A migration exports `up({runSql})`, which runs in a transaction of its own. */
 function resolveMigration({name, path: filePath}) {
-  async function up() {
+  async function runMigration() {
     const migration = await import(pathToFileURL(filePath).href);
     await runTransaction(transaction =>
       migration.up({runSql: sql => getSequelize().query(sql, {transaction})}),
     );
   }
-  return {name: path.basename(name, '.js'), up};
+  return {name: path.basename(name, '.js'), up: runMigration};
 }
 
 function createMigrator() {

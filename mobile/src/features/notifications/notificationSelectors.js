@@ -1,8 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {createSortedRecordsSelector} from '../../sync/recordSelectors';
+import {compareText} from '../../utils/compareText';
 
 function compareNewestFirst(left, right) {
-  return Date.parse(right.at) - Date.parse(left.at) || (left.id < right.id ? -1 : 1);
+  return compareText(right.at, left.at) || compareText(left.id, right.id);
 }
 
 /** Returns the user's notifications, newest first. */

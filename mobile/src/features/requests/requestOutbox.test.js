@@ -17,20 +17,20 @@ async function startOutbox(answerRequest, options) {
   });
 
   /** Resolves with the request after an attempt to send it. */
-  async function submit(fields = FIELDS, queueOptions) {
+  async function submitForm(fields = FIELDS, queueOptions) {
     const requestId = await store.dispatch(queueRequest(fields, queueOptions));
     await store.dispatch(sendQueuedRequests());
     return selectRequest(store.getState(), requestId);
   }
 
   const listPosts = () => api.requests.filter(({path}) => path === '/enquiries');
-  return {store, adapters, submit, listPosts};
+  return {store, adapters, submitForm, listPosts};
 }
 
 test('stores the reference of an accepted request', async () => {
-  const {submit} = await startOutbox(() => ACCEPTED);
+  const {submitForm} = await startOutbox(() => ACCEPTED);
 
-  expect(await submit()).toMatchObject({status: 'sent', reference: 'K7RW-4H2X'});
+  expect(await submitForm()).toMatchObject({status: 'sent', reference: 'K7RW-4H2X'});
 });
 
 test.each([
@@ -38,33 +38,33 @@ test.each([
   ['a 503', {status: 503}],
   ['a 200 without a reference', {body: '<html>Sign in to this network</html>'}],
 ])('keeps a request queued after %s', async (_description, answer) => {
-  const {submit} = await startOutbox(() => answer);
+  const {submitForm} = await startOutbox(() => answer);
 
-  expect((await submit()).status).toBe('queued');
+  expect((await submitForm()).status).toBe('queued');
 });
 
 test('resends a request with the same idempotency key', async () => {
   const answers = [{status: 503}, ACCEPTED];
-  const {submit, listPosts} = await startOutbox(() => answers.shift());
+  const {submitForm, listPosts} = await startOutbox(() => answers.shift());
 
-  const {id} = await submit();
+  const {id} = await submitForm();
 
   expect(listPosts().map(({headers}) => headers['idempotency-key'])).toEqual([id, id]);
 });
 
 test('keeps a refused request without sending it again', async () => {
-  const {submit, listPosts} = await startOutbox(() => REFUSED);
+  const {submitForm, listPosts} = await startOutbox(() => REFUSED);
 
-  expect(await submit()).toMatchObject({status: 'refused', fields: FIELDS});
+  expect(await submitForm()).toMatchObject({status: 'refused', fields: FIELDS});
   expect(listPosts()).toHaveLength(1);
 });
 
 test('a corrected request replaces the refused one', async () => {
   const answers = [REFUSED, ACCEPTED];
-  const {store, submit} = await startOutbox(() => answers.shift());
-  const refusedRequest = await submit();
+  const {store, submitForm} = await startOutbox(() => answers.shift());
+  const refusedRequest = await submitForm();
 
-  await submit({...FIELDS, name: 'Anne Park'}, {replacedRequestId: refusedRequest.id});
+  await submitForm({...FIELDS, name: 'Anne Park'}, {replacedRequestId: refusedRequest.id});
 
   expect(selectRequests(store.getState())).toMatchObject([
     {status: 'sent', fields: {name: 'Anne Park'}},
@@ -72,15 +72,17 @@ test('a corrected request replaces the refused one', async () => {
 });
 
 test('a request that keeps failing does not block a later one', async () => {
-  const {submit} = await startOutbox(({body}) => (body.name === 'Bo' ? ACCEPTED : {status: 500}));
-  await submit();
+  const {submitForm} = await startOutbox(({body}) =>
+    body.name === 'Bo' ? ACCEPTED : {status: 500},
+  );
+  await submitForm();
 
-  expect((await submit({...FIELDS, name: 'Bo'})).status).toBe('sent');
+  expect((await submitForm({...FIELDS, name: 'Bo'})).status).toBe('sent');
 });
 
 test('sends a request that was made offline when the network returns', async () => {
-  const {store, adapters, submit} = await startOutbox(() => ACCEPTED, {isOffline: true});
-  const {id, status} = await submit();
+  const {store, adapters, submitForm} = await startOutbox(() => ACCEPTED, {isOffline: true});
+  const {id, status} = await submitForm();
   expect(status).toBe('queued');
 
   adapters.network.setConnected(true);
@@ -89,8 +91,8 @@ test('sends a request that was made offline when the network returns', async () 
 });
 
 test("a user's request for a customer is hidden after sign-out", async () => {
-  const {store, submit} = await startOutbox(() => ACCEPTED, {user: buildUser()});
-  expect((await submit()).status).toBe('sent');
+  const {store, submitForm} = await startOutbox(() => ACCEPTED, {user: buildUser()});
+  expect((await submitForm()).status).toBe('sent');
 
   await store.dispatch(closeSession());
 
@@ -98,11 +100,11 @@ test("a user's request for a customer is hidden after sign-out", async () => {
 });
 
 test("a user's queued request is still sent after sign-out", async () => {
-  const {store, adapters, submit, listPosts} = await startOutbox(() => ACCEPTED, {
+  const {store, adapters, submitForm, listPosts} = await startOutbox(() => ACCEPTED, {
     user: buildUser(),
     isOffline: true,
   });
-  await submit();
+  await submitForm();
   await store.dispatch(closeSession());
 
   adapters.network.setConnected(true);

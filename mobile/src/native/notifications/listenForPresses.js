@@ -1,4 +1,5 @@
 import notifee, {EventType} from '@notifee/react-native';
+import {logError} from '../../utils/logError';
 import {createPressBuffer} from './createPressBuffer';
 import {CALL_ACTION_ID, fromNotifeeNotification} from './notifeeFormat';
 
@@ -33,9 +34,9 @@ export function listenForPresses() {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
-  return function subscribe(listener) {
+  return function subscribeToPresses(listener) {
     // Android reads the initial notification from the activity, which a headless start lacks.
-    readInitialPress().catch(error => console.warn('getInitialNotification failed', error));
+    readInitialPress().catch(error => logError('read the initial notification', error));
     return pressBuffer.subscribe(listener);
   };
 }
