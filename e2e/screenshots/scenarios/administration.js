@@ -1,11 +1,23 @@
 import {fileURLToPath} from 'node:url';
+import {Product, Resource} from '../../../server/src/models/index.js';
 import {deleteLead} from '../../../server/src/services/leadService.js';
-import {createLead} from '../../../server/test/index.js';
+import {createLead, createProduct, createUser} from '../../../server/test/index.js';
 import {chooseFile, openAdministration, openMoreRow} from '../../support/administrationActions.js';
 
 const IMAGE_PATH = fileURLToPath(
   new URL('../../../dev/demo/cards/tom-whelan.jpg', import.meta.url),
 );
+
+const LONG_NAME = 'Alexandrina Featherstonehaugh-Cholmondeley';
+
+function createLongNamedPerson() {
+  return createUser({
+    name: LONG_NAME,
+    email: 'alexandrina.featherstonehaugh@northern-rivers.example',
+    isAdmin: true,
+    passwordHash: null,
+  });
+}
 
 async function openPerson(app, name) {
   await openAdministration(app, 'People');
@@ -25,6 +37,11 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'People');
     await app.waitForText('Mia Chen');
   },
+  async 'people-long-names'(app) {
+    await createLongNamedPerson();
+    await openAdministration(app, 'People');
+    await app.waitForText(LONG_NAME);
+  },
   async 'people-loading'(app) {
     app.proxy.addRule({fault: 'holdReply', method: 'GET', path: '/admin/users'});
     await openAdministration(app, 'People');
@@ -34,12 +51,26 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'People');
     await app.waitForText('No connection');
   },
+  async 'people-error'(app) {
+    app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/admin/users'});
+    await openAdministration(app, 'People');
+    await app.waitForText('Could not load your people');
+  },
   async 'people-no-matches'(app) {
     await openAdministration(app, 'People');
-    await app.fill('Name, email or team', 'Zed');
+    await app.fill('Search people', 'Zed');
     await app.waitForText('No matches');
   },
   person: app => openPerson(app, 'Mia Chen'),
+  async 'person-long-name'(app) {
+    await createLongNamedPerson();
+    await openPerson(app, LONG_NAME);
+  },
+  async 'person-loading'(app) {
+    app.proxy.addRule({fault: 'holdReply', method: 'GET', path: /^\/admin\/users\/./});
+    await openAdministration(app, 'People');
+    await app.press(/Arjun Mehta/);
+  },
   'person-inactive': app => openPerson(app, 'Oliver Grant'),
   async 'person-password-code'(app) {
     await openPerson(app, 'Noah Williams');
@@ -66,6 +97,10 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'Organisation');
     await app.waitForText('Time zone');
   },
+  async 'organization-loading'(app) {
+    app.proxy.addRule({fault: 'holdReply', method: 'GET', path: '/admin/organization/options'});
+    await openAdministration(app, 'Organisation');
+  },
   async 'organization-currency-change'(app) {
     await openAdministration(app, 'Organisation');
     await app.page.getByText('Australian Dollar (AUD)').click();
@@ -76,7 +111,33 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'Products');
     await app.waitForText(/^\d+ products$/);
   },
+  async 'products-administration-long-names'(app) {
+    await createProduct({
+      name: 'Halo Commercial Bifacial Double-Glass 720 W with Frameless Mounting Kit',
+      category: 'Commercial and industrial panels',
+    });
+    await openAdministration(app, 'Products');
+    await app.fill('Search products', 'Halo');
+    await app.waitForText(/Bifacial/);
+  },
+  async 'products-administration-empty'(app) {
+    await Product.destroy({where: {}});
+    await openAdministration(app, 'Products');
+    await app.waitForText('No products yet');
+  },
+  async 'product-removal'(app) {
+    await openAdministration(app, 'Products');
+    await app
+      .getByRole('button', {name: /^Remove /})
+      .first()
+      .click();
+    await app.waitForText(/^It leaves the catalog/);
+  },
   'product-form': openFirstProduct,
+  async 'product-form-images'(app) {
+    await openFirstProduct(app);
+    await app.getByRole('button', {name: 'Add image'}).scrollIntoViewIfNeeded();
+  },
   async 'product-form-specs'(app) {
     await openFirstProduct(app);
     await app.getByRole('button', {name: 'Link a video'}).scrollIntoViewIfNeeded();
@@ -91,6 +152,20 @@ const SCENARIO_STEPS = {
   async 'resources-administration'(app) {
     await openAdministration(app, 'Resources');
     await app.waitForText(/^\d+ resources$/);
+  },
+  async 'resources-administration-empty'(app) {
+    await Resource.destroy({where: {}});
+    await openAdministration(app, 'Resources');
+    await app.waitForText('No resources yet');
+  },
+  async 'resource-form-offline'(app) {
+    await openAdministration(app, 'Resources');
+    await app
+      .getByRole('button', {name: / · PDF/})
+      .first()
+      .click();
+    await app.waitForText('File uploaded');
+    await app.setOffline(true);
   },
   async 'resource-form-wrong-file'(app) {
     await openAdministration(app, 'Resources');
@@ -116,14 +191,8 @@ const SCENARIO_STEPS = {
   },
 };
 
-export const scenarios = [
-  ...Object.entries(SCENARIO_STEPS).map(([name, run]) => ({name, login: 'manager', run})),
-  {
-    name: 'set-password',
-    async run(app) {
-      await app.press('Sign in');
-      await app.press('Set or reset your password');
-      await app.waitForText('New password');
-    },
-  },
-];
+export const scenarios = Object.entries(SCENARIO_STEPS).map(([name, run]) => ({
+  name,
+  login: 'manager',
+  run,
+}));

@@ -1,26 +1,12 @@
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../../../dev/demo/logins.js';
+import {createNotification} from '../../../server/test/index.js';
+import {openMoreRow} from '../../support/administrationActions.js';
 
 const UNKNOWN_LEAD = {recordType: 'lead', recordId: '00000000-0000-4000-8000-000000000000'};
 
-async function openFromMore(app, title) {
-  await app.openTab('More');
-  await app.getByText(title).click();
-}
-
 async function openNotifications(app) {
-  await openFromMore(app, 'Notifications');
+  await openMoreRow(app, 'Notifications');
   await app.waitForText('Today');
-}
-
-async function openSettings(app) {
-  await openFromMore(app, 'Settings');
-  await app.waitForText('Deal updates');
-}
-
-async function openPasswordForm(app) {
-  await openSettings(app);
-  await app.press('Change password');
-  await app.waitForText('Current password');
 }
 
 function openUnknownLead(app) {
@@ -42,10 +28,24 @@ export const scenarios = [
   {name: 'notifications', login: 'rep', run: openNotifications},
   {name: 'notifications-manager', login: 'manager', run: openNotifications},
   {
+    name: 'notifications-long-names',
+    login: 'rep',
+    async run(app, {users}) {
+      await createNotification({
+        user: users.rep,
+        title: 'New lead: Maximiliana Featherstonehaugh-Cholmondeley',
+        body: 'Northern Rivers and Tablelands Macadamia Growers Cooperative · Assigned by Daniel',
+        phone: '+61491570156',
+      });
+      await openNotifications(app);
+      await app.waitForText(/Featherstonehaugh/);
+    },
+  },
+  {
     name: 'notifications-empty',
     login: 'newRep',
     async run(app) {
-      await openFromMore(app, 'Notifications');
+      await openMoreRow(app, 'Notifications');
       await app.waitForText('No notifications yet');
     },
   },
@@ -54,7 +54,16 @@ export const scenarios = [
     async run(app) {
       app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/sync'});
       await app.signIn({email: DEMO_LOGINS.rep.email, password: DEMO_PASSWORD});
-      await openFromMore(app, 'Notifications');
+      await openMoreRow(app, 'Notifications');
+    },
+  },
+  {
+    name: 'notifications-not-loaded',
+    async run(app) {
+      app.proxy.addRule({fault: 'dropRequest', method: 'GET', path: '/sync'});
+      await app.signIn({email: DEMO_LOGINS.rep.email, password: DEMO_PASSWORD});
+      await openMoreRow(app, 'Notifications');
+      await app.waitForText('Your records have not loaded yet');
     },
   },
   {
@@ -113,38 +122,6 @@ export const scenarios = [
       await returnFromCall(app);
       await app.getByRole('radio', {name: 'Reached'}).click();
       await app.fill('Note (optional)', 'Wants the shed roof quoted with a battery.');
-    },
-  },
-  {name: 'settings', login: 'manager', run: openSettings},
-  {
-    name: 'settings-android-inexact-alarms',
-    login: 'rep',
-    deviceOptions: {platform: 'android'},
-    async run(app) {
-      await app.withAdapters(({localNotifications}) =>
-        localNotifications.setCanScheduleExactAlarms(false),
-      );
-      await openSettings(app);
-    },
-  },
-  {
-    name: 'settings-about',
-    login: 'rep',
-    async run(app) {
-      await openSettings(app);
-      await app.getByText('Version').scrollIntoViewIfNeeded();
-    },
-  },
-  {name: 'change-password', login: 'rep', run: openPasswordForm},
-  {
-    name: 'change-password-refused',
-    login: 'rep',
-    async run(app) {
-      await openPasswordForm(app);
-      await app.fill('Current password', 'not-my-password');
-      await app.fill('New password', 'another-password-2');
-      await app.press('Save password');
-      await app.waitForText('This is not your current password');
     },
   },
 ];

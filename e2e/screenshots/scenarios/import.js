@@ -12,20 +12,28 @@ const HOME_SHOW_CSV = [
   'Ben Walsh;;;;Dural;2158;10;;',
 ].join('\n');
 
+const LONG_NAMES_FILE = {
+  name: 'northern-rivers-home-and-garden-show-stand-visitors-final.csv',
+  content: [
+    'Name,Company,Email,Preferred installation window as discussed at the stand',
+    'Maximiliana Featherstonehaugh-Cholmondeley,Northern Rivers Macadamia Growers Cooperative,maximiliana.featherstonehaugh@northern-rivers.example,After the harvest',
+  ].join('\n'),
+};
+
 async function openFileStep(app) {
   await openImportExport(app);
   await app.press('Import leads');
   await app.waitForText('Step 1 of 3');
 }
 
-async function openColumnsStep(app, content = HOME_SHOW_CSV) {
+async function openColumnsStep(app, {content = HOME_SHOW_CSV, name = 'Home show leads.csv'} = {}) {
   await openFileStep(app);
-  await chooseImportFile(app, content, 'Home show leads.csv');
+  await chooseImportFile(app, content, name);
   await app.waitForText('Match columns');
 }
 
-async function openReviewStep(app, content) {
-  await openColumnsStep(app, content);
+async function openReviewStep(app, file) {
+  await openColumnsStep(app, file);
   await app.press('Continue');
   await app.waitForText('Step 3 of 3');
 }
@@ -51,43 +59,76 @@ async function openJobState(app, jobValues) {
 
 export const scenarios = [
   {
-    name: 'home',
+    name: 'import-home',
     async run(app) {
       await openImportExport(app);
       await app.waitForText('No recent imports');
     },
   },
   {
-    name: 'offline',
+    name: 'import-offline',
     async run(app) {
       await app.setOffline(true);
       await openImportExport(app);
       await app.waitForText('No connection');
     },
   },
-  {name: 'file', run: openFileStep},
   {
-    name: 'file-refused',
+    name: 'import-home-loading',
+    async run(app) {
+      app.proxy.addRule({fault: 'holdReply', method: 'GET', path: '/lead-imports'});
+      await openImportExport(app);
+    },
+  },
+  {name: 'import-file', run: openFileStep},
+  {
+    name: 'import-file-refused',
     async run(app) {
       await openFileStep(app);
       await chooseImportFile(app, 'Name,Phone\n"Ann Park,0491570156');
       await app.waitForText(/^Row 2 has a quotation mark/);
     },
   },
-  {name: 'columns', run: app => openColumnsStep(app)},
-  {name: 'review', run: app => openReviewStep(app)},
-  {name: 'report', run: openReport},
   {
-    name: 'recent',
+    name: 'import-file-uploading',
+    async run(app) {
+      app.proxy.addRule({fault: 'holdReply', method: 'POST', path: '/lead-imports/preview'});
+      await openFileStep(app);
+      await chooseImportFile(app, LONG_NAMES_FILE.content, LONG_NAMES_FILE.name);
+      await app.waitForText('Reading the file…');
+    },
+  },
+  {name: 'import-columns', run: app => openColumnsStep(app)},
+  {name: 'import-columns-long-names', run: app => openColumnsStep(app, LONG_NAMES_FILE)},
+  {name: 'import-review', run: app => openReviewStep(app)},
+  {
+    name: 'import-review-long-names',
+    async run(app) {
+      await openReviewStep(app, LONG_NAMES_FILE);
+      await app.getByText('Row 2').scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'import-report', run: openReport},
+  {
+    name: 'import-report-error',
+    async run(app) {
+      app.proxy.addRule({fault: 'serverError', method: 'GET', path: /^\/lead-imports\/./});
+      await openReviewStep(app);
+      await app.press('Import 6 rows');
+      await app.waitForText('Could not load this import');
+    },
+  },
+  {
+    name: 'import-recent',
     async run(app) {
       await openReport(app);
       await app.press('Done');
-      await app.waitForText(/2 rows failed/);
+      await app.getByText(/2 rows failed/).scrollIntoViewIfNeeded();
     },
   },
-  {name: 'running', run: app => openJobState(app, {status: 'running'})},
+  {name: 'import-running', run: app => openJobState(app, {status: 'running'})},
   {
-    name: 'stopped',
+    name: 'import-stopped',
     run: app => openJobState(app, {status: 'failed', failureMessage: INTERRUPTED_MESSAGE}),
   },
 ].map(scenario => ({...scenario, login: 'manager'}));

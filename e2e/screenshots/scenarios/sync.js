@@ -4,11 +4,13 @@ import {updateRecord} from '../../../server/src/services/sync/recordWrites.js';
 import {runTeamWrite} from '../../../server/src/services/sync/teamWrite.js';
 import {openLeadByName} from '../../support/leadActions.js';
 
-async function editLeadOffline(app) {
+const LONG_COMPANY = 'Northern Rivers and Tablelands Macadamia Growers Cooperative';
+
+async function editLeadOffline(app, company = 'Okafor Joinery') {
   await openLeadByName(app, 'Sam Okafor');
   await app.setOffline(true);
   await app.press('Edit lead');
-  await app.fill('Company', 'Okafor Joinery');
+  await app.fill('Company', company);
   await app.fill('System size', '13.2');
   await app.press('Save lead');
   await app.waitForText('Pending sync');
@@ -37,6 +39,13 @@ async function typeCompany(app) {
   await app.fill('Company', 'Okafor Joinery');
 }
 
+async function createConflict(app) {
+  await editLeadOffline(app, LONG_COMPANY);
+  await updateLeadOnServer({lastName: 'Okafor-Featherstonehaugh', systemSizeKw: 10});
+  await app.setOffline(false);
+  await app.waitForText('Someone else changed this too');
+}
+
 async function openPendingChanges(app) {
   await app.restart();
   await app.openTab('More');
@@ -44,7 +53,7 @@ async function openPendingChanges(app) {
 }
 
 export const scenarios = [
-  {name: 'lead-pending-sync', login: 'rep', run: editLeadOffline},
+  {name: 'lead-pending-sync', login: 'rep', run: app => editLeadOffline(app)},
   {
     name: 'leads-offline',
     login: 'rep',
@@ -111,12 +120,19 @@ export const scenarios = [
     },
   },
   {
+    name: 'pending-changes-conflict',
+    login: 'rep',
+    async run(app) {
+      await createConflict(app);
+      await openPendingChanges(app);
+      await app.waitForText('Choose values');
+    },
+  },
+  {
     name: 'conflict',
     login: 'rep',
     async run(app) {
-      await editLeadOffline(app);
-      await updateLeadOnServer({systemSizeKw: 10});
-      await app.setOffline(false);
+      await createConflict(app);
       await app.press('Review');
       await app.waitForText('Their change');
     },
