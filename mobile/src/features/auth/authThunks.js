@@ -20,6 +20,14 @@ export function signIn({email, password}) {
   };
 }
 
+/** Sets the user's password with an administrator's `code`, and signs them in. */
+export function redeemPasswordCode({email, code, password}) {
+  return async (dispatch, _getState, {publicHttp}) => {
+    const {data} = await publicHttp.post('/auth/set-password', {email, code, password});
+    await dispatch(startSession(data));
+  };
+}
+
 /** Tells the server about ended sessions. A token is kept until the server has answered. */
 export function revokeEndedSessions() {
   return async (_dispatch, _getState, {credentials, publicHttp}) => {

@@ -1,3 +1,4 @@
+import {isManager} from '@sunward/domain';
 import {
   BellIcon,
   BookOpenIcon,
@@ -10,7 +11,6 @@ import {
   ShieldCheckIcon,
   ShoppingBagIcon,
 } from '../../design-system/icons';
-import {isManager} from '@sunward/domain';
 import {ROUTES} from '../../navigation/routeNames';
 
 /** Returns the rows of the More screen that `user` may open, in sections. */

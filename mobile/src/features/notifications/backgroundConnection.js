@@ -15,17 +15,6 @@ export function saveBackgroundConnection(isOn) {
   return updateStoredValue('device', 'isBackgroundConnectionOn', () => isOn);
 }
 
-/** Shows the system's permission prompt once per sign-in, unless alerts are already allowed. */
-export function requestAlertPermission() {
-  return async (dispatch, getState, {session, adapters: {localNotifications}}) => {
-    if (!session || selectStoredValue(getState(), 'user', 'hasRequestedAlertPermission')) return;
-    await dispatch(updateStoredValue('user', 'hasRequestedAlertPermission', () => true));
-    if ((await localNotifications.getPermissionStatus()) !== 'granted') {
-      await localNotifications.requestPermission();
-    }
-  };
-}
-
 /** Runs Android's foreground service while it is switched on and alerts are allowed. */
 export function reconcileBackgroundConnection() {
   return queueNotificationTask(async (_dispatch, getState, {session, adapters}) => {

@@ -5,9 +5,9 @@ import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {logError} from '../../utils/logError';
 import {
   reconcileBackgroundConnection,
-  requestAlertPermission,
   selectIsBackgroundConnectionOn,
 } from './backgroundConnection';
+import {requestAlertPermission} from './requestAlertPermission';
 
 /**
  * Asks for the notification permission and keeps the background connection in step with its

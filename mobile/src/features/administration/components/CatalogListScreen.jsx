@@ -10,10 +10,10 @@ import {
 } from '../../../design-system';
 import {PlusIcon} from '../../../design-system/icons';
 import {formatCount} from '../../../utils/formatText';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
-import {ConnectionBanner} from './ConnectionBanner';
 import {NoMatches} from './NoMatches';
-import {QueryPlaceholder} from './QueryPlaceholder';
 
 /** The searchable list of the items of `query`. `noun` is "product" or "resource". */
 export function CatalogListScreen({

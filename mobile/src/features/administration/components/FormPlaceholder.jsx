@@ -1,5 +1,5 @@
 import {Screen, Skeleton, SkeletonGroup, Stack} from '../../../design-system';
-import {QueryPlaceholder} from './QueryPlaceholder';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 
 const LABEL_WIDTHS = [60, 90, 70, 110];
 
@@ -10,7 +10,7 @@ export function FormPlaceholder({title, query, onBack}) {
       {LABEL_WIDTHS.map(width => (
         <Stack key={width} gap="sm">
           <Skeleton width={width} height={14} />
-          <Skeleton height={50} radius={14} />
+          <Skeleton height={50} radius="control" />
         </Stack>
       ))}
     </SkeletonGroup>

@@ -12,9 +12,9 @@ import {
   Text,
 } from '../../../design-system';
 import {UsersIcon} from '../../../design-system/icons';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {describeActiveRecords, listSuccessorOptions} from '../people';
 import {useDeactivatePersonMutation, useListPeopleQuery} from '../peopleApi';
-import {QueryPlaceholder} from './QueryPlaceholder';
 
 const NOBODY_OPTION = {
   value: null,
@@ -53,6 +53,7 @@ export function HandoverSheet({person, isOpen, onClose}) {
   // Undefined until the administrator chooses; null is the choice of nobody.
   const [successorId, setSuccessorId] = useState(undefined);
   const needsChoice = ownsActiveRecords(person);
+  const isChoiceMissing = needsChoice && successorId === undefined;
   const deactivateLabel = successorId ? 'Deactivate and hand over' : 'Deactivate';
 
   async function handleConfirm() {
@@ -82,7 +83,7 @@ export function HandoverSheet({person, isOpen, onClose}) {
             variant={person.active ? 'danger' : 'primary'}
             label={person.active ? deactivateLabel : 'Hand over'}
             isLoading={isLoading}
-            isDisabled={needsChoice ? successorId === undefined : false}
+            isDisabled={isChoiceMissing}
             onPress={handleConfirm}
           />
           <Button variant="outline" label="Cancel" isDisabled={isLoading} onPress={onClose} />

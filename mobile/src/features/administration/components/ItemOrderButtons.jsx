@@ -5,20 +5,24 @@ import {ChevronDownIcon, ChevronUpIcon, TrashIcon} from '../../../design-system/
 export function ItemOrderButtons({itemName, index, count, onMove, onRemove}) {
   return (
     <Row gap="none">
-      <IconButton
-        variant="plain"
-        icon={ChevronUpIcon}
-        label={`Move ${itemName} up`}
-        isDisabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        variant="plain"
-        icon={ChevronDownIcon}
-        label={`Move ${itemName} down`}
-        isDisabled={index === count - 1}
-        onPress={() => onMove(index + 1)}
-      />
+      {count > 1 ? (
+        <>
+          <IconButton
+            variant="plain"
+            icon={ChevronUpIcon}
+            label={`Move ${itemName} up`}
+            isDisabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            variant="plain"
+            icon={ChevronDownIcon}
+            label={`Move ${itemName} down`}
+            isDisabled={index === count - 1}
+            onPress={() => onMove(index + 1)}
+          />
+        </>
+      ) : null}
       <IconButton
         variant="plain"
         icon={TrashIcon}

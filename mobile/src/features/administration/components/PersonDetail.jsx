@@ -4,27 +4,29 @@ import {
   Button,
   Card,
   Grid,
-  ListSkeleton,
   MetricTile,
   Row,
   Screen,
   Section,
   Stack,
   Text,
+  useLayout,
 } from '../../../design-system';
 import {HandshakeIcon, PencilIcon, UsersIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useGetPersonQuery} from '../peopleApi';
-import {ConnectionBanner} from './ConnectionBanner';
 import {PersonAccessRows} from './PersonAccessRows';
 import {PersonBadges} from './PersonBadges';
+import {PersonSkeleton} from './PersonSkeleton';
 import {PersonStatusRows} from './PersonStatusRows';
-import {QueryPlaceholder} from './QueryPlaceholder';
 
 /** Without `onBack` it is the detail pane beside the list of people. */
 export function PersonDetail({userId, onBack}) {
   const navigation = useNavigation();
+  const {isLargeText} = useLayout();
   const personQuery = useGetPersonQuery(userId);
   const refreshProps = useQueryRefresh(personQuery.refetch);
   const person = personQuery.currentData;
@@ -35,7 +37,7 @@ export function PersonDetail({userId, onBack}) {
         <QueryPlaceholder
           subject="this account"
           query={personQuery}
-          skeleton={<ListSkeleton rowCount={3} />}
+          skeleton={<PersonSkeleton />}
         />
       </Screen>
     );
@@ -60,7 +62,9 @@ export function PersonDetail({userId, onBack}) {
       {...refreshProps}>
       <Card>
         <Row gap="md">
-          <Avatar name={person.name} size={56} tone={person.active ? undefined : 'neutral'} />
+          {isLargeText ? null : (
+            <Avatar name={person.name} size={56} tone={person.active ? undefined : 'neutral'} />
+          )}
           <Stack gap="xxs" flex={1}>
             <Text variant="heading">{person.name}</Text>
             <Text variant="secondary" selectable>

@@ -1,8 +1,8 @@
 import {describeUploadLimits, MAX_PRODUCT_IMAGE_COUNT} from '@sunward/domain';
-import {Button, Field, MenuRow, RowGroup, Section} from '../../../design-system';
+import {Button, Field, RowGroup, Section} from '../../../design-system';
 import {ImagePlusIcon} from '../../../design-system/icons';
 import {useListField} from '../useListField';
-import {ItemOrderButtons} from './ItemOrderButtons';
+import {OrderedItemRow} from './OrderedItemRow';
 import {ProductThumbnail} from './ProductThumbnail';
 import {UploadProgress} from './UploadProgress';
 
@@ -19,19 +19,15 @@ export function ProductImagesField({form, upload}) {
       {paths.length > 0 ? (
         <RowGroup>
           {paths.map((path, index) => (
-            <MenuRow
+            <OrderedItemRow
               key={path}
-              leading={<ProductThumbnail path={path} size={56} />}
+              leading={<ProductThumbnail path={path} size={44} />}
               title={index === 0 ? 'Cover' : `Image ${index + 1}`}
-              action={
-                <ItemOrderButtons
-                  itemName={`image ${index + 1}`}
-                  index={index}
-                  count={paths.length}
-                  onMove={newIndex => moveItem(index, newIndex)}
-                  onRemove={() => removeItem(index)}
-                />
-              }
+              itemName={`image ${index + 1}`}
+              index={index}
+              count={paths.length}
+              onMove={newIndex => moveItem(index, newIndex)}
+              onRemove={() => removeItem(index)}
             />
           ))}
         </RowGroup>

@@ -1,9 +1,9 @@
 import {describeUploadLimits, isMediaPath, MAX_PRODUCT_VIDEO_COUNT} from '@sunward/domain';
 import {useState} from 'react';
-import {Button, Field, Grid, Row, RowGroup, Section, Stack, Text} from '../../../design-system';
-import {LinkIcon, UploadIcon} from '../../../design-system/icons';
+import {Button, Field, Grid, IconTile, RowGroup, Section} from '../../../design-system';
+import {CirclePlayIcon, LinkIcon, UploadIcon} from '../../../design-system/icons';
 import {useListField} from '../useListField';
-import {ItemOrderButtons} from './ItemOrderButtons';
+import {OrderedItemRow} from './OrderedItemRow';
 import {UploadProgress} from './UploadProgress';
 import {VideoLinkSheet} from './VideoLinkSheet';
 
@@ -22,21 +22,17 @@ export function ProductVideosField({form, upload}) {
       {urls.length > 0 ? (
         <RowGroup>
           {urls.map((url, index) => (
-            <Row key={url} padding="sm">
-              <Stack gap="none" flex={1}>
-                <Text variant="bodyBold">{`Video ${index + 1}`}</Text>
-                <Text variant="secondary" numberOfLines={1}>
-                  {isMediaPath(url) ? 'Uploaded file' : url}
-                </Text>
-              </Stack>
-              <ItemOrderButtons
-                itemName={`video ${index + 1}`}
-                index={index}
-                count={urls.length}
-                onMove={newIndex => moveItem(index, newIndex)}
-                onRemove={() => removeItem(index)}
-              />
-            </Row>
+            <OrderedItemRow
+              key={url}
+              leading={<IconTile icon={isMediaPath(url) ? CirclePlayIcon : LinkIcon} size={44} />}
+              title={`Video ${index + 1}`}
+              subtitle={isMediaPath(url) ? 'Uploaded' : url}
+              itemName={`video ${index + 1}`}
+              index={index}
+              count={urls.length}
+              onMove={newIndex => moveItem(index, newIndex)}
+              onRemove={() => removeItem(index)}
+            />
           ))}
         </RowGroup>
       ) : null}

@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {HeroCard, MenuRow, RowGroup, Screen, Section, Stack, Text} from '../../../design-system';
+import {HeroCard, Screen, Stack, Text} from '../../../design-system';
 import {
   BookOpenIcon,
   BuildingIcon,
@@ -10,8 +9,9 @@ import {
 } from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {joinDetails} from '../../../utils/formatText';
+import {MenuSection} from '../../more/MenuSection';
 import {selectOrganization} from '../../organization/organization';
-import {ConnectionBanner} from '../components/ConnectionBanner';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 
 const ROWS_BY_SECTION = {
   Company: [
@@ -62,8 +62,8 @@ export function AdministrationScreen({navigation}) {
       width="narrow"
       onBack={navigation.goBack}
       banner={<ConnectionBanner />}>
-      <HeroCard>
-        <Stack gap="xxs" style={styles.heroText}>
+      <HeroCard sunPosition="center">
+        <Stack gap="xxs">
           <Text variant="secondary" color="onHeroSecondary">
             Your organisation
           </Text>
@@ -71,18 +71,12 @@ export function AdministrationScreen({navigation}) {
             {name}
           </Text>
           <Text variant="secondary" color="onHeroSecondary">
-            {joinDetails(region, currency)}
+            {joinDetails(`Region ${region}`, `Prices in ${currency}`)}
           </Text>
         </Stack>
       </HeroCard>
       {Object.entries(ROWS_BY_SECTION).map(([title, rows]) => (
-        <Section key={title} title={title}>
-          <RowGroup>
-            {rows.map(({route, ...rowProps}) => (
-              <MenuRow key={route} onPress={() => navigation.navigate(route)} {...rowProps} />
-            ))}
-          </RowGroup>
-        </Section>
+        <MenuSection key={title} title={title} rows={rows} />
       ))}
       <Text variant="secondary" align="center">
         Changes here need a connection, and apply to everyone.
@@ -90,6 +84,3 @@ export function AdministrationScreen({navigation}) {
     </Screen>
   );
 }
-
-// Keeps a long name clear of the sun.
-const styles = StyleSheet.create({heroText: {paddingRight: 88}});

@@ -13,7 +13,7 @@ import {getChangedFields} from '../../../utils/getChangedFields';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {refreshOrganization} from '../../organization/organization';
-import {ConnectionBanner} from '../components/ConnectionBanner';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {CurrencyChangeBanner} from '../components/CurrencyChangeBanner';
 import {FormPlaceholder} from '../components/FormPlaceholder';
 import {UrlField} from '../components/UrlField';

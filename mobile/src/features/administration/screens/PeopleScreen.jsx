@@ -11,12 +11,12 @@ import {
 import {UserIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatCount, joinDetails} from '../../../utils/formatText';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
-import {ConnectionBanner} from '../components/ConnectionBanner';
 import {NoMatches} from '../components/NoMatches';
 import {PersonDetail} from '../components/PersonDetail';
 import {PersonRow} from '../components/PersonRow';
-import {QueryPlaceholder} from '../components/QueryPlaceholder';
 import {filterPeople, listTeamNames} from '../people';
 import {useListPeopleQuery} from '../peopleApi';
 
@@ -49,17 +49,15 @@ export function PeopleScreen({navigation, route}) {
       onBack={navigation.goBack}
       banner={<ConnectionBanner query={peopleQuery} />}
       toolbar={
-        <SearchField
-          placeholder="Name, email or team"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder="Search people" value={searchText} onChangeText={setSearchText} />
       }
       floatingAction={
-        <FloatingActionButton
-          label="Add person"
-          onPress={() => navigation.navigate(ROUTES.personForm)}
-        />
+        people ? (
+          <FloatingActionButton
+            label="Add person"
+            onPress={() => navigation.navigate(ROUTES.personForm)}
+          />
+        ) : null
       }>
       <List
         data={filterPeople(people ?? [], searchText)}

@@ -7,7 +7,7 @@ import {selectCurrentUser} from '../../../sync/sessionSlice';
 import {getChangedFields} from '../../../utils/getChangedFields';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {useValidatedForm} from '../../forms/useValidatedForm';
-import {ConnectionBanner} from '../components/ConnectionBanner';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {FormPlaceholder} from '../components/FormPlaceholder';
 import {PersonFormFields} from '../components/PersonFormFields';
 import {

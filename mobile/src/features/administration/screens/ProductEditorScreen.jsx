@@ -10,12 +10,12 @@ import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {selectProductPrice} from '../../proposals/productPrices';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {
   useCreateProductMutation,
   useGetProductForEditingQuery,
   useUpdateProductMutation,
 } from '../catalogApi';
-import {ConnectionBanner} from '../components/ConnectionBanner';
 import {FormPlaceholder} from '../components/FormPlaceholder';
 import {ProductImagesField} from '../components/ProductImagesField';
 import {ProductSpecsField} from '../components/ProductSpecsField';

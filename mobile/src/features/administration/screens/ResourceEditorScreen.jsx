@@ -16,8 +16,8 @@ import {getChangedFields} from '../../../utils/getChangedFields';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {toOptions} from '../../forms/toOptions';
 import {useValidatedForm} from '../../forms/useValidatedForm';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {useCreateResourceMutation, useUpdateResourceMutation} from '../catalogApi';
-import {ConnectionBanner} from '../components/ConnectionBanner';
 import {ResourceSourceField} from '../components/ResourceSourceField';
 import {useFileUpload} from '../useFileUpload';
 

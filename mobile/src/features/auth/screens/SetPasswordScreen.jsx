@@ -5,9 +5,9 @@ import {KeyRoundIcon, LockIcon} from '../../../design-system/icons';
 import {SupportLink} from '../../contact/SupportLink';
 import {SubmitError} from '../../forms/SubmitError';
 import {useValidatedForm} from '../../forms/useValidatedForm';
-import {AuthFrame} from '../components/AuthFrame';
+import {redeemPasswordCode} from '../authThunks';
 import {AccountEmailField} from '../components/AccountEmailField';
-import {redeemPasswordCode} from '../redeemPasswordCode';
+import {AuthFrame} from '../components/AuthFrame';
 
 export function SetPasswordScreen({navigation, route}) {
   const dispatch = useDispatch();

@@ -9,7 +9,7 @@ import {
   Stack,
   Text,
 } from '../../../design-system';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {useLeadImport} from '../api';
 import {ImportBanner} from './ImportBanner';
 import {ImportSummary} from './ImportSummary';
@@ -71,11 +71,11 @@ export function ImportReport({importId, onBack, onImportAgain}) {
   if (!job) {
     return (
       <Screen title="Import" width="narrow" onBack={onBack}>
-        {query.error ? (
-          <QueryFailure subject="this import" query={query} />
-        ) : (
-          <ListSkeleton rowCount={3} />
-        )}
+        <QueryPlaceholder
+          subject="this import"
+          query={query}
+          skeleton={<ListSkeleton rowCount={3} hasAvatar={false} />}
+        />
       </Screen>
     );
   }

@@ -1,10 +1,12 @@
 import {LEAD_STATUS_LABELS} from '@sunward/domain';
-import {Avatar, Badge, Card, Row, Stack, Text} from '../../../design-system';
+import {Avatar, Card, Row, Stack, Text, useLayout} from '../../../design-system';
 import {formatDate, formatDateTime} from '../../../utils/formatDate';
 import {formatSystemSize, joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
+import {RowHeading} from './RowHeading';
 
 export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
+  const {isLargeText} = useLayout();
   const {formatPhone} = useRegionalSettings();
   const lines = [
     joinDetails(lead.company, formatSystemSize(lead.systemSizeKw), LEAD_STATUS_LABELS[lead.status]),
@@ -20,14 +22,9 @@ export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
   return (
     <Card padding="compact">
       <Row gap="md" align="flex-start">
-        <Avatar name={name} size={40} />
+        {isLargeText ? null : <Avatar name={name} size={40} />}
         <Stack gap="xxs" flex={1}>
-          <Row>
-            <Text variant="bodyBold" flex={1}>
-              {name}
-            </Text>
-            <Badge label={`Row ${rowNumber}`} tone="neutral" />
-          </Row>
+          <RowHeading name={name} rowNumber={rowNumber} tone="neutral" />
           {lines.map((line, index) => (
             <Text key={index} variant="secondary" numberOfLines={2}>
               {line}

@@ -7,7 +7,7 @@ import {
 } from '../../../design-system/icons';
 import {formatDateTime} from '../../../utils/formatDate';
 import {formatCount, joinDetails} from '../../../utils/formatText';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 
 function describeJob({status, createdCount, failedCount}) {
   if (status === 'running') return {icon: ClockIcon, tone: 'primary', result: 'Importing'};
@@ -25,10 +25,12 @@ function describeJob({status, createdCount, failedCount}) {
 
 export function RecentImports({query, onOpen}) {
   if (!query.data) {
-    return query.error ? (
-      <QueryFailure subject="recent imports" query={query} />
-    ) : (
-      <ListSkeleton rowCount={2} />
+    return (
+      <QueryPlaceholder
+        subject="recent imports"
+        query={query}
+        skeleton={<ListSkeleton rowCount={2} />}
+      />
     );
   }
   if (query.data.items.length === 0) {

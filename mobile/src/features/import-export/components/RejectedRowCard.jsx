@@ -1,14 +1,10 @@
-import {Badge, Card, Row, Text} from '../../../design-system';
+import {Card, Text} from '../../../design-system';
+import {RowHeading} from './RowHeading';
 
 export function RejectedRowCard({row: {rowNumber, name, message}, tone}) {
   return (
     <Card padding="compact" gap="xs">
-      <Row>
-        <Text variant="bodyBold" flex={1}>
-          {name || 'No name'}
-        </Text>
-        <Badge label={`Row ${rowNumber}`} tone={tone} />
-      </Row>
+      <RowHeading name={name} rowNumber={rowNumber} tone={tone} />
       <Text variant="secondary">{message}</Text>
     </Card>
   );

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {Grid, MenuRow, RowGroup, Screen, Section, useLayout} from '../../../design-system';
+import {Grid, RowGroup, Screen, useLayout} from '../../../design-system';
 import {selectProblemCount, selectUnsentCount} from '../../../sync/outboxSelectors';
 import {selectCurrentUser} from '../../../sync/sessionSlice';
 import {SignOutRow} from '../../auth/components/SignOutRow';
@@ -7,9 +7,10 @@ import {selectUnreadCount} from '../../notifications/notificationSelectors';
 import {selectOrganization} from '../../organization/organization';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {ProfileCard} from '../../team/ProfileCard';
+import {MenuSection} from '../MenuSection';
 import {listMenuSections} from '../menuSections';
 
-export function MoreScreen({navigation}) {
+export function MoreScreen() {
   const user = useSelector(selectCurrentUser);
   const organization = useSelector(selectOrganization);
   const unreadCount = useSelector(selectUnreadCount);
@@ -24,26 +25,14 @@ export function MoreScreen({navigation}) {
     problemCount,
   });
 
-  function renderSection({title, rows}) {
-    return (
-      <Section title={title}>
-        <RowGroup>
-          {rows.map(({route, ...rowProps}) => (
-            <MenuRow key={route} onPress={() => navigation.navigate(route)} {...rowProps} />
-          ))}
-        </RowGroup>
-      </Section>
-    );
-  }
-
   return (
     <Screen title="More" subtitle={organization.name} banner={<SyncBanner />}>
       <ProfileCard user={user} />
       <Grid columnCount={isTablet ? 2 : 1}>
-        {renderSection(sales)}
-        {renderSection(records)}
+        <MenuSection {...sales} />
+        <MenuSection {...records} />
       </Grid>
-      {renderSection(account)}
+      <MenuSection {...account} />
       <RowGroup>
         <SignOutRow />
       </RowGroup>

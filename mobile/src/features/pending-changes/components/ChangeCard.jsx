@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Badge, Banner, Card, Row, Stack, Text} from '../../../design-system';
 import {formatAge} from '../../../utils/formatDate';
 import {joinDetails} from '../../../utils/formatText';
@@ -7,8 +8,8 @@ import {SYNC_STATE_BADGES} from '../../sync-status/SyncBadge';
 export function ChangeCard({item, subject, label, problem, children}) {
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack gap="none" flex={1}>
+      <Row wrap align="flex-start" justify="space-between">
+        <Stack gap="none" style={styles.summary}>
           <Text variant="bodyBold">{subject ?? label}</Text>
           <Text variant="secondary">
             {joinDetails(subject && label, formatAge(item.createdAt))}
@@ -23,3 +24,5 @@ export function ChangeCard({item, subject, label, problem, children}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({summary: {flexShrink: 1}});

@@ -6,8 +6,8 @@ import {selectIsOffline} from '../../../sync/connectionSlice';
 import {selectOutboxEntries, selectUploads} from '../../../sync/outboxSlice';
 import {selectLastSyncedAt} from '../../../sync/recordSelectors';
 import {formatDateTime} from '../../../utils/formatDate';
-import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {OfflineNotice} from '../../sync-status/OfflineNotice';
+import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {EntryCard} from '../components/EntryCard';
 import {UploadCard} from '../components/UploadCard';
 

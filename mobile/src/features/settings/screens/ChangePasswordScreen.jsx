@@ -3,9 +3,8 @@ import {useDispatch} from 'react-redux';
 import {Banner, Button, FormScreen, FormTextField, showToast} from '../../../design-system';
 import {KeyRoundIcon, LockIcon, SmartphoneIcon} from '../../../design-system/icons';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
-import {SubmitError} from '../../forms/SubmitError';
 import {useValidatedForm} from '../../forms/useValidatedForm';
-import {SyncBanner} from '../../sync-status/SyncBanner';
+import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {changePassword} from '../profileRequests';
 
 export function ChangePasswordScreen({navigation}) {
@@ -24,9 +23,8 @@ export function ChangePasswordScreen({navigation}) {
     <FormScreen
       title="Change password"
       onBack={navigation.goBack}
-      banner={<SyncBanner />}
+      banner={<ConnectionBanner form={form} />}
       footer={<Button label="Save password" isLoading={form.isSubmitting} onPress={form.submit} />}>
-      <SubmitError form={form} />
       <FormTextField
         control={form.control}
         name="currentPassword"
