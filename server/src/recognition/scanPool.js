@@ -26,7 +26,11 @@ export function createScanPool({
   const pool = workerpool.pool(workerPath, {
     workerType: 'process',
     maxWorkers: processCount,
-    forkOpts: {serialization: 'advanced'},
+    forkOpts: {
+      serialization: 'advanced',
+      // ONNX Runtime otherwise stores a device id and reports its usage to Microsoft.
+      env: {...process.env, ORT_DISABLE_TELEMETRY: '1'},
+    },
   });
 
   async function runTask(parameters, deadline) {

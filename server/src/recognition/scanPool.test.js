@@ -106,3 +106,9 @@ test('closes after its process has already exited', async () => {
 
   await expect(pool.close()).resolves.toBeUndefined();
 });
+
+test('turns off the telemetry of ONNX Runtime in its processes', async () => {
+  const environment = await createTestPool().scanCard('getEnvironment');
+
+  expect(environment.ORT_DISABLE_TELEMETRY).toBe('1');
+});
