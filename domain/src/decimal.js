@@ -1,6 +1,7 @@
+// A grouped number never starts with 0, so "0.345" is a fraction in every locale.
 const DECIMAL_PATTERNS = {
-  '.': /^(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d*))?$/,
-  ',': /^(\d{1,3}(?:\.\d{3})+|\d*)(?:,(\d*))?$/,
+  '.': /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d*))?$/,
+  ',': /^([1-9]\d{0,2}(?:\.\d{3})+|\d*)(?:,(\d*))?$/,
 };
 
 /**
