@@ -103,7 +103,6 @@ async function applyUserChange(write, destinationWrite, user, values) {
 export async function updateUser(userId, values, {successorId, actor} = {}) {
   const {teamId: sourceTeamId, active: wasActive} = await getUser(userId);
   if (values.active && !wasActive) await revokeSessions({userId});
-  if (values.active === false) await revokePasswordCode(userId);
   const {teamId = sourceTeamId} = values;
 
   return runTeamWrites([sourceTeamId, teamId], async writesByTeamId => {
@@ -113,7 +112,10 @@ export async function updateUser(userId, values, {successorId, actor} = {}) {
     await assertAdministratorRemains(write, user, values);
     if (successorId) await handOverRecords(write, user, {successorId, actor});
     await applyUserChange(write, writesByTeamId[teamId], user, values);
-    if (values.active === false) write.transaction.afterCommit(() => disconnectUser(userId));
+    if (values.active === false) {
+      await revokePasswordCode(userId, write);
+      write.transaction.afterCommit(() => disconnectUser(userId));
+    }
     return getUser(userId, write);
   }).catch(rethrowDuplicateEmail);
 }

@@ -10,6 +10,7 @@ import {User} from '../../models/index.js';
 import {updateRecord} from '../sync/recordWrites.js';
 import {runTeamWrite} from '../sync/teamWrite.js';
 import {assertAdministratorRemains} from './lastAdministrator.js';
+import {issuePasswordCode, isValidPasswordCode} from './passwordCodes.js';
 
 useTestServer();
 beforeEach(() => User.update({isAdmin: false}, {where: {}}));
@@ -30,6 +31,15 @@ test('the last administrator cannot be deactivated', async () => {
   const {body} = await createClient(admin).post(`/admin/users/${admin.id}/deactivate`);
 
   expect(body.error.code).toBe('last_administrator');
+});
+
+test('a refused deactivation keeps the password code', async () => {
+  const admin = await createUser({isAdmin: true});
+  const {code} = await issuePasswordCode(admin);
+
+  await createClient(admin).post(`/admin/users/${admin.id}/deactivate`);
+
+  expect(await isValidPasswordCode({email: admin.email, code})).toBe(true);
 });
 
 test.each([

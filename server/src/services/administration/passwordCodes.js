@@ -61,7 +61,7 @@ export async function redeemPasswordCode({email, code, passwordHash}) {
   return user?.id;
 }
 
-export async function revokePasswordCode(userId, {transaction} = {}) {
+export async function revokePasswordCode(userId, {transaction}) {
   await queryRows('DELETE FROM password_codes WHERE user_id = $userId', {
     bind: {userId},
     transaction,
