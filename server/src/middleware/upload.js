@@ -23,6 +23,7 @@ class FileTooLargeError extends ApiError {
 export function createUploadMiddleware({maxByteCount, isStoredOnDisk = false}) {
   const parseForm = multer({
     dest: isStoredOnDisk ? tmpdir() : undefined,
+    defParamCharset: 'utf8',
     limits: {...FORM_LIMITS, fileSize: maxByteCount},
   }).single('file');
 

@@ -30,6 +30,16 @@ test('creates the leads of a file for the chosen owner', async () => {
   ]);
 });
 
+test('keeps the accents in the name of the uploaded file', async () => {
+  const {manager} = await createTeam();
+  const form = new FormData();
+  form.set('file', new Blob([ONE_LEAD]), 'Zoë’s leads.csv');
+
+  const {body} = await createClient(manager).post('/lead-imports', form);
+
+  expect(body.fileName).toBe('Zoë’s leads.csv');
+});
+
 test('reports created, duplicate and failed rows that add up', async () => {
   const {manager} = await createTeam();
 
