@@ -9,7 +9,7 @@ import {
   requireValue,
 } from './schemaFields.js';
 import {matchesSearchTerms, normalizeSearchText} from './search.js';
-import {createCrossFieldTest} from './validation.js';
+import {createCrossFieldTest, isJsonObject} from './validation.js';
 
 export const MAX_PRODUCT_NAME_LENGTH = 120;
 export const MAX_SPEC_COUNT = 40;
@@ -49,9 +49,7 @@ export const specNameField = requireValue(createTextField(60), 'Add a name').tes
 );
 export const specValueField = requireValue(createTextField(200), 'Add a value');
 
-const isPlainObject = value => typeof value === 'object' && !Array.isArray(value);
-
-const specsField = mixed(isPlainObject)
+const specsField = mixed(isJsonObject)
   .typeError('Send an object of names and values')
   .nonNullable('Send an object of names and values')
   .test(

@@ -7,6 +7,7 @@ import {
   createIntegerField,
   createListField,
   createMoneyField,
+  createObjectField,
   createTextField,
   requireValue,
 } from './schemaFields.js';
@@ -30,11 +31,14 @@ export const PROPOSAL_DEFAULTS = {
 };
 
 /** A line copies its product's name and price, so a catalog change never alters a proposal. */
-export const proposalLineSchema = object({
-  description: requireValue(createTextField(200), 'Add a description'),
-  quantity: requireValue(createIntegerField({min: 1, max: 9999}), 'Add a quantity'),
-  unitPrice: requireValue(createMoneyField(), 'Add a price'),
-}).typeError('Send a line as an object');
+export const proposalLineSchema = createObjectField(
+  {
+    description: requireValue(createTextField(200), 'Add a description'),
+    quantity: requireValue(createIntegerField({min: 1, max: 9999}), 'Add a quantity'),
+    unitPrice: requireValue(createMoneyField(), 'Add a price'),
+  },
+  'Send a line as an object',
+);
 
 /** A blank adjustment is 0. */
 function createAdjustmentField() {

@@ -1,9 +1,10 @@
 import {isValid, parseISO} from 'date-fns';
-import {array, mixed} from 'yup';
+import {array, mixed, object} from 'yup';
 import {parseDecimal} from './decimal.js';
 import {MAX_MONEY_AMOUNT, parseMoney} from './money.js';
 import {isE164Phone, normalizePhone} from './phone.js';
 import {removeInvisibleCharacters} from './text.js';
+import {isJsonObject, pickSchemaFields} from './validation.js';
 
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -170,4 +171,14 @@ export function createListField(itemField, maxCount, tooManyMessage = `Add at mo
     .typeError('Send a list')
     .nonNullable('Send a list')
     .max(maxCount, tooManyMessage);
+}
+
+/** A nested object with `fields`. Any other type is refused with `message`. */
+export function createObjectField(fields, message) {
+  // yup takes an undeclared key such as "constructor" for a field, and throws a TypeError.
+  return object(fields)
+    .transform((value, _originalValue, schema) =>
+      isJsonObject(value) ? pickSchemaFields(schema, value) : value,
+    )
+    .typeError(message);
 }

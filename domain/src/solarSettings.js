@@ -6,6 +6,7 @@ import {
   createListField,
   createMoneyField,
   createNumberField,
+  createObjectField,
   createTextField,
   requireValue,
 } from './schemaFields.js';
@@ -61,13 +62,18 @@ const createRegionNameField = message => requireValue(createTextField(80), messa
 const createSystemSizeField = () => createNumberField({min: 0.1, max: MAX_SYSTEM_SIZE_KW});
 const createUsageField = () => createNumberField({min: 0, max: MAX_ANNUAL_USAGE_KWH});
 
-export const solarRegionSchema = object({
-  name: createRegionNameField('Add a name'),
-  ...REGION_FIGURE_FIELDS,
-}).typeError('Send a region as an object');
+export const solarRegionSchema = createObjectField(
+  {
+    name: createRegionNameField('Add a name'),
+    ...REGION_FIGURE_FIELDS,
+  },
+  'Send a region as an object',
+);
 
 function hasUniqueNames(regions) {
-  const names = regions.map(region => String(region?.name).toLowerCase());
+  const names = regions
+    .filter(region => typeof region?.name === 'string')
+    .map(region => region.name.toLowerCase());
   return new Set(names).size === names.length;
 }
 
@@ -85,15 +91,18 @@ export const solarSettingsSchema = object({
 });
 
 /** Everything from which `projectSavings` computes an estimate. A proposal stores one. */
-export const estimateAssumptionsSchema = object({
-  regionName: createRegionNameField('Choose a region'),
-  systemSizeKw: requireValue(createSystemSizeField(), 'Add a system size'),
-  annualUsageKwh: requireValue(createUsageField(), 'Add the yearly usage'),
-  ...REGION_FIGURE_FIELDS,
-  ...PRICE_FIELDS,
-  selfConsumptionPercent: createPercentField(),
-  degradationPercent: requireValue(createNumberField({min: 0, max: 10}), 'Add a percentage'),
-}).typeError('Send an estimate as an object');
+export const estimateAssumptionsSchema = createObjectField(
+  {
+    regionName: createRegionNameField('Choose a region'),
+    systemSizeKw: requireValue(createSystemSizeField(), 'Add a system size'),
+    annualUsageKwh: requireValue(createUsageField(), 'Add the yearly usage'),
+    ...REGION_FIGURE_FIELDS,
+    ...PRICE_FIELDS,
+    selfConsumptionPercent: createPercentField(),
+    degradationPercent: requireValue(createNumberField({min: 0, max: 10}), 'Add a percentage'),
+  },
+  'Send an estimate as an object',
+);
 
 const usageEstimateSchema = estimateAssumptionsSchema.shape({
   usageSource: createEnumField(Object.keys(USAGE_SOURCE_LABELS)),

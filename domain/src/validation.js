@@ -14,7 +14,12 @@ export function assertNoFieldErrors(fieldErrors) {
   if (Object.keys(fieldErrors).length > 0) throw new FieldValidationError(fieldErrors);
 }
 
-function pickSchemaFields(schema, input) {
+export function isJsonObject(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Returns the fields that the object `schema` declares and `input` holds. */
+export function pickSchemaFields(schema, input) {
   return Object.fromEntries(
     Object.keys(schema.fields)
       .filter(name => input[name] !== undefined)
@@ -28,7 +33,7 @@ function pickSchemaFields(schema, input) {
  * `context` may hold `regions` (phones), `decimalSeparator` (numbers) and `currency` (money).
  */
 export function validateFields(schema, input, context = {}) {
-  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+  if (!isJsonObject(input)) {
     throw new FieldValidationError({body: 'Send a JSON object'});
   }
   try {

@@ -1,4 +1,4 @@
-import {getIdempotency} from '../middleware/authenticate.js';
+import {getIdempotency} from '../middleware/getIdempotency.js';
 import * as enquirySubmissionService from '../services/enquirySubmissionService.js';
 
 export async function submitEnquiry(request, response) {

@@ -1,24 +1,11 @@
-import {FieldValidationError, isManager} from '@sunward/domain';
+import {isManager} from '@sunward/domain';
 import {ForbiddenError} from '../errors.js';
 import {verifyAccessToken} from '../services/accessTokens.js';
-import {hashText} from '../services/hashing.js';
 import {loadSessionContext} from '../services/sessionService.js';
-
-const IDEMPOTENCY_KEY_PATTERN = /^[\x21-\x7E]{1,200}$/;
+import {getIdempotency} from './getIdempotency.js';
 
 export function getBearerToken(request) {
   return request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-}
-
-/** Returns `{key, requestHash}` for a request with an Idempotency-Key, otherwise undefined. */
-export function getIdempotency(request) {
-  const key = request.get('Idempotency-Key');
-  if (key === undefined) return undefined;
-  if (!IDEMPOTENCY_KEY_PATTERN.test(key)) {
-    throw new FieldValidationError({'Idempotency-Key': 'Use 1 to 200 visible ASCII characters'});
-  }
-  const requestHash = hashText(JSON.stringify([request.method, request.originalUrl, request.body]));
-  return {key, requestHash};
 }
 
 /** Sets `request.context`, the first argument of a service: `{user, organization, ...}`. */

@@ -86,6 +86,15 @@ test('returns no 5xx for any wrong value in a deal update', async () => {
   expect(failures).toEqual([]);
 });
 
+test('returns 400 for a body that is nested too deeply to hash', async () => {
+  const body = `{"name":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
+  const headers = {'Idempotency-Key': randomUUID()};
+
+  const response = await createClient().post('/enquiries', body, {headers});
+
+  expect(response).toMatchObject({status: 400, body: {error: {code: 'validation_failed'}}});
+});
+
 test('returns a JSON 404 for an unknown route', async () => {
   const response = await createClient().get('/unknown');
 

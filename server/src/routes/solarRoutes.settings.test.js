@@ -52,6 +52,7 @@ describe('solar settings', () => {
       [{...SYDNEY, dailyYieldKwhPerKw: 39}],
       {'regions[0].dailyYieldKwhPerKw': 'Enter a number from 0.1 to 12'},
     ],
+    [[{...SYDNEY, name: {toString: 1}}], {'regions[0].name': 'Enter text'}],
     ['Sydney', {regions: 'Send a list of regions'}],
   ])('refuses the regions %j', async (regions, fieldErrors) => {
     expect((await putSettings({regions})).body.error.fieldErrors).toEqual(fieldErrors);
