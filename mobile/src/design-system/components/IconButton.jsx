@@ -53,5 +53,5 @@ const useStyles = createThemedStyles(({colors, radius, sizes}) => ({
     backgroundColor: colors.surface,
   },
   tonal: {backgroundColor: colors.primaryContainer},
-  overlay: {backgroundColor: `${colors.scrim}99`},
+  overlay: {backgroundColor: colors.mediaOverlay},
 }));

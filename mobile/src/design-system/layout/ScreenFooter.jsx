@@ -1,21 +1,16 @@
-import {useContext, useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {ReserveHeightContext} from '../toast/toastContexts';
+import {useToastClearance} from '../toast/useToastClearance';
 import {sizes, spacing} from '../tokens/spacing';
 import {Stack} from './Stack';
-import {useIsAboveTabBar, useScreenInsets} from './useScreenInsets';
+import {useScreenInsets} from './useScreenInsets';
 
 export function ScreenFooter({maxWidth, onHeightChange, children}) {
   const styles = useStyles();
   const insets = useScreenInsets();
-  const windowInsets = useSafeAreaInsets();
-  const tabBarHeight = useIsAboveTabBar() ? windowInsets.bottom + sizes.tabBar : 0;
-  const reserveHeight = useContext(ReserveHeightContext);
   const [height, setHeight] = useState(0);
-
-  useEffect(() => reserveHeight(height + tabBarHeight), [height, reserveHeight, tabBarHeight]);
+  useToastClearance(height);
 
   function handleLayout({nativeEvent: {layout}}) {
     setHeight(layout.height);

@@ -20,14 +20,14 @@ export function Snackbar({message, tone, actionLabel, onAction, marginBottom}) {
   return (
     <View role="status" style={[styles.snackbar, {marginBottom}]}>
       {icon ? (
-        <Icon icon={icon} color={tone === 'success' ? 'onInverseSurface' : 'accent'} />
+        <Icon icon={icon} color={tone === 'success' ? 'onInverseSurface' : 'inverseWarning'} />
       ) : null}
       <Text color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
       {actionLabel ? (
         <Touchable onPress={handleAction} style={styles.action}>
-          <Text variant="bodyBold" color="accent">
+          <Text variant="bodyBold" color="inverseAction">
             {actionLabel}
           </Text>
         </Touchable>

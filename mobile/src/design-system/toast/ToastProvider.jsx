@@ -4,14 +4,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {sizes, spacing} from '../tokens/spacing';
 import {Snackbar} from './Snackbar';
-import {ReserveHeightContext, ToastVisibilityContext} from './toastContexts';
+import {ReserveHeightContext} from './useToastClearance';
 
 const ANIMATION_DURATION_MS = 180;
 
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [isVisible, setIsVisible] = useState(false);
   const [reservations, setReservations] = useState([]);
 
   const reserveHeight = useCallback(height => {
@@ -35,17 +34,13 @@ export function ToastProvider({children}) {
 
   return (
     <ReserveHeightContext.Provider value={reserveHeight}>
-      <ToastVisibilityContext.Provider value={isVisible}>
-        {children}
-      </ToastVisibilityContext.Provider>
+      {children}
       <Toast
         config={{snackbar: renderSnackbar}}
         type="snackbar"
         position="bottom"
         bottomOffset={0}
         animationConfig={{type: 'timing', duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS}}
-        onShow={() => setIsVisible(true)}
-        onHide={() => setIsVisible(false)}
       />
     </ReserveHeightContext.Provider>
   );

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {showToast, Text} from '..';
+import {FloatingActionButton, showToast, Text} from '..';
 import {renderWithDesignSystem} from '../../../test/renderWithDesignSystem';
 
 beforeEach(() => jest.useFakeTimers());
@@ -18,6 +18,15 @@ test('runs the action and removes the toast', () => {
 
   expect(handleAction).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('shows the toast above a floating button', () => {
+  renderWithDesignSystem(<FloatingActionButton label="Add" />);
+
+  act(() => showToast({message: 'Deleted'}));
+
+  const snackbar = screen.root.find(node => node.type === 'View' && node.props.role === 'status');
+  expect(snackbar).toHaveStyle({marginBottom: 84});
 });
 
 test('keeps the action until durationMs has passed', () => {

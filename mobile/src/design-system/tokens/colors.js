@@ -9,6 +9,7 @@ const sharedColors = {
   onCountBadge: '#FFFFFF',
   mediaBackground: '#000000',
   onMedia: '#FFFFFF',
+  mediaOverlay: '#05081499',
   scrim: '#050814',
   transparent: 'transparent',
 };
@@ -37,6 +38,8 @@ export const lightColors = {
   neutralContainer: '#ECEFF5',
   inverseSurface: '#1A2140',
   onInverseSurface: '#F1F3FA',
+  inverseAction: '#FFB627',
+  inverseWarning: '#FFB627',
 };
 
 export const darkColors = {
@@ -61,8 +64,10 @@ export const darkColors = {
   info: '#6FD6EE',
   infoContainer: '#0F2F3A',
   neutralContainer: '#222942',
-  inverseSurface: '#343D61',
-  onInverseSurface: '#F1F3FA',
+  inverseSurface: '#E1E6F2',
+  onInverseSurface: '#101528',
+  inverseAction: '#2443C4',
+  inverseWarning: '#92500A',
 };
 
 /** Maps each `tone` prop value to the names of its foreground and background colour tokens. */

@@ -26,7 +26,8 @@ const TEXT_PAIRS = [
   ['onHeroSecondary', 'heroStart'],
   ['onCountBadge', 'countBadge'],
   ['onInverseSurface', 'inverseSurface'],
-  ['accent', 'inverseSurface'],
+  ['inverseAction', 'inverseSurface'],
+  ['inverseWarning', 'inverseSurface'],
 ];
 
 test('defines the same tokens for light and dark', () => {
@@ -41,10 +42,13 @@ describe.each([
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each([...chart.series, chart.positive, chart.negative, colors.outline])(
-    'graphic colour %s on a surface has a contrast of 3 or more',
-    color => {
-      expect(getContrastRatio(color, colors.surface)).toBeGreaterThanOrEqual(3);
-    },
-  );
+  test.each([
+    ...chart.series,
+    chart.positive,
+    chart.negative,
+    colors.outline,
+    colors.inverseSurface,
+  ])('graphic colour %s on a surface has a contrast of 3 or more', color => {
+    expect(getContrastRatio(color, colors.surface)).toBeGreaterThanOrEqual(3);
+  });
 });
