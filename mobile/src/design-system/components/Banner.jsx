@@ -13,6 +13,16 @@ import {Touchable} from './Touchable';
 
 const ICON_BY_TONE = {error: CircleAlertIcon, warning: TriangleAlertIcon, success: CircleCheckIcon};
 
+// The actions move below the text when they would leave it less than this width.
+const TEXT_WIDTH = {short: 165, long: 220};
+const MAX_SHORT_TEXT_LENGTH = 32;
+
+function getSummaryBasis({title, message, isLargeText}) {
+  if (isLargeText) return '100%';
+  const isLong = [title, message].some(text => text?.length > MAX_SHORT_TEXT_LENGTH);
+  return isLong ? TEXT_WIDTH.long : TEXT_WIDTH.short;
+}
+
 /** `isCompact` puts the title and message on one line. `actions` takes small buttons. */
 export function Banner({
   tone = 'primary',
@@ -40,7 +50,7 @@ export function Banner({
       style={[styles.banner, isCompact && styles.compact, {backgroundColor: colors[background]}]}>
       <Summary
         aria-live="polite"
-        style={[styles.summary, isLargeText && styles.fullWidth]}
+        style={[styles.summary, {flexBasis: getSummaryBasis({title, message, isLargeText})}]}
         {...summaryProps}>
         <Icon
           icon={icon ?? ICON_BY_TONE[tone] ?? InfoIcon}
@@ -71,8 +81,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {padding: spacing.md, borderRadius: radius.control},
   compact: {paddingVertical: spacing.sm, borderRadius: spacing.md},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1, flexBasis: 165},
-  fullWidth: {flexBasis: '100%'},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 10, flexGrow: 1},
   text: {flex: 1},
   inlineText: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -1,13 +1,16 @@
 import {StyleSheet} from 'react-native';
 import {InboxIcon} from '../icons';
 import {Stack} from '../layout/Stack';
-import {useLayout} from '../theme/useLayout';
+import {useKeyboardHeight} from '../layout/useKeyboardHeight';
 import {spacing} from '../tokens/spacing';
 import {Button} from './Button';
 import {IconTile} from './IconTile';
 import {Text} from './Text';
 
-/** `isCompact` is for use inside a card. `children` are further actions. */
+/**
+ * Centres itself in the free space above the keyboard. `isCompact` is for use inside a card.
+ * `children` are further actions.
+ */
 export function EmptyState({
   icon = InboxIcon,
   tone,
@@ -19,15 +22,14 @@ export function EmptyState({
   isCompact = false,
   children,
 }) {
-  const {isCompact: isSmallScreen} = useLayout();
-  const regularStyle = [styles.regular, isSmallScreen && styles.smallScreen];
+  const marginBottom = useKeyboardHeight();
 
   return (
     <Stack
       gap={isCompact ? 'md' : 'lg'}
       align="center"
       justify="center"
-      style={isCompact ? styles.compact : regularStyle}>
+      style={isCompact ? styles.compact : [styles.regular, {marginBottom}]}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 44 : 68} />
       <Stack gap="xs" style={styles.text}>
         {title ? (
@@ -60,8 +62,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  regular: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: 48},
-  smallScreen: {paddingVertical: spacing.xl},
+  regular: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl},
   compact: {padding: spacing.md},
   text: {width: '100%', maxWidth: 340},
   actions: {minWidth: 200, maxWidth: '100%'},

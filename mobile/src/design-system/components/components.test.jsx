@@ -3,6 +3,7 @@ import {
   Avatar,
   Banner,
   Button,
+  DetailRow,
   ErrorBoundary,
   IconButton,
   ProgressBar,
@@ -44,6 +45,18 @@ test.each([
   renderWithDesignSystem(<Avatar name={name} />);
 
   expect(screen.getByText(expectedInitials, {includeHiddenElements: true})).toBeOnTheScreen();
+});
+
+test('keeps a short email in one text', () => {
+  renderWithDesignSystem(<DetailRow label="Email" value="ana@example.com" />);
+
+  expect(screen.getByText('ana@example.com')).toBeOnTheScreen();
+});
+
+test('splits a long email before its "@"', () => {
+  renderWithDesignSystem(<DetailRow label="Email" value="maria.papadopoulos@example.com.au" />);
+
+  expect(screen.getByText('@example.com.au')).toBeOnTheScreen();
 });
 
 test('exposes an error banner as an alert', () => {

@@ -35,18 +35,19 @@ export function List({
     [gap],
   );
   const contentStyle = {
+    flexGrow: 1,
     paddingHorizontal: gutter - spacing[gap] / 2,
     paddingTop: spacing.xs,
     paddingBottom: bottomClearance + spacing.xs,
   };
 
   const renderCell = useCallback(
-    info => <View style={[styles.cell, cellStyle]}>{renderItem(info)}</View>,
+    info => <View style={[styles.grow, cellStyle]}>{renderItem(info)}</View>,
     [cellStyle, renderItem],
   );
 
-  function renderSlot(content) {
-    return content ? <Stack style={cellStyle}>{content}</Stack> : null;
+  function renderSlot(content, style) {
+    return content ? <Stack style={[cellStyle, style]}>{content}</Stack> : null;
   }
 
   return (
@@ -56,7 +57,7 @@ export function List({
       renderItem={renderCell}
       ListHeaderComponent={renderSlot(header)}
       ListFooterComponent={renderSlot(footer)}
-      ListEmptyComponent={renderSlot(emptyState)}
+      ListEmptyComponent={renderSlot(emptyState, styles.grow)}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
@@ -67,4 +68,4 @@ export function List({
   );
 }
 
-const styles = StyleSheet.create({cell: {flexGrow: 1}});
+const styles = StyleSheet.create({grow: {flexGrow: 1}});
