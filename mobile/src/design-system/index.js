@@ -32,6 +32,7 @@ export {ChipRow} from './components/ChipRow';
 export {CountTabs} from './components/CountTabs';
 export {DetailRow} from './components/DetailRow';
 export {Divider} from './components/Divider';
+export {EmailText} from './components/EmailText';
 export {EmptyState} from './components/EmptyState';
 export {ErrorBoundary} from './components/ErrorBoundary';
 export {ErrorState} from './components/ErrorState';
@@ -72,6 +73,7 @@ export {PickerField} from './fields/PickerField';
 export {SearchField} from './fields/SearchField';
 export {SelectField} from './fields/SelectField';
 export {TextField} from './fields/TextField';
+export {useFormPicker} from './fields/useFormPicker';
 
 export {ActionMenuSheet} from './sheets/ActionMenuSheet';
 export {ConfirmationSheet} from './sheets/ConfirmationSheet';

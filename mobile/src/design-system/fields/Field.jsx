@@ -3,9 +3,9 @@ import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
 
 /** Puts a label above a control, and its error or hint below. */
-export function Field({label, labelAccessory, error, hint, flex, children}) {
+export function Field({label, labelAccessory, error, hint, flex, containerRef, children}) {
   return (
-    <Stack gap="xs" flex={flex}>
+    <Stack ref={containerRef} gap="xs" flex={flex}>
       {label ? (
         <Row wrap justify="space-between">
           <Text variant="label" color="textSecondary">

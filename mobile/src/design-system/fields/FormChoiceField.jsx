@@ -1,14 +1,9 @@
-import {useController} from 'react-hook-form';
 import {ChoiceField} from './ChoiceField';
+import {useFormPicker} from './useFormPicker';
 
 export function FormChoiceField({control, name, ...fieldProps}) {
-  const {field, fieldState} = useController({control, name});
+  const {field, errorProps} = useFormPicker({control, name});
   return (
-    <ChoiceField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
+    <ChoiceField value={field.value} onChange={field.onChange} {...errorProps} {...fieldProps} />
   );
 }

@@ -1,7 +1,7 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {useController} from 'react-hook-form';
 import {DateField} from './DateField';
+import {useFormPicker} from './useFormPicker';
 
 function serializeDate(date, mode) {
   if (!date) return null;
@@ -13,7 +13,7 @@ function serializeDate(date, mode) {
  * 'datetime'. `formatValue` receives that string and returns the text to show.
  */
 export function FormDateField({control, name, mode = 'date', formatValue, ...fieldProps}) {
-  const {field, fieldState} = useController({control, name});
+  const {field, errorProps} = useFormPicker({control, name});
 
   return (
     <DateField
@@ -21,7 +21,7 @@ export function FormDateField({control, name, mode = 'date', formatValue, ...fie
       value={field.value ? parseISO(field.value) : null}
       displayText={field.value ? formatValue(field.value) : undefined}
       onChange={date => field.onChange(serializeDate(date, mode))}
-      error={fieldState.error?.message}
+      {...errorProps}
       {...fieldProps}
     />
   );

@@ -1,14 +1,9 @@
-import {useController} from 'react-hook-form';
 import {SelectField} from './SelectField';
+import {useFormPicker} from './useFormPicker';
 
 export function FormSelectField({control, name, ...fieldProps}) {
-  const {field, fieldState} = useController({control, name});
+  const {field, errorProps} = useFormPicker({control, name});
   return (
-    <SelectField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
+    <SelectField value={field.value} onChange={field.onChange} {...errorProps} {...fieldProps} />
   );
 }

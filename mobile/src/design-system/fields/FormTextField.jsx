@@ -1,5 +1,5 @@
-import {useController} from 'react-hook-form';
 import {TextField} from './TextField';
+import {useFormField} from './useFormField';
 
 function getReturnKeyProps({onNext, onDone}) {
   if (onNext)
@@ -10,7 +10,7 @@ function getReturnKeyProps({onNext, onDone}) {
 
 /** `onNext` gives the keyboard a Next key and `onDone` a Done key. The form holds the typed text. */
 export function FormTextField({control, name, onNext, onDone, ...textFieldProps}) {
-  const {field, fieldState} = useController({control, name});
+  const {field, errorProps} = useFormField({control, name});
 
   return (
     <TextField
@@ -18,7 +18,7 @@ export function FormTextField({control, name, onNext, onDone, ...textFieldProps}
       value={String(field.value ?? '')}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error?.message}
+      {...errorProps}
       {...getReturnKeyProps({onNext, onDone})}
       {...textFieldProps}
     />

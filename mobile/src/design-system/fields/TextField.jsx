@@ -7,9 +7,11 @@ import {Text} from '../components/Text';
 import {EyeIcon, EyeOffIcon} from '../icons';
 import {InsideSheetContext} from '../sheets/sheetContexts';
 import {createThemedStyles} from '../theme/createThemedStyles';
+import {useLayout} from '../theme/useLayout';
 import {useTheme} from '../theme/useTheme';
 import {Field} from './Field';
 import {FieldBox} from './FieldBox';
+import {FittedPlaceholder} from './FittedPlaceholder';
 
 const PASSWORD_PROPS = {autoCapitalize: 'none', autoCorrect: false};
 
@@ -20,6 +22,7 @@ export function TextField({
   error,
   hint,
   flex,
+  containerRef,
   icon,
   prefix,
   suffix,
@@ -28,16 +31,20 @@ export function TextField({
   isPassword = false,
   isDisabled = false,
   multiline = false,
+  value,
+  placeholder,
   onFocus,
   onBlur,
   ...inputProps
 }) {
   const styles = useStyles();
   const {colors, isDark} = useTheme();
+  const {isCompact, isLargeText} = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   // A sheet moves above the keyboard only for its own text input.
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const shouldFitPlaceholder = Boolean(placeholder) && !multiline && (isCompact || isLargeText);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -50,7 +57,13 @@ export function TextField({
   }
 
   return (
-    <Field label={label} labelAccessory={labelAccessory} error={error} hint={hint} flex={flex}>
+    <Field
+      label={label}
+      labelAccessory={labelAccessory}
+      error={error}
+      hint={hint}
+      flex={flex}
+      containerRef={containerRef}>
       <FieldBox isFocused={isFocused} hasError={Boolean(error)} tone={tone} isDisabled={isDisabled}>
         {icon ? (
           <View style={styles.leading}>
@@ -62,21 +75,26 @@ export function TextField({
             {prefix}
           </Text>
         ) : null}
-        <Input
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          editable={!isDisabled}
-          multiline={multiline}
-          secureTextEntry={isPassword ? !isRevealed : false}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          style={[styles.input, multiline && styles.multiline]}
-          {...(isPassword ? PASSWORD_PROPS : null)}
-          {...inputProps}
-        />
+        <View style={styles.inputArea}>
+          <Input
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            editable={!isDisabled}
+            multiline={multiline}
+            secureTextEntry={isPassword ? !isRevealed : false}
+            value={value}
+            placeholder={placeholder}
+            placeholderTextColor={shouldFitPlaceholder ? colors.transparent : colors.textSecondary}
+            cursorColor={colors.primary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            style={[styles.input, multiline && styles.multiline]}
+            {...(isPassword ? PASSWORD_PROPS : null)}
+            {...inputProps}
+          />
+          {shouldFitPlaceholder && !value ? <FittedPlaceholder text={placeholder} /> : null}
+        </View>
         {suffix ? (
           <Text color="textSecondary" style={styles.suffix}>
             {suffix}
@@ -97,10 +115,10 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({colors, sizes, spacing, typography}) => ({
+  inputArea: {flex: 1, alignSelf: 'stretch', flexDirection: 'row'},
   // A line height would push single-line text off centre on iOS.
   input: {
     flex: 1,
-    alignSelf: 'stretch',
     minWidth: 0,
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: spacing.sm,

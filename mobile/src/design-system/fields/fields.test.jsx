@@ -10,6 +10,7 @@ import {
   TextField,
 } from '..';
 import {renderWithDesignSystem} from '../../../test/renderWithDesignSystem';
+import {setWindowSize} from '../../../test/setWindowSize';
 
 const OPTIONS = [
   {value: 'tin', label: 'Tin'},
@@ -51,6 +52,19 @@ test('clears a search', () => {
   pressButton('Clear search');
 
   expect(handleChangeText).toHaveBeenCalledWith('');
+});
+
+test.each([
+  ['', 1],
+  ['ana', 0],
+])('with the value "%s", a small phone shows %i fitted placeholders', (value, expectedCount) => {
+  setWindowSize('small');
+
+  renderWithDesignSystem(<SearchField placeholder="Name or phone" value={value} />);
+
+  expect(screen.queryAllByText('Name or phone', {includeHiddenElements: true})).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('writes typed text to the form', () => {

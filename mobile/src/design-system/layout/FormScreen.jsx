@@ -1,16 +1,21 @@
 import {useState} from 'react';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useLayout} from '../theme/useLayout';
 import {sizes, spacing} from '../tokens/spacing';
 import {ScreenFooter} from './ScreenFooter';
 import {ScreenFrame} from './ScreenFrame';
 import {screenStyles} from './screenStyles';
+import {useKeyboardHeight} from './useKeyboardHeight';
 import {useScreenInsets} from './useScreenInsets';
+import {ScrollIntoViewContext, useScrollIntoView} from './useScrollIntoView';
 
 // Keeps the rest of the focused field and its error message visible below the caret.
 const CARET_CLEARANCE = 48;
 
 export function FormScreen({footer, children, ...frameProps}) {
   const insets = useScreenInsets();
+  const {fontScale} = useLayout();
+  const {scrollRef, scrollIntoView} = useScrollIntoView(useKeyboardHeight());
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the home bar, so the footer's inset slides behind the keyboard.
   const footerHeightAboveKeyboard = footer ? Math.max(footerHeight - insets.bottom, 0) : 0;
@@ -19,7 +24,8 @@ export function FormScreen({footer, children, ...frameProps}) {
   return (
     <ScreenFrame maxWidth={sizes.formWidth} {...frameProps}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeightAboveKeyboard + CARET_CLEARANCE}
+        ref={scrollRef}
+        bottomOffset={footerHeightAboveKeyboard + CARET_CLEARANCE * fontScale}
         keyboardShouldPersistTaps="handled"
         style={screenStyles.fill}
         contentContainerStyle={[
@@ -27,7 +33,9 @@ export function FormScreen({footer, children, ...frameProps}) {
           screenStyles.padded,
           {maxWidth: sizes.formWidth, paddingBottom},
         ]}>
-        {children}
+        <ScrollIntoViewContext.Provider value={scrollIntoView}>
+          {children}
+        </ScrollIntoViewContext.Provider>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>

@@ -8,6 +8,7 @@ import {Text} from '../components/Text';
 import {XIcon} from '../icons';
 import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
+import {ScrollIntoViewContext, useScrollIntoView} from '../layout/useScrollIntoView';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing} from '../tokens/spacing';
 
@@ -19,10 +20,11 @@ export function SheetContent({isOpen, title, subtitle, footer, isDismissible, on
   const [footerHeight, setFooterHeight] = useState(0);
   // The system scrolls a focused field into the scroll view, which must then end above the footer.
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const {scrollRef, scrollIntoView} = useScrollIntoView(isKeyboardVisible ? 0 : footerHeight);
 
   return (
     <View role="dialog" aria-label={title} style={[styles.container, !isOpen && styles.closing]}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <Stack
           style={[
             styles.content,
@@ -31,7 +33,7 @@ export function SheetContent({isOpen, title, subtitle, footer, isDismissible, on
           <Row>
             <Stack gap="xxs" flex={1}>
               {title ? (
-                <Text variant="titleSmall" role="heading">
+                <Text variant="titleSmall" role="heading" maxFontSizeMultiplier={1.6}>
                   {title}
                 </Text>
               ) : null}
@@ -46,7 +48,9 @@ export function SheetContent({isOpen, title, subtitle, footer, isDismissible, on
               style={styles.closeButton}
             />
           </Row>
-          {children}
+          <ScrollIntoViewContext.Provider value={scrollIntoView}>
+            {children}
+          </ScrollIntoViewContext.Provider>
         </Stack>
       </BottomSheetScrollView>
       {footer ? (

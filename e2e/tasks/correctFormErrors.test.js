@@ -1,0 +1,40 @@
+import {expect, test} from 'vitest';
+import {createDeal, createUser} from '../../server/test/index.js';
+import {openApp, useAppHarness} from '../support/harness.js';
+
+useAppHarness();
+
+/** Playwright's `toBeVisible` also passes for an element that is scrolled away or covered. */
+function isOnTop(locator) {
+  return locator.evaluate(element => {
+    const {left, bottom} = element.getBoundingClientRect();
+    return element.ownerDocument.elementFromPoint(left + 1, bottom - 1) === element;
+  });
+}
+
+test('a failed submit scrolls the error in a sheet above its footer', async () => {
+  const rep = await createUser();
+  await createDeal({owner: rep, title: 'Shed', stage: 'proposal'});
+  const app = await openApp({user: rep, device: 'small', textScale: 2});
+  await app.openTab('Deals');
+  await app.press('Stage of Shed, Proposal');
+  await app.press('Lost');
+
+  await app.press('Mark as lost');
+
+  const error = app.getByText('Add a reason for losing this deal');
+  await expect.poll(() => isOnTop(error)).toBe(true);
+});
+
+test('a second failed submit scrolls back to the first error of a form', async () => {
+  const app = await openApp({user: await createUser(), device: 'small'});
+  await app.openTab('Leads');
+  await app.press('Add a lead');
+  await app.press('Save lead');
+  await app.waitForText('Add a first or last name');
+  await app.fill('Notes', 'Call after six');
+
+  await app.press('Save lead');
+
+  await expect.poll(() => isOnTop(app.getByText('Add a first or last name'))).toBe(true);
+});
