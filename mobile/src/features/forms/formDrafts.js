@@ -3,6 +3,8 @@ import {FORM_DRAFTS_NAME, selectStoredValue, updateStoredValue} from '../../sync
 import {getChangedFields, isSameValue} from '../../utils/getChangedFields';
 import {logError} from '../../utils/logError';
 
+const NO_DRAFTS = {};
+
 /** Returns `{values, baseValues}` for the fields that differ from `defaultValues`, or null. */
 export function buildDraft(defaultValues, formValues) {
   const values = getChangedFields(defaultValues, formValues);
@@ -14,17 +16,17 @@ export function buildDraft(defaultValues, formValues) {
   };
 }
 
-/** Returns the typed values of the draft `name`, or undefined. */
-export function selectDraftValues(state, name) {
-  return selectStoredValue(state, 'user', FORM_DRAFTS_NAME)?.[name]?.values;
+/** Returns the stored drafts by name, each `{values, baseValues, lead?}`. */
+export function selectDrafts(state, scope = 'user') {
+  return selectStoredValue(state, scope, FORM_DRAFTS_NAME) ?? NO_DRAFTS;
 }
 
 /**
  * Returns `{values, isStale}` for the part of the draft `name` that differs from `defaultValues`,
  * or null. `isStale` is true when one of those fields has changed since the draft was typed.
  */
-export function selectDraft(state, name, defaultValues) {
-  const draft = selectStoredValue(state, 'user', FORM_DRAFTS_NAME)?.[name];
+export function selectDraft(state, name, defaultValues, scope = 'user') {
+  const draft = selectDrafts(state, scope)[name];
   const values = getChangedFields(defaultValues, draft?.values ?? {});
   const fieldNames = Object.keys(values);
   if (fieldNames.length === 0) return null;
@@ -34,12 +36,12 @@ export function selectDraft(state, name, defaultValues) {
   return {values, isStale};
 }
 
-/** Stores `draft` under `name` for the signed-in user. A null `draft` removes the stored one. */
-export function saveDraft(name, draft) {
+/** Stores `draft` under `name` in `scope`, 'user' or 'device'. A null `draft` removes it. */
+export function saveDraft(name, draft, scope = 'user') {
   return async (dispatch, getState) => {
-    if (!selectIsSignedIn(getState())) return;
+    if (scope === 'user' && !selectIsSignedIn(getState())) return;
     await dispatch(
-      updateStoredValue('user', FORM_DRAFTS_NAME, ({[name]: previousDraft, ...otherDrafts} = {}) =>
+      updateStoredValue(scope, FORM_DRAFTS_NAME, ({[name]: previousDraft, ...otherDrafts} = {}) =>
         draft ? {...otherDrafts, [name]: draft} : otherDrafts,
       ),
     ).catch(error => logError('save a form draft', error));

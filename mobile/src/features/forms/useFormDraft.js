@@ -1,27 +1,34 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
+import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {buildDraft, saveDraft, selectDraft} from './formDrafts';
 
 const SAVE_DELAY_MS = 400;
 
 /**
- * Keeps what a signed-in user types into `form` on disk under `name`, and restores it when the form
+ * Keeps what a user or visitor types into `form` on disk under `name`, and restores it when the form
  * next opens. A stale draft would hide a newer value, so it waits for `restore()`. Unmounting
- * removes the draft unless `shouldKeepOnUnmount` is true.
+ * removes the draft unless `shouldKeepOnUnmount` is true. A copy of `lead` is stored with the draft,
+ * so that a note can still be saved after its lead has left the device.
  *
  * Returns the `draft` prop of `DraftBanner`: `{isRestored, restore}`, or null without a draft or
  * after a save.
  */
-export function useFormDraft(name, form, {shouldKeepOnUnmount = false} = {}) {
+export function useFormDraft(name, form, {shouldKeepOnUnmount = false, lead} = {}) {
   const {setValue, subscribe} = form;
   const dispatch = useDispatch();
   const store = useStore();
-  const [draft] = useState(() => selectDraft(store.getState(), name, form.formState.defaultValues));
+  // Fixed on opening: a user's form outlives their session, and its text must not reach a visitor.
+  const [scope] = useState(() => (selectIsSignedIn(store.getState()) ? 'user' : 'device'));
+  const [draft] = useState(() =>
+    selectDraft(store.getState(), name, form.formState.defaultValues, scope),
+  );
   const [isRestored, setIsRestored] = useState(!draft?.isStale);
   const isStoredRef = useRef(draft !== null);
 
   const storeDraft = useEffectEvent(nextDraft => {
-    if (nextDraft || isStoredRef.current) dispatch(saveDraft(name, nextDraft));
+    if (nextDraft) dispatch(saveDraft(name, {...nextDraft, lead}, scope));
+    else if (isStoredRef.current) dispatch(saveDraft(name, null, scope));
     isStoredRef.current = nextDraft !== null;
   });
   const storeFormValues = useEffectEvent(() =>

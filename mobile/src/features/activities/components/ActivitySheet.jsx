@@ -13,11 +13,15 @@ const TYPE_OPTIONS = toOptions(ACTIVITY_TYPE_LABELS).map(option => ({
 }));
 const EMPTY_VALUES = {type: 'call', text: ''};
 
-/** Collects `{type, text}` for `onSubmit`. Unsaved text stays on the device under `draftName`. */
+/**
+ * Collects `{type, text}` for `onSubmit`. Unsaved text stays on the device under `draftName`, with a
+ * copy of `lead` if it is given.
+ */
 export function ActivitySheet({
   isOpen,
   title = 'Log activity',
   draftName,
+  lead,
   defaultValues = EMPTY_VALUES,
   onSubmit,
   onClose,
@@ -31,7 +35,7 @@ export function ActivitySheet({
       form.reset(defaultValues);
     },
   });
-  const draft = useFormDraft(draftName, form, {shouldKeepOnUnmount: true});
+  const draft = useFormDraft(draftName, form, {shouldKeepOnUnmount: true, lead});
 
   return (
     <Sheet

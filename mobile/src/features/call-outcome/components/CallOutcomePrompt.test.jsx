@@ -4,6 +4,8 @@ import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {selectRecords} from '../../../sync/recordSelectors';
+import {pageReceived} from '../../../sync/syncActions';
+import {selectOrphanedNotes} from '../../activities/orphanedNotes';
 import {startCall} from '../../contact/contactActions';
 import {selectLead} from '../../leads/leadSelectors';
 import {markCallReturned, selectPendingCall} from '../pendingCall';
@@ -47,6 +49,7 @@ function chooseOption(name) {
 async function saveCall() {
   fireEvent.press(screen.getByRole('button', {name: 'Save call'}));
   await screen.findByText('Call logged');
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
 }
 
 test('offers nothing until the user returns', async () => {
@@ -125,6 +128,23 @@ test('keeps a typed note when the user calls again before saving', async () => {
   await completeCall(runtime);
 
   expect(await screen.findByDisplayValue('The line dropped')).toBeOnTheScreen();
+});
+
+test('keeps a typed note when the lead leaves the device', async () => {
+  const {store, getLead} = await returnFromCall();
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'Wants a battery');
+  const {id, updatedAt} = getLead();
+  const removals = [{type: 'leads', id}];
+
+  await act(async () =>
+    store.dispatch(pageReceived({changes: {}, removals, receivedAt: updatedAt})),
+  );
+
+  await waitFor(() =>
+    expect(selectOrphanedNotes(store.getState())).toMatchObject([
+      {type: 'call', text: 'Wants a battery'},
+    ]),
+  );
 });
 
 test.each(['Discard', 'Save call'])('starts the next call without a note after %s', async name => {

@@ -56,8 +56,8 @@ export function CallOutcomeSheet({call, lead, deal}) {
       showToast({message: 'Call logged', tone: 'success'});
     },
   });
-  // An open sheet unmounts when another call starts or this one expires.
-  const draft = useFormDraft(`call ${lead.id}`, form, {shouldKeepOnUnmount: isOpen});
+  // An open sheet unmounts when another call starts, this one expires or its lead leaves the device.
+  const draft = useFormDraft(`call ${lead.id}`, form, {shouldKeepOnUnmount: isOpen, lead});
   const {control, getValues, setValue} = form;
   const [outcome, note] = useWatch({control, name: ['outcome', 'note']});
   const isDismissible = note === '' && !form.isSubmitting;

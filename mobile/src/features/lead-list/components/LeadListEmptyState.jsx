@@ -6,6 +6,7 @@ import {FirstSyncGate} from '../../sync-status/FirstSyncGate';
 
 export function LeadListEmptyState({leadList: {totalCount, clearCriteria}}) {
   const navigation = useNavigation();
+  const openLeadForm = () => navigation.navigate(ROUTES.leadForm);
 
   if (totalCount > 0) {
     return (
@@ -14,8 +15,9 @@ export function LeadListEmptyState({leadList: {totalCount, clearCriteria}}) {
         title="No leads match"
         message="Try another spelling or fewer filters."
         actionLabel="Show all leads"
-        onAction={clearCriteria}
-      />
+        onAction={clearCriteria}>
+        <Button variant="tonal" label="Add a lead" icon={PlusIcon} onPress={openLeadForm} />
+      </EmptyState>
     );
   }
   return (
@@ -25,7 +27,7 @@ export function LeadListEmptyState({leadList: {totalCount, clearCriteria}}) {
         title="No leads yet – add one or scan a card"
         actionLabel="Add a lead"
         actionIcon={PlusIcon}
-        onAction={() => navigation.navigate(ROUTES.leadForm)}>
+        onAction={openLeadForm}>
         <Button
           variant="tonal"
           label="Scan a card"

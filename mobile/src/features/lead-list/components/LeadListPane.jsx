@@ -1,9 +1,12 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {FloatingActionButton, IconButton, List, Screen} from '../../../design-system';
 import {ScanLineIcon, SlidersHorizontalIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {formatCount} from '../../../utils/formatText';
+import {OrphanedNoteCard} from '../../activities/components/OrphanedNoteCard';
+import {selectOrphanedNotes} from '../../activities/orphanedNotes';
 import {LeadRow} from '../../leads/components/LeadRow';
 import {SelectionButton} from '../../reassignment/components/SelectionButton';
 import {getSelectionRowProps, getSelectionScreenProps} from '../../reassignment/selectionProps';
@@ -23,14 +26,17 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
   const navigation = useNavigation();
   const refreshProps = useSyncRefresh();
   const selection = useSelection();
+  const orphanedNotes = useSelector(selectOrphanedNotes);
   const [isCriteriaOpen, setIsCriteriaOpen] = useState(false);
   const listRef = useRef(null);
   const hasLeads = leadList.totalCount > 0;
+  // The no-match state has its own button for a new lead, and a floating one would cover it.
+  const hasNoMatches = hasLeads && leadList.leads.length === 0;
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [leadList.criteria]);
+  }, [leadList.criteria, orphanedNotes.length]);
 
   const renderLead = useCallback(
     ({item: lead}) => (
@@ -43,6 +49,10 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
     ),
     [now, onOpenLead, openLeadId, selection],
   );
+
+  const noteCards = orphanedNotes.map(note => (
+    <OrphanedNoteCard key={note.draftName} note={note} onSaved={onOpenLead} />
+  ));
 
   return (
     <Screen
@@ -67,16 +77,19 @@ export function LeadListPane({leadList, now, openLeadId, onOpenLead}) {
         </>
       }
       floatingAction={
-        <FloatingActionButton
-          label="New lead"
-          onPress={() => navigation.navigate(ROUTES.leadForm)}
-        />
+        hasNoMatches ? null : (
+          <FloatingActionButton
+            label="New lead"
+            onPress={() => navigation.navigate(ROUTES.leadForm)}
+          />
+        )
       }
       {...getSelectionScreenProps(selection, 'leads', leadList.leads)}>
       <List
         ref={listRef}
         data={leadList.leads}
         renderItem={renderLead}
+        header={noteCards.length > 0 ? noteCards : null}
         emptyState={<LeadListEmptyState leadList={leadList} />}
         {...refreshProps}
       />

@@ -1,0 +1,43 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {saveAsNewLead} from '../../sync/outboxRepairs';
+import {selectHasSynced} from '../../sync/recordSelectors';
+import {saveDraft, selectDrafts} from '../forms/formDrafts';
+import {selectLead} from '../leads/leadSelectors';
+import {logActivity} from './activityChanges';
+
+// An activity's draft holds `text`, and a call outcome's holds `note`. Both default to a call.
+function toNote([draftName, {lead, values}]) {
+  return {draftName, lead, type: values.type ?? 'call', text: values.text ?? values.note ?? ''};
+}
+
+const selectLeadNotes = createSelector([selectDrafts], drafts =>
+  Object.entries(drafts)
+    .filter(([, draft]) => draft.lead)
+    .map(toNote)
+    .filter(note => note.text.trim() !== ''),
+);
+
+/** Returns `{draftName, lead, type, text}` for each unsaved note whose lead has left the device. */
+export const selectOrphanedNotes = lruMemoize(
+  // The cache lacks a lead during a reset too, so only a completed sync shows that it is gone.
+  state =>
+    selectLeadNotes(state).filter(
+      ({lead}) => selectHasSynced(state) && !selectLead(state, lead.id),
+    ),
+  {resultEqualityCheck: shallowEqual},
+);
+
+export function discardOrphanedNote({draftName}) {
+  return saveDraft(draftName, null);
+}
+
+/** Logs `note` on a new copy of its lead. The draft is removed last, so a failure loses no text. */
+export function saveOrphanedNote(note) {
+  return async dispatch => {
+    const leadId = await dispatch(saveAsNewLead({lead: note.lead}));
+    await dispatch(logActivity({type: 'lead', id: leadId, leadId}, note));
+    await dispatch(discardOrphanedNote(note));
+    return leadId;
+  };
+}
