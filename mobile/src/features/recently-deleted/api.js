@@ -1,6 +1,7 @@
+import {fetchAllPages} from '../../api/fetchAllPages';
 import {remoteApi} from '../../api/remoteApi';
 import {syncNow} from '../../sync/syncThunks';
-import {fetchAllPages} from '../../api/fetchAllPages';
+import {compareText} from '../../utils/compareText';
 
 const deletedLeadApi = remoteApi.enhanceEndpoints({addTagTypes: ['DeletedLeads']}).injectEndpoints({
   endpoints: builder => ({
@@ -11,7 +12,7 @@ const deletedLeadApi = remoteApi.enhanceEndpoints({addTagTypes: ['DeletedLeads']
           params: {deleted: true},
         });
         if (error) return {error};
-        return {data: data.sort((left, right) => right.deletedAt.localeCompare(left.deletedAt))};
+        return {data: data.sort((left, right) => compareText(right.deletedAt, left.deletedAt))};
       },
       providesTags: ['DeletedLeads'],
     }),

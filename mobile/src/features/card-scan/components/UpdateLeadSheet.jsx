@@ -8,6 +8,7 @@ import {
   Sheet,
   useActionAfterClose,
 } from '../../../design-system';
+import {joinDetails} from '../../../utils/formatText';
 import {LeadUpdateSummary} from './LeadUpdateSummary';
 
 const MATCH_DESCRIPTIONS = {phone: 'Same phone number', email: 'Same email'};
@@ -25,7 +26,7 @@ export function UpdateLeadSheet({isOpen, matches, fields, onConfirm, onClose}) {
         key={lead.id}
         leading={<Avatar name={getLeadName(lead)} size={36} />}
         title={getLeadName(lead)}
-        subtitle={[MATCH_DESCRIPTIONS[matchedField], lead.company].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(MATCH_DESCRIPTIONS[matchedField], lead.company)}
         isSelected={lead === selectedLead}
         onPress={() => setChosenLeadId(lead.id)}
       />

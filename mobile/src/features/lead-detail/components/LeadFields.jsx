@@ -6,6 +6,7 @@ import {formatSystemSize} from '../../../utils/formatText';
 import {useContactActions} from '../../contact/useContactActions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {selectUserName} from '../../team/teamSelectors';
+import {EmailRow} from './EmailRow';
 
 export function LeadFields({lead}) {
   const {formatPhone} = useRegionalSettings();
@@ -13,21 +14,19 @@ export function LeadFields({lead}) {
   const ownerName = useSelector(state =>
     selectIsManager(state) ? selectUserName(state, lead.ownerId) : null,
   );
+  const systemSize = formatSystemSize(lead.systemSizeKw);
   const fullAddress = `${lead.address} ${lead.postcode ?? ''}`.trim();
-  const values = {
-    Phone: lead.phone && formatPhone(lead.phone),
-    Email: lead.email,
-    'System size': formatSystemSize(lead.systemSizeKw),
-    Postcode: lead.address ? null : lead.postcode,
-    Owner: ownerName,
-  };
 
   return (
     <>
       <RowGroup>
-        {Object.entries(values).map(([label, value]) =>
-          value ? <DetailRow key={label} label={label} value={value} /> : null,
-        )}
+        {lead.phone ? <DetailRow label="Phone" value={formatPhone(lead.phone)} /> : null}
+        {lead.email ? <EmailRow email={lead.email} /> : null}
+        {systemSize ? <DetailRow label="System size" value={systemSize} /> : null}
+        {lead.postcode && !lead.address ? (
+          <DetailRow label="Postcode" value={lead.postcode} />
+        ) : null}
+        {ownerName ? <DetailRow label="Owner" value={ownerName} /> : null}
         {lead.address ? (
           <MenuRow
             icon={NavigationIcon}

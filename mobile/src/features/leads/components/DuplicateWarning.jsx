@@ -1,15 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {getLeadName} from '@sunward/domain';
 import {useWatch} from 'react-hook-form';
-import {Banner} from '../../../design-system';
+import {Banner, Text} from '../../../design-system';
 import {UserCheckIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {useDuplicateLeads} from '../useDuplicateLeads';
 
 const FIELD_NOUNS = {phone: 'phone number', email: 'email'};
 
-export function describeDuplicate({lead, matchedField}) {
-  return `${getLeadName(lead)} is already a lead with this ${FIELD_NOUNS[matchedField]}.`;
+/** Returns the `message` of a `Banner` in `tone`, with the lead's name in bold. */
+export function describeDuplicate({lead, matchedField}, tone = 'warning') {
+  return (
+    <>
+      <Text variant="label" color={tone}>
+        {getLeadName(lead)}
+      </Text>
+      {` is already a lead with this ${FIELD_NOUNS[matchedField]}.`}
+    </>
+  );
 }
 
 /** Warns, without blocking the save, when the form's phone or email belongs to another lead. */

@@ -8,6 +8,7 @@ import {useContactActions} from '../../contact/useContactActions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {getSelectableCardProps} from '../../reassignment/selectionProps';
 import {SyncBadge} from '../../sync-status/SyncBadge';
+import {describeLeadContact} from '../describeLeadContact';
 import {LeadStatusBadge} from './LeadStatusBadge';
 
 function LeadTiming({lead, now}) {
@@ -17,13 +18,12 @@ function LeadTiming({lead, now}) {
         Overdue
       </Text>
     );
-  if (lead.nextFollowUpAt)
-    return (
-      <Text
-        variant="badge"
-        color="textSecondary">{`Due ${formatShortDateTime(lead.nextFollowUpAt, now).replace(/^To/, 'to')}`}</Text>
-    );
-  return <Text variant="caption">{formatAge(lead.createdAt, now)}</Text>;
+  if (!lead.nextFollowUpAt) return <Text variant="caption">{formatAge(lead.createdAt, now)}</Text>;
+
+  const dueTime = formatShortDateTime(lead.nextFollowUpAt, now).replace(/^(Today|Tomorrow)/, day =>
+    day.toLowerCase(),
+  );
+  return <Text variant="badge" color="textSecondary">{`Due ${dueTime}`}</Text>;
 }
 
 /** One lead of a list. Swiping it to the right calls the lead. */
@@ -31,7 +31,7 @@ export const LeadRow = memo(function LeadRowContent({lead, now, isSelected, ...r
   const {formatPhone} = useRegionalSettings();
   const {callPhone} = useContactActions();
   const name = getLeadName(lead);
-  const contact = lead.company ?? (lead.phone ? formatPhone(lead.phone) : lead.email);
+  const contact = describeLeadContact(lead, formatPhone);
   const isSelecting = rowProps.isChecked !== undefined;
 
   return (

@@ -5,6 +5,7 @@ import {UndoIcon} from '../../../design-system/icons';
 import {formatDay} from '../../../utils/formatDate';
 import {formatCount} from '../../../utils/formatText';
 import {useRequestAction} from '../../administration/useRequestAction';
+import {describeLeadContact} from '../../leads/describeLeadContact';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {useRestoreDeletedLeadMutation} from '../api';
 
@@ -30,7 +31,7 @@ export function DeletedLeadRow({lead}) {
             {name}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {lead.company ?? (lead.phone ? formatPhone(lead.phone) : lead.email)}
+            {describeLeadContact(lead, formatPhone)}
           </Text>
           <Text variant="caption">{`Deleted: ${formatDay(lead.deletedAt)}`}</Text>
         </Stack>

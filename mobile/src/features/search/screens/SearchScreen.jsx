@@ -1,12 +1,21 @@
-import {useDeferredValue, useMemo, useState} from 'react';
-import {Chip, ChipRow, EmptyState, ListSkeleton, Screen, SearchField} from '../../../design-system';
-import {SearchIcon, SearchXIcon} from '../../../design-system/icons';
+import {useDeferredValue, useMemo, useRef, useState} from 'react';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  SearchField,
+} from '../../../design-system';
+import {PlusIcon, SearchIcon, SearchXIcon} from '../../../design-system/icons';
+import {ROUTES} from '../../../navigation/routeNames';
 import {FirstSyncGate} from '../../sync-status/FirstSyncGate';
 import {SyncBanner} from '../../sync-status/SyncBanner';
 import {SearchResults} from '../components/SearchResults';
 import {useSearchGroups} from '../useSearchGroups';
 
-function SearchEmptyState({query}) {
+function SearchEmptyState({query, onClear, onAddLead}) {
   if (query === '') {
     return (
       <EmptyState
@@ -22,7 +31,10 @@ function SearchEmptyState({query}) {
         icon={SearchXIcon}
         title="Nothing matches"
         message="Try another spelling or fewer words."
-      />
+        actionLabel="Search again"
+        onAction={onClear}>
+        <Button variant="tonal" label="Add a lead" icon={PlusIcon} onPress={onAddLead} />
+      </EmptyState>
     </FirstSyncGate>
   );
 }
@@ -45,12 +57,18 @@ function TypeChips({groups, activeType, onChange}) {
 }
 
 export function SearchScreen({navigation}) {
+  const fieldRef = useRef(null);
   const [text, setText] = useState('');
   const [chosenType, setChosenType] = useState(null);
   const query = useDeferredValue(text.trim());
   const groups = useSearchGroups(query);
   const activeGroup = groups.find(group => group.type === chosenType);
   const shownGroups = useMemo(() => (activeGroup ? [activeGroup] : groups), [activeGroup, groups]);
+
+  function restartSearch() {
+    setText('');
+    fieldRef.current.focus();
+  }
 
   return (
     <Screen
@@ -62,6 +80,7 @@ export function SearchScreen({navigation}) {
       toolbar={
         <>
           <SearchField
+            ref={fieldRef}
             placeholder="Leads, deals and products"
             value={text}
             autoFocus
@@ -75,7 +94,13 @@ export function SearchScreen({navigation}) {
       <SearchResults
         query={query}
         groups={shownGroups}
-        emptyState={<SearchEmptyState query={query} />}
+        emptyState={
+          <SearchEmptyState
+            query={query}
+            onClear={restartSearch}
+            onAddLead={() => navigation.navigate(ROUTES.leadForm)}
+          />
+        }
         onShowType={setChosenType}
       />
     </Screen>

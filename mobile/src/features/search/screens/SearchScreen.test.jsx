@@ -55,6 +55,14 @@ test('lists no lead for a query without searchable characters', async () => {
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
 });
 
+test('clears the query on "Search again"', async () => {
+  await searchFor('zzz');
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Search again'}));
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 test('says when nothing matches', async () => {
   await searchFor('zzz');
 
