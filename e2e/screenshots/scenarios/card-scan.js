@@ -6,6 +6,7 @@ import {
   scanImage,
   waitForRecognition,
 } from '../../support/cardScanActions.js';
+import {openLeadByName} from '../../support/leadActions.js';
 
 function createScenario(name, run) {
   return {name: `card-scan-${name}`, login: 'rep', run};
@@ -15,11 +16,6 @@ async function scanAndWait(app, cardName) {
   await scanCard(app, cardName);
   await waitForRecognition(app);
   await app.waitForText('Text on the card');
-}
-
-async function openDemoLead(app) {
-  await app.openTab('Leads');
-  await app.getByText('Tom Whelan').last().click();
 }
 
 export const scenarios = [
@@ -97,16 +93,16 @@ export const scenarios = [
     await app.getByRole('button', {name: 'Retry'}).last().scrollIntoViewIfNeeded();
   }),
   createScenario('lead-photo', async app => {
-    await openDemoLead(app);
+    await openLeadByName(app, 'Tom Whelan');
     await app.getByRole('button', {name: 'Business card photo, enlarge'}).scrollIntoViewIfNeeded();
   }),
   createScenario('photo-not-loaded', async app => {
     await app.setOffline(true);
-    await openDemoLead(app);
+    await openLeadByName(app, 'Tom Whelan');
     await app.getByText(/^Photo not loaded/).scrollIntoViewIfNeeded();
   }),
   createScenario('enlarged', async app => {
-    await openDemoLead(app);
+    await openLeadByName(app, 'Tom Whelan');
     await app.press('Business card photo, enlarge');
     await app.getByRole('button', {name: 'Close photo'}).waitFor();
   }),

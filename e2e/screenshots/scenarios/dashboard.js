@@ -1,14 +1,10 @@
-import {DEMO_PASSWORD} from '../../../dev/demo/logins.js';
+import {createDeal} from '../../../server/test/factories.js';
+import {createFirstSyncScenario} from '../createFirstSyncScenario.js';
+import {createLongNamedLead, LONG_NAME} from '../longNamedLead.js';
 
-function createFirstSyncScenario(name, fault, waitForState) {
-  return {
-    name,
-    async run(app, {users}) {
-      app.proxy.addRule({fault, path: '/sync'});
-      await app.signIn({email: users.rep.email, password: DEMO_PASSWORD});
-      await waitForState(app);
-    },
-  };
+async function searchFor(app, text) {
+  await app.press('Search');
+  await app.fill('Leads, deals and products', text);
 }
 
 export const scenarios = [
@@ -25,4 +21,50 @@ export const scenarios = [
   createFirstSyncScenario('dashboard-error', 'serverError', app =>
     app.waitForText('Your records have not loaded yet'),
   ),
+
+  {
+    name: 'dashboard-offline',
+    login: 'rep',
+    async run(app) {
+      await app.setOffline(true);
+      await app.waitForText('Offline');
+    },
+  },
+  {
+    name: 'dashboard-long-name',
+    login: 'rep',
+    async run(app, {users}) {
+      await createDeal({lead: await createLongNamedLead(users.rep), value: 1_234_567_800});
+      await app.restart();
+      await app.getByText(LONG_NAME).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'search-offline-long-name',
+    login: 'rep',
+    async run(app, {users}) {
+      await createLongNamedLead(users.rep);
+      await app.restart();
+      await app.waitForText(LONG_NAME);
+      await app.setOffline(true);
+      await searchFor(app, 'Featherstonehaugh');
+      await app.waitForText('Leads');
+    },
+  },
+  {
+    name: 'search-nothing-matches',
+    login: 'rep',
+    async run(app) {
+      await searchFor(app, 'zzz');
+      await app.waitForText('Nothing matches');
+    },
+  },
+  createFirstSyncScenario('search-loading', 'holdRequest', async app => {
+    await searchFor(app, 'Whelan');
+    await app.getByLabel('Loading your records').waitFor();
+  }),
+  createFirstSyncScenario('search-error', 'serverError', async app => {
+    await searchFor(app, 'Whelan');
+    await app.waitForText('Your records have not loaded yet');
+  }),
 ];

@@ -1,4 +1,8 @@
+import {deleteLead} from '../../../server/src/services/leadService.js';
+import {openMoreRow} from '../../support/administrationActions.js';
 import {openLeadByName} from '../../support/leadActions.js';
+import {createFirstSyncScenario} from '../createFirstSyncScenario.js';
+import {createLongNamedLead, LONG_NAME} from '../longNamedLead.js';
 
 function createListScenario(name, runSteps, login = 'rep') {
   return {
@@ -18,6 +22,31 @@ function createDetailScenario(name, buttonNames) {
     async run(app) {
       await openLeadByName(app, 'Tom Whelan');
       for (const buttonName of buttonNames) await app.press(buttonName);
+    },
+  };
+}
+
+function createLongNameScenario(name, runSteps) {
+  return {
+    name,
+    login: 'rep',
+    async run(app, {users}) {
+      const lead = await createLongNamedLead(users.rep);
+      await app.restart();
+      await app.waitForText(LONG_NAME);
+      await runSteps(app, {users, lead});
+    },
+  };
+}
+
+function createDeletedLeadsScenario(name, injectFault, expectedText) {
+  return {
+    name,
+    login: 'rep',
+    async run(app) {
+      await injectFault(app);
+      await openMoreRow(app, 'Recently deleted');
+      await app.waitForText(expectedText);
     },
   };
 }
@@ -46,16 +75,76 @@ export const scenarios = [
     await app.press('Back');
     await app.waitForText('Discard your changes?');
   }),
-  createListScenario('lead-long-name', async app => {
+  createListScenario('leads-offline', async app => {
+    await app.setOffline(true);
     await app.press('New lead');
-    await app.fill('First name', 'Maria-Antonietta');
-    await app.fill('Last name', 'Featherstonehaugh-Papadopoulos');
-    await app.fill('Email', 'maria-antonietta.featherstonehaugh@accounts.example.com');
-    await app.fill('Company', 'Northern Tablelands Dairy and Cold Storage Cooperative');
+    await app.fill('First name', 'Hana');
+    await app.fill('Phone', '0491 579 212');
     await app.press('Save lead');
     await app.waitForText('No follow-up planned');
+    await app.press('Back');
+    await app.waitForText('Pending sync');
   }),
+  createFirstSyncScenario('leads-loading', 'holdRequest', async app => {
+    await app.openTab('Leads');
+    await app.getByLabel('Loading leads').waitFor();
+  }),
+  createFirstSyncScenario('leads-error', 'serverError', async app => {
+    await app.openTab('Leads');
+    await app.waitForText('Your records have not loaded yet');
+  }),
+  createLongNameScenario('leads-long-name', async app => {
+    await app.openTab('Leads');
+    await app.waitForText(LONG_NAME);
+  }),
+  createLongNameScenario('lead-long-name', async app => {
+    await openLeadByName(app, LONG_NAME);
+    await app.setOffline(true);
+  }),
+  createLongNameScenario('lead-long-fields', async app => {
+    await openLeadByName(app, LONG_NAME);
+    await app.getByText('System size').scrollIntoViewIfNeeded();
+  }),
+  createLongNameScenario('leads-undo', async app => {
+    await openLeadByName(app, LONG_NAME);
+    await app.press('More actions');
+    await app.press('Delete');
+    await app.waitForText('Undo');
+  }),
+  createLongNameScenario('lead-unsaved-note', async (app, {users, lead}) => {
+    await openLeadByName(app, LONG_NAME);
+    await app.press('Log activity');
+    await app.fill('What happened', 'Wants the cold room quoted with a battery before March.');
+    await deleteLead({user: users.manager}, lead.id);
+    await app.setActive(false);
+    await app.setActive(true);
+    await app.waitForText('Your note is not saved');
+  }),
+  createLongNameScenario('deleted-leads-long-name', async (app, {users, lead}) => {
+    await deleteLead({user: users.manager}, lead.id);
+    await openMoreRow(app, 'Recently deleted');
+    await app.waitForText('Restore');
+  }),
+  createDeletedLeadsScenario(
+    'deleted-leads-loading',
+    app => app.proxy.addRule({fault: 'holdRequest', path: '/leads'}),
+    'Leads are kept for 30 days',
+  ),
+  createDeletedLeadsScenario(
+    'deleted-leads-error',
+    app => app.proxy.addRule({fault: 'serverError', path: '/leads'}),
+    'Could not load deleted leads',
+  ),
+  createDeletedLeadsScenario('deleted-leads-offline', app => app.setOffline(true), 'No connection'),
   createDetailScenario('lead-detail', []),
+  {
+    name: 'lead-timeline',
+    login: 'rep',
+    async run(app) {
+      await openLeadByName(app, 'Tom Whelan');
+      await app.getByText('Card scanned').scrollIntoViewIfNeeded();
+    },
+  },
   createDetailScenario('lead-form', ['Edit lead']),
   createDetailScenario('lead-status', [/^Status, /]),
   createDetailScenario('lead-next-follow-up', ['Done']),
