@@ -38,6 +38,7 @@ export {ErrorBoundary} from './components/ErrorBoundary';
 export {ErrorState} from './components/ErrorState';
 export {FloatingActionButton} from './components/FloatingActionButton';
 export {HeroCard} from './components/HeroCard';
+export {HeroFigure} from './components/HeroFigure';
 export {HeroGradient} from './components/HeroGradient';
 export {Icon} from './components/Icon';
 export {IconButton} from './components/IconButton';
