@@ -5,7 +5,7 @@ import {saveMedia} from '../../server/src/services/media/index.js';
 import {saveProposal} from '../../server/src/services/proposals/proposalService.js';
 import {createSitePhoto, saveSiteSurvey} from '../../server/src/services/siteSurveyService.js';
 import {replaceSolarSettings} from '../../server/src/services/solarSettingsService.js';
-import {drawSitePhotos} from './solar/drawSitePhotos.js';
+import {drawSitePhoto} from './solar/drawSitePhoto.js';
 
 const DAILY_YIELD_BY_REGION = {
   Sydney: 3.9,
@@ -62,7 +62,8 @@ async function seedSurvey(context, dealId, mediaDirectory) {
     notes: 'The gum tree shades the west corner after 4 pm. Room for the battery beside the meter.',
     updatedAt: null,
   });
-  for (const {label, buffer} of await drawSitePhotos()) {
+  for (const label of ['roof', 'switchboard', 'meter']) {
+    const buffer = await drawSitePhoto(label);
     const file = {mediaDirectory, buffer, contentType: 'image/jpeg', uploaderId: context.user.id};
     await createSitePhoto(context, dealId, {label, path: await saveMedia(file)});
   }

@@ -1,21 +1,24 @@
+import {DEMO_PASSWORD} from '../../../dev/demo/logins.js';
 import {createDeal, createLead} from '../../../server/test/factories.js';
+import {openDeal, reassignDeal} from '../../support/solarActions.js';
 
-const DEAL_TITLE = 'Home 10 kW + battery';
+const DEAL = {title: 'Home 10 kW + battery', query: 'Ana Costa'};
+const LONG_DEAL = {title: 'Shearing shed, mill and visitor centre 66 kW with ground mount'};
 
 async function searchFor(app, text) {
   await app.press('Search');
   await app.fill('Leads, deals and products', text);
 }
 
-async function openDeal(app) {
-  await searchFor(app, 'Ana Costa');
-  await app.getByText(DEAL_TITLE).first().click();
-  await app.waitForText('Deal value');
+async function openBeforeFirstSync(app, user, fault) {
+  app.proxy.addRule({fault, path: '/sync'});
+  await app.signIn({email: user.email, password: DEMO_PASSWORD});
+  await app.openTab('Deals');
 }
 
 async function openStagePicker(app) {
-  await openDeal(app);
-  await app.press(`Stage of ${DEAL_TITLE}, Proposal`);
+  await openDeal(app, DEAL);
+  await app.press(`Stage of ${DEAL.title}, Proposal`);
   await app.waitForText('Move to stage');
 }
 
@@ -42,6 +45,22 @@ export const scenarios = [
   createScenario('pipeline-empty', 'newRep', async app => {
     await app.openTab('Deals');
     await app.waitForText('No deals yet');
+  }),
+  createScenario('pipeline-loading', undefined, async (app, {users}) => {
+    await openBeforeFirstSync(app, users.rep, 'holdRequest');
+    await app.getByLabel('Loading deals').waitFor();
+  }),
+  createScenario('pipeline-error', undefined, async (app, {users}) => {
+    await openBeforeFirstSync(app, users.rep, 'serverError');
+    await app.waitForText('Your records have not loaded yet');
+  }),
+  createScenario('pipeline-long-names', 'newRep', async (app, {users}) => {
+    const owner = users.newRep;
+    const lead = await createLead({owner, lastName: 'Featherstonehaugh-Wojciechowska'});
+    await createDeal({lead, ...LONG_DEAL, value: 123_456_789, expectedCloseAt: '2025-12-01'});
+    await createDeal({lead, ...LONG_DEAL, currency: 'NZD'});
+    await app.openTab('Deals');
+    await app.waitForText(/ \+ NZD/);
   }),
   createScenario('pipeline-filter', 'manager', async app => {
     await app.openTab('Deals');
@@ -80,9 +99,20 @@ export const scenarios = [
     await app.press('Mark as lost');
     await app.waitForText('Reopen deal');
   }),
-  createScenario('detail', 'rep', openDeal),
+  createScenario('detail', 'rep', app => openDeal(app, DEAL)),
+  createScenario('detail-long-names', 'manager', async app => {
+    await openDeal(app, LONG_DEAL);
+    await app.getByRole('button', {name: /^Call Maximiliana/}).scrollIntoViewIfNeeded();
+  }),
+  createScenario('detail-reassigned', 'rep', async (app, {users}) => {
+    await openDeal(app, DEAL);
+    await app.press('Log activity');
+    await app.fill('What happened', 'Will sign on Friday if the battery is included.');
+    await reassignDeal(DEAL, {manager: users.manager, owner: users.newRep});
+    await app.getByText('Your unsaved note').scrollIntoViewIfNeeded();
+  }),
   createScenario('detail-history', 'rep', async app => {
-    await openDeal(app);
+    await openDeal(app, DEAL);
     await app.getByText('Deal created').scrollIntoViewIfNeeded();
   }),
   createScenario('stage-picker', 'rep', openStagePicker),
@@ -93,7 +123,7 @@ export const scenarios = [
     await app.waitForText('Add a reason for losing this deal');
   }),
   createScenario('edit', 'rep', async app => {
-    await openDeal(app);
+    await openDeal(app, DEAL);
     await app.press('Edit deal');
     await app.waitForText('Save deal');
   }),
@@ -107,7 +137,7 @@ export const scenarios = [
     await searchFor(app, 'Ana Costa');
     await app.getByText('Ana Costa').first().click();
     await app.waitForText('Add another deal');
-    await app.getByText(DEAL_TITLE).last().scrollIntoViewIfNeeded();
+    await app.getByText(DEAL.title).last().scrollIntoViewIfNeeded();
   }),
   createScenario('select-leads', 'manager', app => selectAll(app, 'Leads')),
   createScenario('select-deals', 'manager', app => selectAll(app, 'Deals')),
@@ -119,7 +149,7 @@ export const scenarios = [
   createScenario('search-start', 'rep', app => searchFor(app, '')),
   createScenario('search-results', 'rep', async app => {
     await searchFor(app, 'batt');
-    await app.waitForText(DEAL_TITLE);
+    await app.waitForText(DEAL.title);
   }),
   createScenario('search-no-match', 'rep', async app => {
     await searchFor(app, 'zzz');

@@ -1,3 +1,7 @@
+import {createDeal, createUser} from '../../../server/test/factories.js';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowska';
+
 async function openReports(app) {
   await app.openTab('More');
   await app.press('Reports');
@@ -6,6 +10,15 @@ async function openReports(app) {
 async function openLoadedReports(app) {
   await openReports(app);
   await app.waitForText('Leads by source');
+}
+
+async function openLongReport(app, {teamId}) {
+  const owner = await createUser({teamId, name: LONG_NAME});
+  const lostReason = 'The owners corporation voted against any work on the shared roof this year';
+  await createDeal({owner, stage: 'won', value: 123_456_789});
+  await createDeal({owner, stage: 'lost', lostReason});
+  await createDeal({owner, currency: 'NZD'});
+  await openLoadedReports(app);
 }
 
 export const scenarios = [
@@ -25,6 +38,27 @@ export const scenarios = [
     async run(app) {
       await openLoadedReports(app);
       await app.getByText('Noah Williams').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'reports-long-figures',
+    login: 'manager',
+    run: (app, {users}) => openLongReport(app, users.manager),
+  },
+  {
+    name: 'reports-long-names',
+    login: 'manager',
+    async run(app, {users}) {
+      await openLongReport(app, users.manager);
+      await app.getByText(LONG_NAME).evaluate(element => element.scrollIntoView({block: 'center'}));
+    },
+  },
+  {
+    name: 'reports-other-currencies',
+    login: 'manager',
+    async run(app, {users}) {
+      await openLongReport(app, users.manager);
+      await app.getByText('Other currencies').evaluate(element => element.scrollIntoView());
     },
   },
   {name: 'reports-empty', login: 'newRep', run: openLoadedReports},
@@ -53,6 +87,15 @@ export const scenarios = [
       await openLoadedReports(app);
       await app.setOffline(true);
       await app.waitForText(/^Last updated/);
+    },
+  },
+  {
+    name: 'reports-never-loaded-offline',
+    login: 'rep',
+    async run(app) {
+      await app.setOffline(true);
+      await openReports(app);
+      await app.waitForText('Connect to load this report.');
     },
   },
 ];

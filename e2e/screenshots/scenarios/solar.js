@@ -1,9 +1,16 @@
 import {Deal, Organization, SolarSettings} from '../../../server/src/models/index.js';
 import {createProposal} from '../../../server/test/solarFactories.js';
-import {addProposalItem, openDealRow, takeSitePhoto} from '../../support/solarActions.js';
+import {
+  addProposalItem,
+  openDealRow,
+  openSiteCamera,
+  reassignDeal,
+  takeSitePhoto,
+} from '../../support/solarActions.js';
 
 const STARTED_DEAL = {title: 'Home 10 kW + battery', query: 'Ana Costa'};
 const BLANK_DEAL = {title: 'Townhouse 8 kW'};
+const LONG_DEAL = {title: 'Shearing shed, mill and visitor centre 66 kW with ground mount'};
 
 const PDF_PATH_PATTERN = /\/proposal\/pdf$/;
 
@@ -72,6 +79,24 @@ export const scenarios = [
     await app.fill('Import tariff', '0');
     await scrollTo(app, 'Assumptions');
   }),
+  createScenario('estimate-long-names', 'rep', async app => {
+    await openDealRow(app, LONG_DEAL, 'Proposal');
+    await app.press(/^Add a savings estimate/);
+    await app.fill('Bill amount', '185000');
+    await app.fill('System size', '950');
+    await scrollTo(app, 'Estimated first-year saving');
+  }),
+  createScenario('survey-reassigned', 'rep', async (app, {users}) => {
+    await openDealRow(app, LONG_DEAL, 'Site survey');
+    await app.press('Metal');
+    await reassignDeal(LONG_DEAL, {manager: users.manager, owner: users.newRep});
+    await app.waitForText('This deal was deleted or reassigned');
+  }),
+  createScenario('survey-camera', 'rep', async app => {
+    await openDealRow(app, BLANK_DEAL, 'Site survey');
+    await openSiteCamera(app, 'roof');
+    await app.getByRole('button', {name: 'Take photo'}).waitFor();
+  }),
   createScenario('survey', 'rep', async app => {
     await openDealRow(app, STARTED_DEAL, 'Site survey');
     await app.waitForText('Roof type');
@@ -115,6 +140,17 @@ export const scenarios = [
   createScenario('proposal', 'rep', async app => {
     await openDealRow(app, STARTED_DEAL, 'Proposal');
     await app.waitForText('Subtotal');
+  }),
+  createScenario('proposal-long-names-offline', 'rep', async app => {
+    await openDealRow(app, LONG_DEAL, 'Proposal');
+    await app.setOffline(true);
+    await addProposalItem(app, {
+      description: 'Ground-mount frames, trenching and a new main switchboard for the mill',
+      quantity: '120',
+      unitPrice: '10287.99',
+    });
+    await app.press('Save proposal');
+    await scrollTo(app, 'Total');
   }),
   createScenario('proposal-terms', 'rep', async app => {
     await openDealRow(app, STARTED_DEAL, 'Proposal');
@@ -205,6 +241,18 @@ export const scenarios = [
     const rule = app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/solar-settings'});
     await openSettings(app);
     await rule.waitUntilApplied();
+  }),
+  createScenario('settings-error', 'manager', async app => {
+    app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/solar-settings'});
+    await openSettings(app);
+    await app.waitForText('Could not load the settings');
+  }),
+  createScenario('settings-long-names', 'manager', async app => {
+    const name = 'Southern Highlands, Shoalhaven and Southern Tablelands';
+    const regions = [{name, dailyYieldKwhPerKw: 4.25, rebatePerKw: 123_456}];
+    await SolarSettings.update({regions}, {where: {}});
+    await openSettings(app);
+    await scrollTo(app, name);
   }),
   createScenario('settings-no-region', 'manager', async app => {
     await removeRegions();

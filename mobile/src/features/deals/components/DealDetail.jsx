@@ -13,7 +13,6 @@ import {
 import {PencilIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
-import {ProposalRow} from './ProposalRow';
 import {SurveyRow} from '../../survey/SurveyRow';
 import {RecordProblemBanner} from '../../sync-status/RecordProblemBanner';
 import {SyncBadge} from '../../sync-status/SyncBadge';
@@ -26,6 +25,7 @@ import {DealLeadSection} from './DealLeadSection';
 import {DealMenu} from './DealMenu';
 import {DealStageBadge} from './DealStageBadge';
 import {NextStageButton} from './NextStageButton';
+import {ProposalRow} from './ProposalRow';
 import {StageHistory} from './StageHistory';
 import {StagePicker} from './StagePicker';
 import {StaleBadge} from './StaleBadge';

@@ -10,6 +10,13 @@ export function LostReasonFields({form: {control, setValue, submit}}) {
 
   return (
     <>
+      <FormTextField
+        control={control}
+        name="lostReason"
+        label="Reason"
+        placeholder="Type or choose"
+        onDone={submit}
+      />
       <ChoiceField
         label="Common reasons"
         options={REASON_OPTIONS}
@@ -17,13 +24,6 @@ export function LostReasonFields({form: {control, setValue, submit}}) {
         onChange={reason =>
           setValue('lostReason', reason, {shouldDirty: true, shouldValidate: true})
         }
-      />
-      <FormTextField
-        control={control}
-        name="lostReason"
-        label="Reason"
-        placeholder="Choose above or write your own"
-        onDone={submit}
       />
     </>
   );

@@ -5,9 +5,9 @@ import {MenuRow} from '../../../design-system';
 import {FileTextIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectRecord} from '../../../sync/recordSelectors';
+import {describeExpiry} from '../../../utils/describeExpiry';
 import {joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
-import {describeExpiry} from '../../../utils/describeExpiry';
 
 export function ProposalRow({deal}) {
   const navigation = useNavigation();

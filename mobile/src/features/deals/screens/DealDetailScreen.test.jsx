@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {pageReceived} from '../../../sync/syncActions';
 import {DealDetailScreen} from './DealDetailScreen';
 
 function renderDeal(dealValues, {isLeadVisible = true} = {}) {
@@ -64,4 +65,15 @@ test('says that an unknown deal is not available', async () => {
   await renderWithProviders(DealDetailScreen, {params: {dealId: randomUUID()}});
 
   expect(await screen.findByText('Record not available')).toBeOnTheScreen();
+});
+
+test('shows an unsaved note when the deal leaves the device', async () => {
+  const id = randomUUID();
+  const {store} = await renderDeal({id});
+  fireEvent.press(screen.getByRole('button', {name: 'Log activity'}));
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Wants a battery');
+
+  await act(() => store.dispatch(pageReceived({changes: {}, removals: [{type: 'deals', id}]})));
+
+  expect(await screen.findByText('Wants a battery')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import {findUnprintableText, isProposalExpired} from '@sunward/domain';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../../design-system';
-import {selectOrganization} from '../../organization/organization';
 import {describeExpiry} from '../../../utils/describeExpiry';
+import {selectOrganization} from '../../organization/organization';
 
 /** Names what the rep should correct before the customer sees the PDF, if anything. */
 export function PreviewWarning({deal, lead, proposal}) {

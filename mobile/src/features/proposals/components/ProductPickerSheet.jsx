@@ -1,6 +1,8 @@
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
-import {OptionPickerSheet} from '../../../design-system';
+import {OptionPickerSheet, radius} from '../../../design-system';
 import {joinDetails} from '../../../utils/formatText';
+import {ProductImage} from '../../catalog/components/ProductImage';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {selectProductPrice} from '../productPrices';
 
@@ -12,9 +14,10 @@ export function ProductPickerSheet({products, canUseDefaultPrices, onSelect, ...
     shallowEqual,
   );
 
-  const options = products.map(({name, category}, index) => ({
+  const options = products.map(({name, category, imagePaths}, index) => ({
     value: index,
     label: name,
+    leading: <ProductImage path={imagePaths[0]} style={styles.thumbnail} />,
     description: joinDetails(
       category,
       prices[index] === null ? 'No price' : formatMoney(prices[index]),
@@ -32,3 +35,5 @@ export function ProductPickerSheet({products, canUseDefaultPrices, onSelect, ...
     />
   );
 }
+
+const styles = StyleSheet.create({thumbnail: {width: 64, borderRadius: radius.sm}});

@@ -1,9 +1,9 @@
 import {calculateProposalTotals, listProposalTotalRows} from '@sunward/domain';
 import {Button, HeroCard, Row, Stack, Text} from '../../../design-system';
+import {describeExpiry} from '../../../utils/describeExpiry';
 import {updateDeal} from '../../deals/dealChanges';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
-import {describeExpiry} from '../../../utils/describeExpiry';
 
 /** The total of `typedProposal` with its parts. Once saved, it can become the value of `deal`. */
 export function ProposalSummary({deal, typedProposal, isSaved}) {

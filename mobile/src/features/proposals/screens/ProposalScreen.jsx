@@ -3,25 +3,26 @@ import {Banner, Button, FormScreen} from '../../../design-system';
 import {ShareIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectProposal} from '../../../sync/proposalRecords';
-import {selectRecord} from '../../../sync/recordSelectors';
+import {DealRecordBanner} from '../../forms/DealRecordBanner';
 import {LiveFormNotices} from '../../forms/LiveFormNotices';
-import {SubmitError} from '../../forms/SubmitError';
+import {useRetainedRecord} from '../../forms/useRetainedRecord';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
-import {SyncBanner} from '../../sync-status/SyncBanner';
 import {ProposalEstimate} from '../components/ProposalEstimate';
 import {ProposalLines} from '../components/ProposalLines';
 import {ProposalSummary} from '../components/ProposalSummary';
 import {ProposalTerms} from '../components/ProposalTerms';
 import {useProposalForm} from '../useProposalForm';
 
-function ProposalEditor({deal, navigation}) {
+function ProposalEditor({deal, isDealRemoved, navigation}) {
   const proposal = useSelector(state => selectProposal(state, deal.id));
   const form = useProposalForm(deal, proposal);
   const {typedProposal, hasUnsavedChanges} = form;
   const hasLines = typedProposal.lines.length > 0;
   // Product prices and solar settings are in the organisation's currency.
   const canUseDefaultPrices = useRegionalSettings().currency === deal.currency;
+
+  if (isDealRemoved && !hasUnsavedChanges) return <RecordNotAvailable onBack={navigation.goBack} />;
 
   const footer = hasUnsavedChanges ? (
     <Button label="Save proposal" isLoading={form.isSubmitting} onPress={form.submit} />
@@ -39,7 +40,7 @@ function ProposalEditor({deal, navigation}) {
       title="Proposal"
       subtitle={deal.title}
       onBack={navigation.goBack}
-      banner={form.submitError ? <SubmitError form={form} /> : <SyncBanner />}
+      banner={<DealRecordBanner form={form} isDealRemoved={isDealRemoved} />}
       footer={footer}>
       <LiveFormNotices form={form} recordId={deal.id} />
       {canUseDefaultPrices ? null : (
@@ -68,8 +69,10 @@ function ProposalEditor({deal, navigation}) {
 }
 
 export function ProposalScreen({navigation, route}) {
-  const deal = useSelector(state => selectRecord(state, 'deals', route.params.dealId));
+  const {record: deal, isRemoved} = useRetainedRecord('deals', route.params.dealId);
 
   if (!deal) return <RecordNotAvailable onBack={navigation.goBack} />;
-  return <ProposalEditor key={deal.id} deal={deal} navigation={navigation} />;
+  return (
+    <ProposalEditor key={deal.id} deal={deal} isDealRemoved={isRemoved} navigation={navigation} />
+  );
 }

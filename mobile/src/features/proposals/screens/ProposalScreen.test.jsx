@@ -7,7 +7,7 @@ import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {pageReceived} from '../../../sync/syncActions';
 import {ProposalScreen} from './ProposalScreen';
 
-const PRODUCT = {id: randomUUID(), name: 'Current 8', category: 'Inverters'};
+const PRODUCT = {id: randomUUID(), name: 'Current 8', category: 'Inverters', imagePaths: []};
 
 async function renderProposal({dealValues, ...values} = {}) {
   const lead = buildLead();
@@ -34,13 +34,18 @@ async function renderProposal({dealValues, ...values} = {}) {
     );
   }
 
+  async function removeDeal() {
+    const removals = ['deals', 'proposals'].map(type => ({type, id: deal.id}));
+    await act(() => store.dispatch(pageReceived({changes: {}, removals})));
+  }
+
   async function saveForm() {
     fireEvent.press(await screen.findByRole('button', {name: 'Save proposal'}));
     await waitFor(() => expect(selectOutboxEntries(store.getState())).toHaveLength(1));
     return selectOutboxEntries(store.getState())[0];
   }
 
-  return {proposal, receiveChange, saveForm};
+  return {proposal, receiveChange, removeDeal, saveForm};
 }
 
 test('queues only the edited field', async () => {
@@ -67,6 +72,16 @@ test('keeps its precondition when a change arrives during an edit', async () => 
   await receiveChange({discount: 85000});
 
   expect((await saveForm()).baseUpdatedAt).toBe(proposal.updatedAt);
+});
+
+test('queues an edit that was typed before the deal left the device', async () => {
+  const {removeDeal, saveForm} = await renderProposal();
+  fireEvent.changeText(screen.getByLabelText('Discount'), '50');
+  await screen.findByRole('button', {name: 'Save proposal'});
+
+  await removeDeal();
+
+  expect((await saveForm()).fields).toEqual({discount: 5000});
 });
 
 test("offers the organisation's tax rate when the proposal has an older one", async () => {

@@ -20,7 +20,7 @@ export function ReassignFields({control, type, records}) {
         control={control}
         name="ownerId"
         label="New owner"
-        placeholder="Choose a team member"
+        placeholder="Choose someone"
         options={ownerOptions.map(option => describeOwnerOption(option, records))}
       />
       {type === 'deals' ? (

@@ -1,12 +1,11 @@
 import {SITE_SURVEY_DEFAULTS, siteSurveySchema} from '@sunward/domain';
 import {useSelector} from 'react-redux';
 import {Button, FormScreen, showToast} from '../../../design-system';
-import {selectRecord} from '../../../sync/recordSelectors';
+import {DealRecordBanner} from '../../forms/DealRecordBanner';
 import {LiveFormNotices} from '../../forms/LiveFormNotices';
-import {SubmitError} from '../../forms/SubmitError';
 import {useLiveRecordForm} from '../../forms/useLiveRecordForm';
+import {useRetainedRecord} from '../../forms/useRetainedRecord';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
-import {SyncBanner} from '../../sync-status/SyncBanner';
 import {SitePhotos} from '../components/SitePhotos';
 import {SurveyQuestions} from '../components/SurveyQuestions';
 import {saveSiteSurvey} from '../surveyChanges';
@@ -16,7 +15,7 @@ function toFormValues(survey) {
   return Object.fromEntries(Object.keys(SITE_SURVEY_DEFAULTS).map(name => [name, survey[name]]));
 }
 
-function SurveyEditor({deal, onBack}) {
+function SurveyEditor({deal, isDealRemoved, onBack}) {
   const survey = useSelector(state => selectSiteSurvey(state, deal.id));
   const form = useLiveRecordForm({
     record: survey,
@@ -30,23 +29,26 @@ function SurveyEditor({deal, onBack}) {
     },
   });
 
+  if (isDealRemoved && !form.hasUnsavedChanges) return <RecordNotAvailable onBack={onBack} />;
   return (
     <FormScreen
       title="Site survey"
       subtitle={deal.title}
       onBack={onBack}
-      banner={form.submitError ? <SubmitError form={form} /> : <SyncBanner />}
+      banner={<DealRecordBanner form={form} isDealRemoved={isDealRemoved} />}
       footer={<Button label="Save survey" isLoading={form.isSubmitting} onPress={form.submit} />}>
       <LiveFormNotices form={form} recordId={deal.id} />
       <SurveyQuestions control={form.control} />
-      <SitePhotos deal={deal} />
+      {isDealRemoved ? null : <SitePhotos deal={deal} />}
     </FormScreen>
   );
 }
 
 export function SiteSurveyScreen({navigation, route}) {
-  const deal = useSelector(state => selectRecord(state, 'deals', route.params.dealId));
+  const {record: deal, isRemoved} = useRetainedRecord('deals', route.params.dealId);
 
   if (!deal) return <RecordNotAvailable onBack={navigation.goBack} />;
-  return <SurveyEditor key={deal.id} deal={deal} onBack={navigation.goBack} />;
+  return (
+    <SurveyEditor key={deal.id} deal={deal} isDealRemoved={isRemoved} onBack={navigation.goBack} />
+  );
 }

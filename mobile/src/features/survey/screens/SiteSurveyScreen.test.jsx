@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {selectRecords} from '../../../sync/recordSelectors';
+import {pageReceived} from '../../../sync/syncActions';
 import {SiteSurveyScreen} from './SiteSurveyScreen';
 
 function renderSurvey(listPhotos = () => []) {
@@ -13,6 +15,11 @@ function renderSurvey(listPhotos = () => []) {
     records: {leads: [lead], deals: [deal], sitePhotos: listPhotos(deal)},
     isOffline: true,
   });
+}
+
+async function removeDeal(store) {
+  const [{id}] = selectRecords(store.getState(), 'deals');
+  await act(() => store.dispatch(pageReceived({changes: {}, removals: [{type: 'deals', id}]})));
 }
 
 test('queues the answers of a new survey with a null precondition', async () => {
@@ -40,4 +47,26 @@ test('deletes an uploaded photo offline after a confirmation', async () => {
       {operation: 'deleteSitePhoto', recordId: photoId},
     ]),
   );
+});
+
+test('queues notes that were typed before the deal left the device', async () => {
+  const {store} = await renderSurvey();
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Asbestos eaves');
+  await removeDeal(store);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Save survey'}));
+
+  await waitFor(() =>
+    expect(selectOutboxEntries(store.getState())).toMatchObject([
+      {fields: {notes: 'Asbestos eaves'}},
+    ]),
+  );
+});
+
+test('closes an unedited survey when the deal leaves the device', async () => {
+  const {store} = await renderSurvey();
+
+  await removeDeal(store);
+
+  expect(screen.getByText('Record not available')).toBeOnTheScreen();
 });

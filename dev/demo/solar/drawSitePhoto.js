@@ -30,14 +30,19 @@ const DRAWINGS = {
     ${repeatShape(5, index => `<path d="M${310 + index * 38} 160h24v50h-24zm0 25h24" fill="none" stroke="#2A3140" stroke-width="5"/>`)}
     <circle cx="320" cy="290" r="12" fill="#C93838"/><circle cx="470" cy="290" r="20" fill="#2443C4"/>
     <rect x="280" y="390" width="240" height="100" rx="8" fill="#C3CAD4"/>`,
+  bill: `
+    <rect width="800" height="600" fill="#9A6B42"/>
+    <g transform="rotate(-3 400 300)">
+      <rect x="200" y="40" width="400" height="520" fill="#FAFBFC"/><rect x="200" y="40" width="400" height="90" fill="#0B6A84"/>
+      <path d="M256 58L232 92H250L244 114L270 78H252Z" fill="#FFD666"/><rect x="290" y="76" width="150" height="18" rx="9" fill="#FAFBFC"/>
+      ${repeatShape(4, index => `<path d="M232 ${170 + index * 34}h${200 - (index % 2) * 60}M508 ${170 + index * 34}h60" stroke="#8C96A5" stroke-width="10"/>`)}
+      ${repeatShape(8, index => `<path d="M${246 + index * 44} 450v-${60 + Math.abs(index - 3) * 18}" stroke="#6CC5E0" stroke-width="28"/>`)}
+      <rect x="232" y="480" width="336" height="50" rx="8" fill="#FFD666"/>
+    </g>`,
 };
 
-/** Resolves with `{label, buffer}` for a drawn JPEG of each part of a site. */
-export function drawSitePhotos() {
-  return Promise.all(
-    Object.entries(DRAWINGS).map(async ([label, drawing]) => {
-      const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">${drawing}</svg>`;
-      return {label, buffer: await sharp(Buffer.from(svg)).jpeg().toBuffer()};
-    }),
-  );
+/** Resolves with a JPEG of the part of a site named `label`. */
+export function drawSitePhoto(label) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">${DRAWINGS[label]}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
