@@ -20,7 +20,7 @@ export function EstimateMenuRow({lead}) {
         title="Savings estimate"
         subtitle={
           lead.systemSizeKw
-            ? `Savings and payback for ${formatSystemSize(lead.systemSizeKw)}`
+            ? `Payback for ${formatSystemSize(lead.systemSizeKw)}`
             : 'Size a system from a power bill'
         }
         onPress={() => navigation.navigate(ROUTES.savingsEstimate, {leadId: lead.id})}

@@ -1,6 +1,6 @@
+import {ROLE_LABELS} from '@sunward/domain';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {ROLE_LABELS} from '@sunward/domain';
 import {selectTeamMembers} from './teamSelectors';
 
 /** Returns the picker options of the team members who can own a record. */

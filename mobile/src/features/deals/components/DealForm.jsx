@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button, FormDateField, FormScreen, FormTextField} from '../../../design-system';
 import {formatDay} from '../../../utils/formatDate';
+import {AmountField} from '../../forms/AmountField';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
 import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
@@ -33,13 +34,12 @@ export function DealForm({
         label="Title"
         onNext={() => setFocus('value')}
       />
-      <FormTextField
+      <AmountField
         control={control}
         name="value"
         label="Value"
-        suffix={currency}
+        currency={currency}
         hint={valueHint}
-        inputMode="decimal"
         selectTextOnFocus
         onDone={form.submit}
       />

@@ -40,7 +40,7 @@ export function NewDealForm({lead}) {
       valueHint={
         suggestedValue === null
           ? undefined
-          : `Suggested: ${formatSystemSize(lead.systemSizeKw)} at your company’s price per kW.`
+          : `Suggested from your price for ${formatSystemSize(lead.systemSizeKw)}.`
       }
       submitLabel="Create deal">
       <Banner

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {EmptyState, ListSkeleton} from '../../../design-system';
+import {EmptyState} from '../../../design-system';
 import {HandshakeIcon, SearchXIcon, TrophyIcon, UsersIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {FirstSyncGate} from '../../sync-status/FirstSyncGate';
+import {PipelineSkeleton} from './PipelineSkeleton';
 
 function EmptyViewState({pipeline: {hasDeals, criteria, updateCriteria}}) {
   const navigation = useNavigation();
@@ -34,7 +35,7 @@ function EmptyViewState({pipeline: {hasDeals, criteria, updateCriteria}}) {
     <EmptyState
       icon={HandshakeIcon}
       title={hasDeals ? 'No open deals' : 'No deals yet'}
-      message="Open a lead and convert it to start a deal."
+      message="Convert a lead to start a deal."
       actionLabel="Go to leads"
       actionIcon={UsersIcon}
       onAction={() => navigation.navigate(ROUTES.leads)}
@@ -44,7 +45,7 @@ function EmptyViewState({pipeline: {hasDeals, criteria, updateCriteria}}) {
 
 export function PipelineEmptyState({pipeline}) {
   return (
-    <FirstSyncGate skeleton={<ListSkeleton label="Loading deals" hasAvatar={false} />}>
+    <FirstSyncGate skeleton={<PipelineSkeleton />}>
       <EmptyViewState pipeline={pipeline} />
     </FirstSyncGate>
   );

@@ -6,8 +6,8 @@ import {formatCount} from '../../../utils/formatText';
 import {SelectionButton} from '../../reassignment/components/SelectionButton';
 import {getSelectionScreenProps} from '../../reassignment/selectionProps';
 import {SyncBanner} from '../../sync-status/SyncBanner';
-import {useDealTotals} from '../useDealTotals';
 import {PIPELINE_VIEWS} from '../pipelineViews';
+import {useDealTotals} from '../useDealTotals';
 import {PipelineFilterSheet} from './PipelineFilterSheet';
 import {PipelineToolbar} from './PipelineToolbar';
 
@@ -36,8 +36,8 @@ export function PipelineFrame({pipeline, selection, children}) {
   const isClosedView = criteria.view === 'closed';
 
   function toggleSearch() {
-    if (isSearchOpen) updateCriteria({query: ''});
-    setIsSearchOpen(!isSearchOpen);
+    if (hasToolbarSearch) updateCriteria({query: ''});
+    setIsSearchOpen(!hasToolbarSearch);
   }
 
   const searchField = (
@@ -54,8 +54,8 @@ export function PipelineFrame({pipeline, selection, children}) {
         <View style={styles.headerSearch}>{searchField}</View>
       ) : (
         <IconButton
-          icon={isSearchOpen ? XIcon : SearchIcon}
-          label={isSearchOpen ? 'Close search' : 'Search deals'}
+          icon={hasToolbarSearch ? XIcon : SearchIcon}
+          label={hasToolbarSearch ? 'Close search' : 'Search deals'}
           onPress={toggleSearch}
         />
       )}

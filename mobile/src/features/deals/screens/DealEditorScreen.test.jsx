@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
@@ -28,8 +28,8 @@ function renderEdit(dealValues) {
 }
 
 async function submitField(label, text, buttonName) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  fireEvent.press(screen.getByRole('button', {name: buttonName}));
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.press(screen.getByRole('button', {name: buttonName}));
 }
 
 async function getQueuedFields(store) {

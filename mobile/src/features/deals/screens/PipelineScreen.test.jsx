@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {addDays, subDays} from 'date-fns';
 import {buildActivity, buildDeal, buildLead, buildUser} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
@@ -158,4 +158,15 @@ test('filters a manager’s pipeline by owner', async () => {
   fireEvent.press(await screen.findByRole('radio', {name: /Mia Chen/}));
 
   expect(await screen.findByRole('button', {name: 'Show 1 deal'})).toBeOnTheScreen();
+});
+
+test('offers to close a search that was typed before a rotation', async () => {
+  setWindowSize('tablet');
+  await renderPipeline([{title: 'Shed'}]);
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'winery');
+  act(() => setWindowSize('phone'));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Close search'}));
+
+  expect(await screen.findByText('Shed')).toBeOnTheScreen();
 });

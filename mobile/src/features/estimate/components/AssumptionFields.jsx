@@ -15,7 +15,7 @@ export function AssumptionFields({form}) {
 
   return (
     <Card title="Assumptions">
-      <Text variant="secondary">Change any of these and the estimate follows.</Text>
+      <Text variant="secondary">The estimate follows any change.</Text>
       <PriceFields form={form} nextName="rebatePerKw">
         <AmountField
           {...getFieldProps('rebatePerKw', 'selfConsumptionPercent')}

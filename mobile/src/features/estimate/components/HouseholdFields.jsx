@@ -1,5 +1,5 @@
 import {USAGE_SOURCE_LABELS} from '@sunward/domain';
-import {Card, FormSelectField, FormTextField, SelectField} from '../../../design-system';
+import {Card, FormSelectField, FormTextField, Grid, SelectField} from '../../../design-system';
 import {AmountField} from '../../forms/AmountField';
 import {toOptions} from '../../forms/toOptions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
@@ -29,6 +29,8 @@ export function HouseholdFields({form}) {
           label="Based on"
           options={USAGE_SOURCE_OPTIONS}
         />
+      </FigureGrid>
+      <Grid>
         {typedValues.usageSource === 'annualUsage' ? (
           <FormTextField
             key="usage"
@@ -53,7 +55,7 @@ export function HouseholdFields({form}) {
           placeholder={suggestedSize || 'Auto'}
           hint={estimate ? `Suggested: ${suggestedSize} kW` : 'Blank for a suggestion'}
         />
-      </FigureGrid>
+      </Grid>
     </Card>
   );
 }

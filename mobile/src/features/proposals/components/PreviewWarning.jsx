@@ -14,7 +14,7 @@ export function PreviewWarning({deal, lead, proposal}) {
       <Banner
         tone="warning"
         title={describeExpiry(proposal)}
-        message="Choose a new date before you share it."
+        message="Set a new date before sharing."
       />
     );
   }

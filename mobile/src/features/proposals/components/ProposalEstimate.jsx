@@ -24,7 +24,7 @@ export function ProposalEstimate({deal, proposal, typedProposal, canUseDefaultPr
 
   function describeEstimate() {
     const {annualSavings, paybackYears} = projectProposalSavings(typedProposal);
-    const savingText = `Saves about ${formatEstimatedMoney(annualSavings, deal.currency)} a year`;
+    const savingText = `Saves about ${formatEstimatedMoney(annualSavings, deal.currency)} a\u00A0year`;
     return typedProposal.lines.length > 0
       ? `${savingText}\nPayback: ${formatPayback(paybackYears)}`
       : savingText;

@@ -51,7 +51,7 @@ function UnsentNotice({deal, onReview}) {
       icon={WifiOffIcon}
       tone="warning"
       title="The PDF needs a connection"
-      message="Your proposal is saved on this device. The PDF appears here once you are back online."
+      message="Your proposal is saved on this device. The PDF appears once you are online."
     />
   );
 }

@@ -1,4 +1,4 @@
-import {Icon, Row, Text} from '../../../design-system';
+import {Icon, Row, Text, useLayout} from '../../../design-system';
 import {MinusIcon, TrendingDownIcon, TrendingUpIcon} from '../../../design-system/icons';
 
 const APPEARANCE_BY_SIGN = {
@@ -9,13 +9,14 @@ const APPEARANCE_BY_SIGN = {
 
 /** Shows how `value` differs from `previousValue`, or nothing when either is null. */
 export function ChangeIndicator({value, previousValue, formatDifference}) {
+  const {isCompact} = useLayout();
   if (value === null || previousValue === null) return null;
   const difference = value - previousValue;
   const {icon, color, prefix} = APPEARANCE_BY_SIGN[Math.sign(difference)];
 
   return (
     <Row gap="xs">
-      <Icon icon={icon} size={14} color={color} />
+      {isCompact ? null : <Icon icon={icon} size={14} color={color} />}
       <Text variant="badge" color={color} flex={1}>
         {prefix ? `${prefix} ${formatDifference(Math.abs(difference))}` : 'No change'}
       </Text>

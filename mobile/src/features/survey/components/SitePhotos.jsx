@@ -68,7 +68,7 @@ export function SitePhotos({deal}) {
     <Section title="Photos">
       {photos.length < MAX_SITE_PHOTO_COUNT ? (
         <>
-          <Text variant="secondary">Choose what to photograph. No signal needed.</Text>
+          <Text variant="secondary">Tap to take a photo. No signal needed.</Text>
           <CaptureButtons deal={deal} />
         </>
       ) : (

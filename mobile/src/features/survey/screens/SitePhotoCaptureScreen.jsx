@@ -12,8 +12,8 @@ export function SitePhotoCaptureScreen({navigation, route}) {
   const {dealId, leadId, label} = route.params;
 
   async function handleCapture(fileName) {
-    const saved = await saveAction(addSitePhoto({dealId, leadId, label, fileName}));
-    if (saved) navigation.goBack();
+    const isSaved = await saveAction(addSitePhoto({dealId, leadId, label, fileName}));
+    if (isSaved) navigation.goBack();
     else await discardPhoto(files, fileName);
   }
 

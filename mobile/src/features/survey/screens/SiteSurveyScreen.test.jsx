@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
@@ -25,8 +25,8 @@ async function removeDeal(store) {
 test('queues the answers of a new survey with a null precondition', async () => {
   const {store} = await renderSurvey();
 
-  fireEvent.press(screen.getByRole('radio', {name: 'Three phase'}));
-  fireEvent.press(screen.getByRole('button', {name: 'Save survey'}));
+  await fireEventAsync.press(screen.getByRole('radio', {name: 'Three phase'}));
+  await fireEventAsync.press(screen.getByRole('button', {name: 'Save survey'}));
 
   await waitFor(() => expect(selectOutboxEntries(store.getState())).toHaveLength(1));
   const [{fields, baseUpdatedAt}] = selectOutboxEntries(store.getState());
@@ -39,8 +39,8 @@ test('deletes an uploaded photo offline after a confirmation', async () => {
     {id: photoId, dealId: id, label: 'meter', path: '/media/meter.jpg', createdAt},
   ]);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Delete meter photo'}));
-  fireEvent.press(await screen.findByRole('button', {name: 'Delete photo'}));
+  await fireEventAsync.press(screen.getByRole('button', {name: 'Delete meter photo'}));
+  await fireEventAsync.press(await screen.findByRole('button', {name: 'Delete photo'}));
 
   await waitFor(() =>
     expect(selectOutboxEntries(store.getState())).toMatchObject([
@@ -51,10 +51,10 @@ test('deletes an uploaded photo offline after a confirmation', async () => {
 
 test('queues notes that were typed before the deal left the device', async () => {
   const {store} = await renderSurvey();
-  fireEvent.changeText(screen.getByLabelText('Notes'), 'Asbestos eaves');
+  await fireEventAsync.changeText(screen.getByLabelText('Notes'), 'Asbestos eaves');
   await removeDeal(store);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Save survey'}));
+  await fireEventAsync.press(screen.getByRole('button', {name: 'Save survey'}));
 
   await waitFor(() =>
     expect(selectOutboxEntries(store.getState())).toMatchObject([
