@@ -1,17 +1,17 @@
+import {randomUUID} from 'node:crypto';
 import {PRODUCT_DEFAULTS} from '@sunward/domain';
-import {v4 as createUuid} from 'uuid';
 
 export function buildProduct(values) {
-  return {...PRODUCT_DEFAULTS, id: createUuid(), name: 'Halo 440', category: 'Panels', ...values};
+  return {...PRODUCT_DEFAULTS, id: randomUUID(), name: 'Halo 440', category: 'Panels', ...values};
 }
 
 export function buildResource(values) {
   return {
-    id: createUuid(),
+    id: randomUUID(),
     title: 'Halo 440 datasheet',
     group: 'products',
     kind: 'pdf',
-    url: `/media/${createUuid()}.pdf`,
+    url: `/media/${randomUUID()}.pdf`,
     public: true,
     ...values,
   };

@@ -1,9 +1,9 @@
 import {configure} from '@testing-library/react-native';
 import {configureReanimatedLogger, ReanimatedLogLevel, setUpTests} from 'react-native-reanimated';
+import {wrapAnimationFramesInAct} from './actWrappers';
 import {runCleanups} from './cleanups';
 import {ignoreNodeHandleWarning} from './ignoreNodeHandleWarning';
 import {setWindowSize} from './setWindowSize';
-import {wrapAnimationFramesInAct} from './wrapAnimationFramesInAct';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -11,6 +11,9 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  require('./actWrappers').wrapRunOnJsInAct(jest.requireActual('react-native-worklets')),
 );
 
 setUpTests();
