@@ -19,11 +19,6 @@
 }
 
 @font-face {
-  font-family: 'SpaceGrotesk-Medium';
-  src: url('../../mobile/assets/fonts/SpaceGrotesk-Medium.ttf');
-}
-
-@font-face {
   font-family: 'SpaceGrotesk-Bold';
   src: url('../../mobile/assets/fonts/SpaceGrotesk-Bold.ttf');
 }

@@ -6,7 +6,7 @@ import {Toggle} from '../Toggle.jsx';
 const DEVICE_OPTIONS = Object.entries(DEVICE_PROFILES).map(([value, {label}]) => ({value, label}));
 
 export function DeviceSection({adapters, settings, onChangeSettings}) {
-  const [isActive, setActive] = useState(true);
+  const [isActive, setIsActive] = useState(true);
 
   useEffect(() => adapters.appState.setActive(isActive), [adapters, isActive]);
 
@@ -23,7 +23,7 @@ export function DeviceSection({adapters, settings, onChangeSettings}) {
         isOn={settings.textScale === 2}
         onChange={isOn => onChangeSettings({textScale: isOn ? 2 : 1})}
       />
-      <Toggle label="App in the foreground" isOn={isActive} onChange={setActive} />
+      <Toggle label="App in the foreground" isOn={isActive} onChange={setIsActive} />
     </>
   );
 }

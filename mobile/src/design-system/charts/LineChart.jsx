@@ -7,6 +7,7 @@ import {Stack} from '../layout/Stack';
 import {useTheme} from '../theme/useTheme';
 import {createLineScale, findZeroCrossing} from './chartGeometry';
 
+const HEIGHT = 160;
 const PADDING = 8;
 
 function LinePlot({points, width, height}) {
@@ -65,14 +66,7 @@ function LinePlot({points, width, height}) {
 }
 
 /** An area chart of `points`, `[{x, y}]` in ascending x. A dot marks where it rises through zero. */
-export function LineChart({
-  label,
-  points,
-  formatX = String,
-  formatY = String,
-  crossingLabel,
-  height = 160,
-}) {
+export function LineChart({label, points, formatX = String, formatY = String, crossingLabel}) {
   const [width, setWidth] = useState(0);
   if (points.length === 0) return null;
 
@@ -95,9 +89,9 @@ export function LineChart({
         <ZeroCrossingKey label={hasCrossingLabel ? crossingLabel : null} />
         <Text variant="label">{describePoint(last)}</Text>
       </Row>
-      <View style={{height}} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         <View style={StyleSheet.absoluteFill}>
-          {width > 0 ? <LinePlot points={points} width={width} height={height} /> : null}
+          {width > 0 ? <LinePlot points={points} width={width} height={HEIGHT} /> : null}
         </View>
       </View>
       <Row justify="space-between">
@@ -121,6 +115,7 @@ function ZeroCrossingKey({label}) {
 }
 
 const styles = StyleSheet.create({
+  plot: {height: HEIGHT},
   key: {flexShrink: 1},
   dot: {width: 10, height: 10, borderRadius: 5},
 });

@@ -27,7 +27,6 @@ export function createLineScale(points, {width, height, padding}) {
   const maxY = Math.max(0, ...yValues);
 
   return {
-    minY,
     maxY,
     scaleX: x => padding + ((x - minX) / (maxX - minX || 1)) * (width - 2 * padding),
     scaleY: y => height - padding - ((y - minY) / (maxY - minY || 1)) * (height - 2 * padding),

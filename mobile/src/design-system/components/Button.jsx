@@ -25,7 +25,6 @@ export function Button({
   trailingIcon,
   isLoading = false,
   isDisabled = false,
-  flex,
   style,
   ...touchableProps
 }) {
@@ -46,7 +45,7 @@ export function Button({
         styles.button,
         styles[size],
         variant === 'text' && styles.textButton,
-        {backgroundColor: colors[background], borderColor: colors[border], flex},
+        {backgroundColor: colors[background], borderColor: colors[border]},
         style,
       ]}
       {...touchableProps}>

@@ -2,17 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../tokens/spacing';
 import {EmailText} from './EmailText';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 const EMAIL_PATTERN = /^\S+@\S+$/;
 
 /** The value moves below the label when both do not fit on one line. `children` replace `value`. */
-export function DetailRow({label, value, valueColor, onPress, children}) {
-  const Container = onPress ? Touchable : View;
-  const textProps = {
-    color: valueColor ?? (onPress ? 'primary' : 'textPrimary'),
-    selectable: !onPress,
-  };
+export function DetailRow({label, value, valueColor, children}) {
+  const textProps = {color: valueColor, selectable: true};
   const valueText = EMAIL_PATTERN.test(value) ? (
     <EmailText email={value} {...textProps} />
   ) : (
@@ -20,10 +15,10 @@ export function DetailRow({label, value, valueColor, onPress, children}) {
   );
 
   return (
-    <Container onPress={onPress} style={styles.row}>
+    <View style={styles.row}>
       <Text variant="secondary">{label}</Text>
       {children ?? valueText}
-    </Container>
+    </View>
   );
 }
 

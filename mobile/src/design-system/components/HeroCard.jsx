@@ -11,20 +11,13 @@ const SUN_SIZE = 168;
  * `sunPosition` is 'top' or 'center'. `children` stay clear of the sun; `footer` spans the card.
  * Large text needs the whole width, so it hides the sun.
  */
-export function HeroCard({
-  sunPosition = 'top',
-  footer,
-  onPress,
-  style,
-  children,
-  ...containerProps
-}) {
+export function HeroCard({sunPosition = 'top', footer, onPress, children, ...containerProps}) {
   const styles = useStyles();
   const {isLargeText} = useLayout();
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.card, style]} {...containerProps}>
+    <Container onPress={onPress} style={styles.card} {...containerProps}>
       <HeroGradient />
       {isLargeText ? null : (
         <View style={[styles.sun, styles[sunPosition]]}>

@@ -2,9 +2,8 @@ import {RowContent, rowStyles} from './RowContent';
 import {SelectionMark} from './SelectionMark';
 import {Touchable} from './Touchable';
 
-/** `type` is 'radio' or 'checkbox'. */
+/** One choice of a radio group. */
 export function OptionRow({
-  type = 'radio',
   icon,
   tone,
   leading,
@@ -14,7 +13,7 @@ export function OptionRow({
   ...touchableProps
 }) {
   return (
-    <Touchable role={type} aria-checked={isSelected} style={rowStyles.row} {...touchableProps}>
+    <Touchable role="radio" aria-checked={isSelected} style={rowStyles.row} {...touchableProps}>
       <RowContent
         icon={icon}
         tone={tone}
@@ -23,7 +22,7 @@ export function OptionRow({
         titleColor={isSelected ? 'primary' : undefined}
         subtitle={subtitle}
       />
-      <SelectionMark type={type} isSelected={isSelected} />
+      <SelectionMark type="radio" isSelected={isSelected} />
     </Touchable>
   );
 }

@@ -6,11 +6,11 @@ import {Touchable} from './Touchable';
 const TRACK_PADDING = 3;
 const HIT_SLOP = {top: TRACK_PADDING, bottom: TRACK_PADDING};
 
-export function SegmentedControl({label, options, value, onChange, style}) {
+export function SegmentedControl({label, options, value, onChange}) {
   const styles = useStyles();
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

@@ -12,7 +12,7 @@ import {Stack} from '../layout/Stack';
 const PULSE_DURATION_MS = 800;
 
 /** Pulses its `Skeleton` blocks together and announces them as one progress indicator. */
-export function SkeletonGroup({label = 'Loading', gap, style, children}) {
+export function SkeletonGroup({label = 'Loading', gap, children}) {
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
@@ -25,7 +25,7 @@ export function SkeletonGroup({label = 'Loading', gap, style, children}) {
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[pulseStyle, style]}>
+    <Animated.View accessible role="progressbar" aria-label={label} style={pulseStyle}>
       <Stack gap={gap}>{children}</Stack>
     </Animated.View>
   );

@@ -19,6 +19,7 @@ function filterOptions(options, query) {
 export function OptionList({options, value, isSearchable, onSelect}) {
   const [query, setQuery] = useState('');
   const matches = filterOptions(options, query);
+  const hiddenCount = matches.length - MAX_VISIBLE_OPTIONS;
 
   return (
     <>
@@ -47,10 +48,10 @@ export function OptionList({options, value, isSearchable, onSelect}) {
           title={query ? 'No matches' : 'Nothing to choose from'}
         />
       ) : null}
-      {matches.length > MAX_VISIBLE_OPTIONS ? (
-        <Text
-          variant="secondary"
-          align="center">{`Search to see ${matches.length - MAX_VISIBLE_OPTIONS} more`}</Text>
+      {hiddenCount > 0 ? (
+        <Text variant="secondary" align="center">
+          Search to see {hiddenCount} more
+        </Text>
       ) : null}
     </>
   );

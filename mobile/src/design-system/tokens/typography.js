@@ -4,7 +4,6 @@ export const fonts = {
   medium: 'PlusJakartaSans-Medium',
   semiBold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
-  displayMedium: 'SpaceGrotesk-Medium',
   displayBold: 'SpaceGrotesk-Bold',
 };
 
