@@ -13,7 +13,12 @@ export function ActionTile({icon, label, ...touchableProps}) {
       <View style={styles.tile}>
         <Icon icon={icon} color="primary" />
       </View>
-      <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="badge"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -22,6 +27,8 @@ export function ActionTile({icon, label, ...touchableProps}) {
 
 const useStyles = createThemedStyles(({colors, radius, sizes, spacing}) => ({
   container: {flex: 1, alignSelf: 'flex-start', gap: spacing.xs},
+  // The label may use the gap between tiles, which keeps two words on one line on a small phone.
+  label: {marginHorizontal: -spacing.xs},
   tile: {
     height: sizes.control,
     alignItems: 'center',

@@ -8,7 +8,7 @@ import {Text} from './Text';
 export function Section({title, actionLabel, onAction, accessory, children}) {
   return (
     <Stack style={styles.section}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="heading" role="heading">
           {title}
         </Text>

@@ -27,6 +27,7 @@ export function PickerField({
       <FieldBox hasError={Boolean(error)} isDisabled={isDisabled}>
         <Touchable
           aria-label={`${label}, ${displayText || placeholder}`}
+          accessibilityHint={error}
           disabled={isDisabled}
           onPress={onPress}
           style={styles.button}>
