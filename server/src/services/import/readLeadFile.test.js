@@ -72,6 +72,16 @@ describe('a file as people save it', () => {
     expect((await readImportFile(CSV)).readingRules).toEqual([]);
   });
 
+  test('reads full-width digits', async () => {
+    const leads = await readLeads(
+      'Name,Phone,Size,Follow up\nAnn,０４９１５７０１５６,６．６ｋＷ,２０２７／０３／１５',
+    );
+
+    expect(leads).toMatchObject([
+      {phone: '+61491570156', systemSizeKw: 6.6, nextFollowUpAt: '2027-03-14T22:00:00.000Z'},
+    ]);
+  });
+
   test('numbers rows as a spreadsheet does', async () => {
     const {rows} = await readImportFile(
       'Leads\n\nName,Phone,Notes\nAnn,0491570156,"One\nTwo"\n\nBo,,',

@@ -16,6 +16,7 @@ const padNumber = number => String(number).padStart(2, '0');
 
 function normalizeText(cell) {
   return String(cell)
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PATTERN, '')
