@@ -1,7 +1,7 @@
-import {addDays, differenceInDays, format, parseISO} from 'date-fns';
+import {addDays, differenceInDays, parseISO} from 'date-fns';
 import {object} from 'yup';
 import {CLOSED_DEAL_STAGES, DEAL_STAGES} from './enums.js';
-import {getCurrencyExponent} from './money.js';
+import {formatLocalDate} from './periods.js';
 import {
   allowEmpty,
   createDateField,
@@ -126,10 +126,6 @@ export function isDealStale({stage, lastActiveAt, nextFollowUpAt}, now) {
   );
 }
 
-function formatLocalDate(date) {
-  return format(date, 'yyyy-MM-dd');
-}
-
 /** True from the local day after the close date of an open deal. */
 export function isCloseDatePast({stage, expectedCloseAt}, now) {
   return (
@@ -147,10 +143,4 @@ export function sumDealValues(deals, currency) {
     (total, deal) => (deal.currency === currency ? total + deal.value : total),
     0,
   );
-}
-
-/** Returns the estimate `amount`, in minor units, rounded to a whole major unit of `currency`. */
-export function roundToMajorUnit(amount, currency) {
-  const majorUnit = 10 ** getCurrencyExponent(currency);
-  return Math.round(amount / majorUnit) * majorUnit;
 }

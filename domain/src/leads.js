@@ -14,6 +14,7 @@ import {normalizeEmail} from './text.js';
 import {createCrossFieldTest} from './validation.js';
 
 export const MAX_NOTES_LENGTH = 5000;
+export const DELETED_LEAD_RETENTION_DAY_COUNT = 30;
 
 /** The value of each field that a new lead omits. */
 export const LEAD_DEFAULTS = {

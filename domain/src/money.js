@@ -57,3 +57,9 @@ export function formatMoney(amount, {currency, locale}) {
   }
   return numberFormats.get(cacheKey).format(toMajorUnits(amount, currency));
 }
+
+/** Returns `amount`, in minor units, rounded to a whole major unit of `currency`. */
+export function roundToMajorUnit(amount, currency) {
+  const majorUnit = 10 ** getCurrencyExponent(currency);
+  return Math.round(amount / majorUnit) * majorUnit;
+}

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {formatMoney, formatMoneyInput, MAX_MONEY_AMOUNT, parseMoney} from './money.js';
+import {
+  formatMoney,
+  formatMoneyInput,
+  MAX_MONEY_AMOUNT,
+  parseMoney,
+  roundToMajorUnit,
+} from './money.js';
 
 test.each([
   ['8200.30', '.', 820030],
@@ -47,4 +53,11 @@ test('reads back every amount that it offers for editing', () => {
     ),
     {seed: 1},
   );
+});
+
+test.each([
+  ['AUD', 224_800],
+  ['JPY', 224_763],
+])('rounds an estimate to a whole unit of %s', (currency, expectedAmount) => {
+  expect(roundToMajorUnit(224_762.5, currency)).toBe(expectedAmount);
 });

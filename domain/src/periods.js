@@ -3,6 +3,7 @@ import {
   addMonths,
   addQuarters,
   addWeeks,
+  format,
   startOfDay,
   startOfISOWeek,
   startOfMonth,
@@ -30,4 +31,9 @@ export function getPeriodRange(period, now, offset = 0) {
 
 export function isInRange(time, {from, to}) {
   return time !== null && time >= from && time < to;
+}
+
+/** Returns the local calendar date of `date` as YYYY-MM-DD. */
+export function formatLocalDate(date) {
+  return format(date, 'yyyy-MM-dd');
 }

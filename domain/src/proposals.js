@@ -1,7 +1,8 @@
-import {addDays, format} from 'date-fns';
+import {addDays} from 'date-fns';
 import {object} from 'yup';
 import {getLeadName} from './leads.js';
 import {MAX_MONEY_AMOUNT} from './money.js';
+import {formatLocalDate} from './periods.js';
 import {
   createDateField,
   createIntegerField,
@@ -100,15 +101,13 @@ export const proposalFormSchema = proposalSchema
   .omit(['estimate'])
   .test('rules', createCrossFieldTest(getProposalRuleErrors));
 
-const formatCalendarDate = date => format(date, 'yyyy-MM-dd');
-
 export function getDefaultExpiryDate(now) {
-  return formatCalendarDate(addDays(now, DEFAULT_VALIDITY_DAY_COUNT));
+  return formatLocalDate(addDays(now, DEFAULT_VALIDITY_DAY_COUNT));
 }
 
 /** A proposal is valid to the end of its local expiry date. */
 export function isProposalExpired({expiresOn}, now) {
-  return expiresOn !== null && expiresOn < formatCalendarDate(now);
+  return expiresOn !== null && expiresOn < formatLocalDate(now);
 }
 
 /** Returns the projection of a proposal's estimate, with the proposal's total as the price. */

@@ -1,4 +1,4 @@
-import {roundToMajorUnit} from './deals.js';
+import {roundToMajorUnit} from './money.js';
 
 export const DEFAULT_SELF_CONSUMPTION_PERCENT = 30;
 export const DEFAULT_DEGRADATION_PERCENT = 0.5;
