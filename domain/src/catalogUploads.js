@@ -15,7 +15,7 @@ export const CATALOG_UPLOAD_RULES = {
   video: {
     formatNames: 'MP4 or MOV',
     mimeTypes: ['video/mp4', 'video/quicktime'],
-    extensions: ['mp4', 'mov', 'webm'],
+    extensions: ['mp4', 'mov'],
     maxMegabyteCount: 100,
   },
 };

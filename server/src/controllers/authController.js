@@ -16,3 +16,8 @@ export async function logOut(request, response) {
   await authService.logOut(request.body ?? {}, {accessToken: getBearerToken(request), jwtKey});
   response.status(204).end();
 }
+
+export async function setPassword(request, response) {
+  const {jwtKey} = request.app.locals.configuration;
+  response.json(await authService.setPassword(request.body, {address: request.ip, jwtKey}));
+}

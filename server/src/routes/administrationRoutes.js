@@ -1,7 +1,7 @@
 import {CATALOG_UPLOAD_RULES, getMaxUploadByteCount} from '@sunward/domain';
 import {Router} from 'express';
 import * as catalogController from '../controllers/catalogAdministrationController.js';
-import * as organizationController from '../controllers/organizationAdministrationController.js';
+import * as organizationController from '../controllers/organizationController.js';
 import * as userController from '../controllers/userAdministrationController.js';
 import {authenticate, requireAdmin} from '../middleware/authenticate.js';
 import {createUploadMiddleware} from '../middleware/upload.js';

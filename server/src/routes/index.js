@@ -13,7 +13,6 @@ export {leadRoutes} from './leadRoutes.js';
 export {mediaRoutes} from './mediaRoutes.js';
 export {notificationRoutes} from './notificationRoutes.js';
 export {organizationRoutes} from './organizationRoutes.js';
-export {passwordCodeRoutes} from './passwordCodeRoutes.js';
 export {productRoutes} from './productRoutes.js';
 export {profileRoutes} from './profileRoutes.js';
 export {reassignmentRoutes} from './reassignmentRoutes.js';

@@ -1,15 +1,11 @@
-import {
-  ENQUIRY_DEFAULTS,
-  enquirySchema,
-  FieldValidationError,
-  validateFields,
-} from '@sunward/domain';
+import {ENQUIRY_DEFAULTS, enquirySchema, validateFields} from '@sunward/domain';
 import {UniqueConstraintError} from 'sequelize';
 import {Enquiry, Product} from '../models/index.js';
 import {notifyNewEnquiry, runManagerTeamWrites} from './alerts/index.js';
 import {createReference} from './enquiryReferences.js';
 import {getOrganization} from './organizationService.js';
 import {createRateLimiter} from './rateLimiter.js';
+import {assertSameRequest} from './sync/idempotency.js';
 
 // One address can be a trade show's Wi-Fi or a carrier's NAT, or a device with a day's backlog.
 const enquiryLimiter = createRateLimiter({name: 'enquiry', maxCount: 600, windowSeconds: 3600});
@@ -19,9 +15,7 @@ const MAX_ATTEMPT_COUNT = 3;
 async function findStoredReference(idempotency) {
   if (!idempotency) return undefined;
   const enquiry = await Enquiry.findOne({where: {idempotencyKey: idempotency.key}, raw: true});
-  if (enquiry && enquiry.requestHash !== idempotency.requestHash) {
-    throw new FieldValidationError({'Idempotency-Key': 'This key belongs to a different request'});
-  }
+  assertSameRequest(enquiry, idempotency);
   return enquiry?.reference;
 }
 

@@ -1,6 +1,5 @@
 import {
   createEnumField,
-  createTextField,
   FieldValidationError,
   MAX_SITE_PHOTO_COUNT,
   requireValue,
@@ -11,7 +10,7 @@ import {
   validateFields,
 } from '@sunward/domain';
 import {object} from 'yup';
-import {attachMedia, detachMedia} from './media/index.js';
+import {attachMedia, detachMedia, uploadPathField} from './media/index.js';
 import {DEAL_RECORD_PRECONDITION_FIELDS, saveDealRecord} from './sync/dealRecords.js';
 import {findRecords, getVisibleRecord} from './sync/recordReads.js';
 import {CREATE_FIELDS, runRecordRequest} from './sync/recordRequest.js';
@@ -21,7 +20,7 @@ const saveSurveySchema = siteSurveySchema.shape(DEAL_RECORD_PRECONDITION_FIELDS)
 const createPhotoSchema = object({
   ...CREATE_FIELDS,
   label: requireValue(createEnumField(Object.keys(SITE_PHOTO_LABELS)), 'Choose a label'),
-  path: requireValue(createTextField(200), 'Send the path that POST /media returned'),
+  path: uploadPathField,
 });
 
 export function saveSiteSurvey(context, dealId, input) {

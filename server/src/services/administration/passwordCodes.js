@@ -1,23 +1,16 @@
-import {randomInt} from 'node:crypto';
 import {normalizePasswordCode, PASSWORD_CODE_LIFETIME_HOURS} from '@sunward/domain';
 import {addHours} from 'date-fns';
 import {queryRow, queryRows} from '../../database/queries.js';
 import {ForbiddenError} from '../../errors.js';
 import {hashText} from '../hashing.js';
+import {createRandomCode} from '../randomCodes.js';
 
 // Without 0, 1, I, L and O, which are confused when read aloud. 12 characters give 59 bits.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const GROUP_COUNT = 3;
-const GROUP_LENGTH = 4;
 
 const MATCHING_CODE_CONDITION = `users.id = password_codes.user_id AND users.email = $email
   AND code_hash = $codeHash AND expires_at > now()`;
-
-function generateCode() {
-  const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
-  const generateGroup = () => Array.from({length: GROUP_LENGTH}, pickCharacter).join('');
-  return Array.from({length: GROUP_COUNT}, generateGroup).join('-');
-}
 
 function hashCode(code) {
   return hashText(normalizePasswordCode(code));
@@ -26,7 +19,7 @@ function hashCode(code) {
 /** Replaces the password code of `user`, and returns `{code, expiresAt}`. Only its hash is stored. */
 export async function issuePasswordCode(user) {
   if (!user.active) throw new ForbiddenError('Reactivate this person first');
-  const code = generateCode();
+  const code = createRandomCode(CODE_ALPHABET, GROUP_COUNT);
   const expiresAt = addHours(new Date(), PASSWORD_CODE_LIFETIME_HOURS).toISOString();
   await queryRows(
     `INSERT INTO password_codes (user_id, code_hash, expires_at)

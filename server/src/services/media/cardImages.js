@@ -1,14 +1,13 @@
-import {createTextField, requireValue, validateFields} from '@sunward/domain';
+import {validateFields} from '@sunward/domain';
 import {object} from 'yup';
 import {queryRows} from '../../database/queries.js';
 import {getVisibleRecord} from '../sync/recordReads.js';
 import {runRecordRequest} from '../sync/recordRequest.js';
 import {trackChange} from '../sync/teamWrite.js';
+import {uploadPathField} from './mediaPaths.js';
 import {attachMedia, detachMedia} from './mediaStore.js';
 
-const cardImageSchema = object({
-  path: requireValue(createTextField(200), 'Send the path that POST /media returned'),
-});
+const cardImageSchema = object({path: uploadPathField});
 
 /** Unlike `updateRecord`, this keeps `updatedAt`, so that a photo never causes a conflict. */
 async function updateCardImagePath(write, lead, cardImagePath) {

@@ -1,1 +1,2 @@
+export {uploadPathField} from './mediaPaths.js';
 export {attachMedia, detachMedia, saveMedia} from './mediaStore.js';

@@ -16,7 +16,6 @@ const EXTENSION_BY_CONTENT_TYPE = {
   'application/pdf': 'pdf',
   'video/mp4': 'mp4',
   'video/quicktime': 'mov',
-  'video/webm': 'webm',
 };
 
 const ATTACH_SQL = `

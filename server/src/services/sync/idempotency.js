@@ -1,6 +1,13 @@
 import {FieldValidationError} from '@sunward/domain';
 import {queryRow, queryRows} from '../../database/queries.js';
 
+/** Throws if `storedRequest` exists and came from another method, path or body. */
+export function assertSameRequest(storedRequest, {requestHash}) {
+  if (storedRequest && storedRequest.requestHash !== requestHash) {
+    throw new FieldValidationError({'Idempotency-Key': 'This key belongs to a different request'});
+  }
+}
+
 /** Returns the response stored under the caller's idempotency key, or undefined. */
 export async function findStoredResponse({transaction}, {user, idempotency}) {
   if (!idempotency) return undefined;
@@ -9,9 +16,7 @@ export async function findStoredResponse({transaction}, {user, idempotency}) {
      WHERE user_id = $userId AND key = $key`,
     {bind: {userId: user.id, key: idempotency.key}, transaction},
   );
-  if (storedRequest && storedRequest.requestHash !== idempotency.requestHash) {
-    throw new FieldValidationError({'Idempotency-Key': 'This key belongs to a different request'});
-  }
+  assertSameRequest(storedRequest, idempotency);
   return storedRequest?.response;
 }
 
