@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {Product, Resource} from '../../../server/src/models/index.js';
 import {deleteLead} from '../../../server/src/services/leadService.js';
+import {findOrCreateTeamId} from '../../../server/src/services/userService.js';
 import {createLead, createProduct, createUser} from '../../../server/test/index.js';
 import {chooseFile, openAdministration, openMoreRow} from '../../support/administrationActions.js';
 
@@ -10,8 +11,9 @@ const IMAGE_PATH = fileURLToPath(
 
 const LONG_NAME = 'Alexandrina Featherstonehaugh-Cholmondeley';
 
-function createLongNamedPerson() {
-  return createUser({
+async function createLongNamedPerson() {
+  await createUser({
+    teamId: await findOrCreateTeamId('Northern Rivers and Tablelands'),
     name: LONG_NAME,
     email: 'alexandrina.featherstonehaugh@northern-rivers.example',
     isAdmin: true,
@@ -81,6 +83,7 @@ const SCENARIO_STEPS = {
     await openPerson(app, 'Mia Chen');
     await app.press(/Deactivate account/);
     await app.getByRole('radio', {name: /Arjun Mehta/}).click();
+    await app.getByText('Deactivate Mia Chen?').scrollIntoViewIfNeeded();
   },
   async 'person-new'(app) {
     await openAdministration(app, 'People');

@@ -1,5 +1,6 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {renderWithProviders} from '../../../test/renderWithProviders';
+import {selectProductsFetchedAt} from '../catalog/api';
 import {ProductEditorScreen} from './screens/ProductEditorScreen';
 import {ResourceEditorScreen} from './screens/ResourceEditorScreen';
 
@@ -13,11 +14,13 @@ const PRODUCT = {
   videoUrls: [],
 };
 
-function renderProductEditor(routes) {
-  return renderWithProviders(ProductEditorScreen, {
+async function renderProductEditor(routes) {
+  const runtime = await renderWithProviders(ProductEditorScreen, {
     params: {productId: 'aurora'},
     routes: {'GET /products': {items: [PRODUCT]}, 'GET /products/aurora': PRODUCT, ...routes},
   });
+  await waitFor(() => expect(selectProductsFetchedAt(runtime.store.getState())).toBeDefined());
+  return runtime;
 }
 
 const press = async name => userEvent.press(await screen.findByRole('button', {name}));
@@ -72,6 +75,17 @@ test('a file over the limit is refused before any upload', async () => {
 
   expect(await screen.findByText('big.pdf is too large. Use PDF, under 30 MB.')).toBeOnTheScreen();
   expect(api.requests.filter(request => request.method === 'POST')).toEqual([]);
+});
+
+test('choosing another type clears the upload error', async () => {
+  const {adapters} = await renderWithProviders(ResourceEditorScreen);
+  adapters.documentPicker.setNextFile(new File([new Uint8Array(31 * 1024 * 1024)], 'big.mp4'));
+  await press('Upload a file');
+  await screen.findByText(/big.mp4 is too large/);
+
+  await userEvent.press(screen.getByRole('radio', {name: 'Video'}));
+
+  expect(screen.queryByText(/big.mp4 is too large/)).toBeNull();
 });
 
 test('a resource link must be http(s)', async () => {

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import {ErrorState} from '../../design-system';
 import {selectIsOffline} from '../../sync/connectionSlice';
 import {selectHasSynced} from '../../sync/recordSelectors';
+import {OfflineState} from './OfflineState';
 import {useSyncRefresh} from './useSyncRefresh';
 
 /** Shows `children` once the first pull has ended; before that, `skeleton` or an error with retry. */
@@ -13,7 +13,7 @@ export function FirstSyncGate({skeleton, children}) {
   if (hasSynced) return children;
   if (!isOffline || isRefreshing) return skeleton;
   return (
-    <ErrorState
+    <OfflineState
       title="Your records have not loaded yet"
       message="They download when there is a connection. You can still add new leads."
       onRetry={onRefresh}

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import {ErrorState} from '../../design-system';
-import {WifiOffIcon} from '../../design-system/icons';
 import {selectIsConnected} from '../../sync/connectionSlice';
+import {OfflineState} from './OfflineState';
 
 /** Fills a screen whose `query` failed with no stored result. `subject` names what is missing. */
 export function QueryFailure({subject, query: {error, refetch}}) {
@@ -9,9 +9,7 @@ export function QueryFailure({subject, query: {error, refetch}}) {
 
   if (!isConnected || error.status === null) {
     return (
-      <ErrorState
-        icon={WifiOffIcon}
-        tone="warning"
+      <OfflineState
         title="No connection"
         message={`Connect to load ${subject}.`}
         onRetry={refetch}

@@ -1,12 +1,16 @@
 import {StyleSheet} from 'react-native';
-import {Card, IconButton, MenuRow} from '../../../design-system';
+import {Card, IconButton, MenuRow, useLayout} from '../../../design-system';
 import {TrashIcon} from '../../../design-system/icons';
 
 /** A product or resource that opens for editing. Other props go to `MenuRow`. */
-export function CatalogItemRow({title, onRemove, ...rowProps}) {
+export function CatalogItemRow({icon, leading, title, onRemove, ...rowProps}) {
+  const {isLargeText} = useLayout();
+
   return (
     <Card padding="rows" style={styles.card}>
       <MenuRow
+        icon={isLargeText ? null : icon}
+        leading={isLargeText ? null : leading}
         title={title}
         action={
           <IconButton

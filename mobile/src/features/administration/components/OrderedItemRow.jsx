@@ -1,8 +1,9 @@
 import {createThemedStyles, Row, Stack, Text, useLayout} from '../../../design-system';
 import {ItemOrderButtons} from './ItemOrderButtons';
 
-// With less width than this for `leading` and the text, the buttons move to their own line.
-const MIN_SUMMARY_WIDTH = 120;
+const LEADING_WIDTH = 56;
+// With less width than this for the text, the buttons move to their own line.
+const MIN_TEXT_WIDTH = 64;
 
 /** A product's image or video in a `RowGroup`. Other props go to `ItemOrderButtons`. */
 export function OrderedItemRow({leading, title, subtitle, ...buttonProps}) {
@@ -11,7 +12,9 @@ export function OrderedItemRow({leading, title, subtitle, ...buttonProps}) {
 
   return (
     <Row wrap gap="none" justify="flex-end">
-      <Row gap="md" style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}>
+      <Row
+        gap="md"
+        style={[styles.summary, {flexBasis: LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale}]}>
         {leading}
         <Stack gap="none" flex={1}>
           <Text variant="bodyBold">{title}</Text>

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   Avatar,
-  Button,
   Card,
   Grid,
+  IconButton,
   MetricTile,
   Row,
   Screen,
@@ -51,9 +51,7 @@ export function PersonDetail({userId, onBack}) {
       onBack={onBack}
       banner={onBack ? <ConnectionBanner query={personQuery} /> : null}
       actions={
-        <Button
-          variant="tonal"
-          size="medium"
+        <IconButton
           label="Edit"
           icon={PencilIcon}
           onPress={() => navigation.navigate(ROUTES.personForm, {userId})}

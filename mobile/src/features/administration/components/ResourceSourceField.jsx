@@ -1,4 +1,5 @@
 import {describeUploadLimits, isMediaPath} from '@sunward/domain';
+import {useEffect} from 'react';
 import {useController} from 'react-hook-form';
 import {Button, Field, IconButton, MenuRow, RowGroup} from '../../../design-system';
 import {CloudCheckIcon, TrashIcon, UploadIcon} from '../../../design-system/icons';
@@ -8,6 +9,10 @@ import {UrlField} from './UrlField';
 /** The `url` of a resource of `kind`: an uploaded file or a link. */
 export function ResourceSourceField({control, kind, upload}) {
   const {field, fieldState} = useController({control, name: 'url'});
+  const {setError: setUploadError} = upload;
+
+  // An upload error names the formats and limit of the previous kind.
+  useEffect(() => setUploadError(null), [kind, setUploadError]);
 
   async function addFile() {
     const path = await upload.pickAndUpload(kind);

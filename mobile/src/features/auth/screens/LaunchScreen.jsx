@@ -1,3 +1,4 @@
+import {StatusBar} from 'react-native';
 import {HeroGradient, Stack, SunMark} from '../../../design-system';
 
 /** Continues the splash screen while stored data loads. */
@@ -10,6 +11,7 @@ export function LaunchScreen() {
       accessible
       role="progressbar"
       aria-label="Opening Sunward">
+      <StatusBar barStyle="light-content" />
       <HeroGradient />
       <SunMark size={220} />
     </Stack>

@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {ErrorState, ListSkeleton, Screen} from '../../../design-system';
+import {ListSkeleton, Screen} from '../../../design-system';
 import {selectIsOffline} from '../../../sync/connectionSlice';
 import {syncNow} from '../../../sync/syncThunks';
+import {OfflineState} from '../../sync-status/OfflineState';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {useSyncRefresh} from '../../sync-status/useSyncRefresh';
 import {getRecordRoute, selectIsRecordMissing} from '../alertRoutes';
@@ -36,7 +37,7 @@ export function AlertRecordScreen({navigation, route: {params}}) {
       {isLoading ? (
         <ListSkeleton rowCount={3} />
       ) : (
-        <ErrorState
+        <OfflineState
           title={`This ${params.recordType} has not loaded yet`}
           message="It opens as soon as there is a connection."
           onRetry={onRefresh}

@@ -83,8 +83,15 @@ export function ConflictScreen({navigation, route}) {
   if (entry?.status === 'conflict')
     return <ConflictChooser key={entry.idempotencyKey} entry={entry} onBack={navigation.goBack} />;
   return (
-    <Screen title="Choose values" onBack={navigation.goBack}>
-      <EmptyState icon={CloudCheckIcon} tone="success" title="Nothing left to choose" />
+    <Screen title="Choose values" width="narrow" onBack={navigation.goBack}>
+      <EmptyState
+        icon={CloudCheckIcon}
+        tone="success"
+        title="Nothing left to choose"
+        message="This change has been settled."
+        actionLabel="Go back"
+        onAction={() => navigation.goBack()}
+      />
     </Screen>
   );
 }
