@@ -4,6 +4,7 @@ import {selectProductsFetchedAt} from '../catalog/api';
 import {ProductEditorScreen} from './screens/ProductEditorScreen';
 import {ResourceEditorScreen} from './screens/ResourceEditorScreen';
 
+const PDF_PATH = '/media/6f1b1c1e-0000-4000-8000-000000000001.pdf';
 const PRODUCT = {
   id: 'aurora',
   name: 'Aurora 440 W',
@@ -86,6 +87,18 @@ test('choosing another type clears the upload error', async () => {
   await userEvent.press(screen.getByRole('radio', {name: 'Video'}));
 
   expect(screen.queryByText(/big.mp4 is too large/)).toBeNull();
+});
+
+test('the reason that an uploaded file is refused appears beside it', async () => {
+  const resource = {id: 'guide', title: 'Guide', group: 'products', kind: 'pdf', public: false};
+  await renderWithProviders(ResourceEditorScreen, {
+    params: {resource: {...resource, url: PDF_PATH}},
+  });
+  await userEvent.press(await screen.findByRole('radio', {name: 'Web page'}));
+
+  await press('Save resource');
+
+  expect(await screen.findByText('Enter a link that starts with https://')).toBeOnTheScreen();
 });
 
 test('a resource link must be http(s)', async () => {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {
   Avatar,
   Card,
+  EmailText,
   Grid,
   IconButton,
   MetricTile,
@@ -65,9 +66,7 @@ export function PersonDetail({userId, onBack}) {
           )}
           <Stack gap="xxs" flex={1}>
             <Text variant="heading">{person.name}</Text>
-            <Text variant="secondary" selectable>
-              {person.email}
-            </Text>
+            <EmailText email={person.email} variant="secondary" selectable />
             <PersonBadges person={person} />
           </Stack>
         </Row>

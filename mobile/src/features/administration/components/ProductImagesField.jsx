@@ -7,7 +7,13 @@ import {ProductThumbnail} from './ProductThumbnail';
 import {UploadProgress} from './UploadProgress';
 
 export function ProductImagesField({form, upload}) {
-  const {items: paths, error, appendItem, moveItem, removeItem} = useListField(form, 'imagePaths');
+  const {
+    items: paths,
+    errorProps,
+    appendItem,
+    moveItem,
+    removeItem,
+  } = useListField(form, 'imagePaths');
 
   async function addImage() {
     const path = await upload.pickAndUpload('image');
@@ -33,7 +39,8 @@ export function ProductImagesField({form, upload}) {
         </RowGroup>
       ) : null}
       <Field
-        error={upload.error ?? error}
+        {...errorProps}
+        error={upload.error ?? errorProps.error}
         hint={`Up to ${MAX_PRODUCT_IMAGE_COUNT}. ${describeUploadLimits('image')}.`}>
         <UploadProgress upload={upload}>
           <Button

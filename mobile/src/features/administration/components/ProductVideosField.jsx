@@ -8,7 +8,13 @@ import {UploadProgress} from './UploadProgress';
 import {VideoLinkSheet} from './VideoLinkSheet';
 
 export function ProductVideosField({form, upload}) {
-  const {items: urls, error, appendItem, moveItem, removeItem} = useListField(form, 'videoUrls');
+  const {
+    items: urls,
+    errorProps,
+    appendItem,
+    moveItem,
+    removeItem,
+  } = useListField(form, 'videoUrls');
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const isFull = urls.length >= MAX_PRODUCT_VIDEO_COUNT;
 
@@ -37,7 +43,8 @@ export function ProductVideosField({form, upload}) {
         </RowGroup>
       ) : null}
       <Field
-        error={upload.error ?? error}
+        {...errorProps}
+        error={upload.error ?? errorProps.error}
         hint={`Up to ${MAX_PRODUCT_VIDEO_COUNT}. ${describeUploadLimits('video')}, or a link.`}>
         <UploadProgress upload={upload}>
           <Grid gap="sm">

@@ -1,14 +1,39 @@
 import {describeUploadLimits, isMediaPath} from '@sunward/domain';
 import {useEffect} from 'react';
 import {useController} from 'react-hook-form';
-import {Button, Field, IconButton, MenuRow, RowGroup} from '../../../design-system';
+import {Button, Field, IconButton, MenuRow, RowGroup, useFormPicker} from '../../../design-system';
 import {CloudCheckIcon, TrashIcon, UploadIcon} from '../../../design-system/icons';
 import {UploadProgress} from './UploadProgress';
 import {UrlField} from './UrlField';
 
+function UploadedFileField({control}) {
+  const {field, errorProps} = useFormPicker({control, name: 'url'});
+
+  return (
+    <Field label="File" {...errorProps}>
+      <RowGroup>
+        <MenuRow
+          icon={CloudCheckIcon}
+          tone="success"
+          title="File uploaded"
+          subtitle={`${field.value.split('.').pop().toUpperCase()} file`}
+          action={
+            <IconButton
+              variant="plain"
+              icon={TrashIcon}
+              label="Remove file"
+              onPress={() => field.onChange('')}
+            />
+          }
+        />
+      </RowGroup>
+    </Field>
+  );
+}
+
 /** The `url` of a resource of `kind`: an uploaded file or a link. */
 export function ResourceSourceField({control, kind, upload}) {
-  const {field, fieldState} = useController({control, name: 'url'});
+  const {field} = useController({control, name: 'url'});
   const {setError: setUploadError} = upload;
 
   // An upload error names the formats and limit of the previous kind.
@@ -19,28 +44,7 @@ export function ResourceSourceField({control, kind, upload}) {
     if (path) field.onChange(path);
   }
 
-  if (isMediaPath(field.value)) {
-    return (
-      <Field label="File" error={fieldState.error?.message}>
-        <RowGroup>
-          <MenuRow
-            icon={CloudCheckIcon}
-            tone="success"
-            title="File uploaded"
-            subtitle={`${field.value.split('.').pop().toUpperCase()} file`}
-            action={
-              <IconButton
-                variant="plain"
-                icon={TrashIcon}
-                label="Remove file"
-                onPress={() => field.onChange('')}
-              />
-            }
-          />
-        </RowGroup>
-      </Field>
-    );
-  }
+  if (isMediaPath(field.value)) return <UploadedFileField control={control} />;
   if (kind === 'link') return <UrlField control={control} name="url" label="Link" />;
   return (
     <>

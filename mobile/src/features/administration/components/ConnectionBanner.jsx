@@ -1,1 +1,0 @@
-export {ConnectionBanner} from '../../sync-status/ConnectionBanner';

@@ -1,1 +1,0 @@
-export {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
