@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {FloatingActionButton, showToast, Text} from '..';
 import {renderWithDesignSystem} from '../../../test/renderWithDesignSystem';
 
@@ -8,6 +9,10 @@ afterEach(() => jest.useRealTimers());
 function showUndoToast(onAction) {
   renderWithDesignSystem(<Text>Screen</Text>);
   act(() => showToast({message: 'Deleted', actionLabel: 'Undo', onAction, durationMs: 10_000}));
+}
+
+function getSnackbar() {
+  return screen.root.find(node => node.type === 'View' && node.props.role === 'status');
 }
 
 test('runs the action and removes the toast', () => {
@@ -25,8 +30,16 @@ test('shows the toast above a floating button', () => {
 
   act(() => showToast({message: 'Deleted'}));
 
-  const snackbar = screen.root.find(node => node.type === 'View' && node.props.role === 'status');
-  expect(snackbar).toHaveStyle({marginBottom: 84});
+  expect(getSnackbar()).toHaveStyle({marginBottom: 84});
+});
+
+test('shows the toast above the keyboard', () => {
+  useKeyboardState.withImplementation(
+    selectState => selectState({isVisible: true, height: 300}),
+    () => showUndoToast(jest.fn()),
+  );
+
+  expect(getSnackbar()).toHaveStyle({marginBottom: 376});
 });
 
 test('keeps the action until durationMs has passed', () => {
