@@ -7,6 +7,7 @@ import {
   waitForRecognition,
 } from '../../support/cardScanActions.js';
 import {openLeadByName} from '../../support/leadActions.js';
+import {createLongNamedLead, LONG_NAME} from '../longNamedLead.js';
 
 function createScenario(name, run) {
   return {name: `card-scan-${name}`, login: 'rep', run};
@@ -62,6 +63,15 @@ export const scenarios = [
     await app.press('Update existing');
     // A click during the opening animation would scroll the sheet's container.
     await app.getByRole('radio', {name: /Tom Wheelan/}).dispatchEvent('click');
+    await app.waitForText('Card photo');
+  }),
+  createScenario('long-name', async (app, {users}) => {
+    const {phone} = await createLongNamedLead(users.rep);
+    await app.restart();
+    await app.waitForText(LONG_NAME);
+    await scanAndWait(app, 'Anika Desai');
+    await app.fill('Phone', phone);
+    await app.press('Update existing');
     await app.waitForText('Card photo');
   }),
   createScenario('blank', async app => {
