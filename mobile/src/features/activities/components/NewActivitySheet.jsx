@@ -1,6 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {selectLead} from '../../leads/leadSelectors';
 import {logActivity} from '../activityChanges';
+import {getActivityDraftName} from '../activityDrafts';
 import {ActivitySheet} from './ActivitySheet';
 
 /** Logs a new activity on `parent`, which is `{type, id, leadId}`. */
@@ -11,7 +12,7 @@ export function NewActivitySheet({parent, isOpen, onClose}) {
     <ActivitySheet
       key={parent.id}
       isOpen={isOpen}
-      draftName={`new activity ${parent.id}`}
+      draftName={getActivityDraftName(parent.id)}
       lead={lead}
       onSubmit={fields => dispatch(logActivity(parent, fields))}
       onClose={onClose}
