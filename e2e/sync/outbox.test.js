@@ -6,6 +6,7 @@ import {
   undoLeadDeletion,
   updateLead,
 } from '../../mobile/src/features/leads/leadChanges.js';
+import {enqueueChanges} from '../../mobile/src/sync/enqueueChanges.js';
 import {discardEntry} from '../../mobile/src/sync/outboxRepairs.js';
 import {selectSyncState} from '../../mobile/src/sync/outboxSelectors.js';
 import {createClient, createLead, createUser, useTestServer} from '../../server/test/index.js';
@@ -131,6 +132,20 @@ test("a delete that waits for Undo does not hold back another lead's entry", asy
   await device.sync();
 
   expect(await listServerLeads(rep)).toMatchObject([{firstName: 'Sam'}, {id: lead.id}]);
+});
+
+test('a delete whose Undo period ends during a pull is sent right after that pull', async () => {
+  const {rep, lead, device} = await setUpRepWithLead();
+  const rule = device.proxy.addRule({fault: 'holdReply', method: 'GET', path: '/sync'});
+  const sendAfter = Date.now() + 1000;
+  const deletion = {operation: 'deleteLead', recordId: lead.id, leadIds: [lead.id], sendAfter};
+  await device.dispatch(enqueueChanges([{...deletion, context: {dealIds: []}}]));
+  await device.waitUntil(() => Date.now() > sendAfter);
+
+  rule.release();
+  await device.waitUntil(() => device.getEntries().length === 0);
+
+  expect(await listServerLeads(rep)).toEqual([]);
 });
 
 test('an Undo that comes after the delete was sent restores the lead', async () => {

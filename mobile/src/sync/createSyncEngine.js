@@ -77,8 +77,13 @@ export function createSyncEngine({store, http, storage, files}) {
   }
 
   const syncTask = createRetryingTask(async () => {
+    // The delay is read first, because an entry can become due after `sendOutbox` has passed it.
+    const delayMs = getNextSyncDelay(context.getState());
+    const startTime = Date.now();
     await runSync();
-    return getNextSyncDelay(context.getState());
+    // The elapsed time is negative if the device's clock was set back.
+    const elapsedMs = Math.max(0, Date.now() - startTime);
+    return Math.max(0, delayMs - elapsedMs);
   });
 
   return {
