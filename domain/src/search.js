@@ -2,6 +2,7 @@ import {removeInvisibleCharacters} from './text.js';
 
 const NEEDS_FOLDING_PATTERN = /['`\u0080-\uFFFF]/;
 const PHONE_QUERY_PATTERN = /^[\s+().-]*\d[\d\s().-]*$/;
+const SHORT_TERM_PATTERN = /^[a-z]{1,2}$/;
 // Letters that Unicode decomposition leaves whole.
 const LETTER_REPLACEMENTS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
 
@@ -40,4 +41,13 @@ export function buildLeadSearchText({firstName, lastName, company, phone, email}
   return normalizeSearchText(
     `${firstName} ${lastName} ${company ?? ''} ${phone ?? ''} ${email ?? ''}`,
   );
+}
+
+/**
+ * Returns the source of the regular expression by which a lead's search text matches `term`, or
+ * null if it only has to contain `term`. One or two letters must start a word: anywhere else they
+ * occur in most leads ("ma" in "gmail"), and a trigram index cannot find them.
+ */
+export function buildWordStartPattern(term) {
+  return SHORT_TERM_PATTERN.test(term) ? `(^|[ (&/-])${term}` : null;
 }

@@ -99,6 +99,24 @@ describe('GET /leads', () => {
     expect(getIds(response)).toEqual([lead.id]);
   });
 
+  test.each([
+    ['m', 1],
+    ['jo', 1],
+    ['mary o', 1],
+    ['ary', 1],
+    ['阳能', 1],
+    ['ar', 0],
+    ['gm', 0],
+  ])('matches two letters or fewer only at a word start: %j finds %i', async (search, count) => {
+    const owner = await createUser();
+    const fields = {firstName: 'Mary-Jo', lastName: "O'Hara", company: '北京太阳能'};
+    await createLead({owner, ...fields, email: 'mjo@gmail.com'});
+
+    const response = await createClient(owner).get(`/leads?${new URLSearchParams({search})}`);
+
+    expect(response.body.items).toHaveLength(count);
+  });
+
   test.each(['%', '_', '\\'])('reads %j in a search literally', async search => {
     const owner = await createUser();
     await createLead({owner});

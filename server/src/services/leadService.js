@@ -1,6 +1,7 @@
 import {
   assertNoFieldErrors,
   buildLeadSearchText,
+  buildWordStartPattern,
   canDeleteLead,
   createEnumField,
   createIdField,
@@ -39,15 +40,22 @@ const leadQuerySchema = object({
   deleted: createEnumField(['true', 'false']),
 });
 
+function buildTermMatch(term) {
+  const wordStartPattern = buildWordStartPattern(term);
+  return wordStartPattern
+    ? {operator: '~', pattern: wordStartPattern}
+    : {operator: 'LIKE', pattern: buildContainsPattern(term)};
+}
+
 export function listLeads({user}, query) {
   const {limit, cursor, search = '', deleted, ...filters} = validateFields(leadQuerySchema, query);
-  const patterns = parseSearchTerms(search).map(buildContainsPattern);
+  const matches = parseSearchTerms(search).map(buildTermMatch);
   return listVisibleRecords(user, 'leads', {
     limit,
     cursor,
     filters: {...filters, deleted: deleted === 'true'},
-    conditions: patterns.map((_pattern, index) => `search_text LIKE $pattern${index}`),
-    bind: Object.fromEntries(patterns.map((pattern, index) => [`pattern${index}`, pattern])),
+    conditions: matches.map(({operator}, index) => `search_text ${operator} $pattern${index}`),
+    bind: Object.fromEntries(matches.map(({pattern}, index) => [`pattern${index}`, pattern])),
   });
 }
 

@@ -1,4 +1,7 @@
-import {buildLeadSearchText, parseSearchTerms} from '@sunward/domain';
+import {buildLeadSearchText, buildWordStartPattern, parseSearchTerms} from '@sunward/domain';
+
+// A batch takes a fraction of a frame.
+const PREPARATION_BATCH_SIZE = 1000;
 
 // A record is immutable, so its search text is built once.
 const searchTextsByLead = new WeakMap();
@@ -12,10 +15,28 @@ export function getLeadSearchText(lead) {
   return searchText;
 }
 
-/** Returns the `leads` whose name, company, phone or email contains each term of `query`. */
+function filterByTerm(leads, term) {
+  const wordStartPattern = buildWordStartPattern(term);
+  if (!wordStartPattern) return leads.filter(lead => getLeadSearchText(lead).includes(term));
+  const expression = new RegExp(wordStartPattern);
+  return leads.filter(lead => expression.test(getLeadSearchText(lead)));
+}
+
+/** Returns the `leads` whose name, company, phone or email matches each term of `query`. */
 export function searchLeads(leads, query) {
-  return parseSearchTerms(query).reduce(
-    (matches, term) => matches.filter(lead => getLeadSearchText(lead).includes(term)),
-    leads,
-  );
+  return parseSearchTerms(query).reduce(filterByTerm, leads);
+}
+
+/**
+ * Builds the search text of `leads` ahead of the first keystroke, one batch per turn of the event
+ * loop. Returns a function that cancels the remaining batches.
+ */
+export function prepareLeadSearch(leads) {
+  let timer = setTimeout(prepareBatch, 0, 0);
+  function prepareBatch(startIndex) {
+    const endIndex = startIndex + PREPARATION_BATCH_SIZE;
+    leads.slice(startIndex, endIndex).forEach(getLeadSearchText);
+    if (endIndex < leads.length) timer = setTimeout(prepareBatch, 0, endIndex);
+  }
+  return () => clearTimeout(timer);
 }

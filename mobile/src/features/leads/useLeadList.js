@@ -1,7 +1,7 @@
 import {createLeadFilters} from '@sunward/domain';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {searchLeads} from './leadSearch';
+import {prepareLeadSearch, searchLeads} from './leadSearch';
 import {countLeadsByStatus} from './leadSelectors';
 import {LEAD_SORT_ORDERS} from './leadSorting';
 
@@ -45,6 +45,7 @@ export function useLeadList(params, now) {
   const {status, ownerId, quickFilter, sortOrder} = criteria;
   const query = useDeferredValue(criteria.query);
   const allLeads = useSelector(LEAD_SORT_ORDERS[sortOrder].selectLeads);
+  useEffect(() => prepareLeadSearch(allLeads), [allLeads]);
   const filteredLeads = useMemo(
     () =>
       applyQuickFilter(

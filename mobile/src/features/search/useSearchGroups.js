@@ -1,8 +1,9 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useProducts} from '../catalog/api';
 import {selectDealSearchIndex} from '../deals/dealSearch';
 import {selectSortedDeals} from '../deals/dealSelectors';
+import {prepareLeadSearch} from '../leads/leadSearch';
 import {LEAD_SORT_ORDERS} from '../leads/leadSorting';
 import {findSearchGroups} from './searchGroups';
 
@@ -12,6 +13,7 @@ export function useSearchGroups(query) {
   const deals = useSelector(selectSortedDeals);
   const dealSearchIndex = useSelector(selectDealSearchIndex);
   const {data: products} = useProducts();
+  useEffect(() => prepareLeadSearch(leads), [leads]);
 
   return useMemo(
     () => findSearchGroups({leads, deals, dealSearchIndex, products: products ?? []}, query),
