@@ -11,16 +11,17 @@ import {
   Stack,
 } from '../../../design-system';
 import {ShareIcon} from '../../../design-system/icons';
+import {logError} from '../../../utils/logError';
 import {loadMediaFile} from '../../media/mediaRequests';
 import {useMediaFile} from '../../media/useMediaFile';
 import {LoadFailure} from '../../sync-status/LoadFailure';
-import {getDownloadOptions} from '../getDownloadOptions';
+import {getDownloadOptions, getSharedFileName} from '../pdfFiles';
 import {refreshStoredPdf} from '../refreshStoredPdf';
 import {PdfViewer} from './PdfViewer';
 
 export function PdfResourceScreen({resource, onBack}) {
   const dispatch = useDispatch();
-  const {share} = useAdapters();
+  const {files, share} = useAdapters();
   const [progress, setProgress] = useState(0);
   const {url} = resource;
   const {area, fileName} = getDownloadOptions(resource);
@@ -36,10 +37,18 @@ export function PdfResourceScreen({resource, onBack}) {
     );
   }
 
-  function shareFile() {
-    share
-      .shareFile({uri, type: 'application/pdf', title: resource.title})
-      .catch(() => showToast({message: 'Could not share the document', tone: 'error'}));
+  async function shareFile() {
+    try {
+      const copyUri = await files.copyToDownloads({
+        uri,
+        area,
+        fileName: getSharedFileName(resource),
+      });
+      await share.shareFile({uri: copyUri, type: 'application/pdf', title: resource.title});
+    } catch (shareError) {
+      logError('share a resource', shareError);
+      showToast({message: 'Could not share the document', tone: 'error'});
+    }
   }
 
   function renderContent() {

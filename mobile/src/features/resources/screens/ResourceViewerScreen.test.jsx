@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildPage, buildResource} from '../../../../test/catalogBuilders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {ResourceViewerScreen} from './ResourceViewerScreen';
@@ -17,6 +17,16 @@ test('a private PDF is kept in the private area and cannot be shared', async () 
 
   expect(adapters.files.listPaths()).toEqual([expect.stringContaining('/private/Price book')]);
   expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+});
+
+test('shares a public PDF under its title', async () => {
+  const {adapters} = await renderViewer(buildResource({title: 'Halo 440 datasheet'}));
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Share'}));
+
+  await waitFor(() =>
+    expect(adapters.share.sharedFiles).toMatchObject([{name: 'Halo 440 datasheet.pdf'}]),
+  );
 });
 
 test('a damaged PDF is downloaded again on retry', async () => {
