@@ -11,6 +11,14 @@ export async function fillQuoteForm(app) {
   await app.fill('Phone', '0491 570 156');
 }
 
+/** Waits until the device has stored a visitor's draft that contains `text`. */
+export function waitForVisitorDraft(app, text) {
+  return app.page.waitForFunction(expectedText => {
+    const {formDrafts = {}} = window.sunward.getStore().getState().storedValues.device;
+    return JSON.stringify(formDrafts).includes(expectedText);
+  }, text);
+}
+
 /** Makes the server refuse the next enquiry, as one with stricter rules than the app would. */
 export function refuseNextEnquiry(app) {
   return app.page.route(

@@ -1,7 +1,12 @@
 import {beforeEach, expect, test} from 'vitest';
 import {Enquiry, Product} from '../../server/src/models/index.js';
 import {createProduct} from '../../server/test/index.js';
-import {fillQuoteForm, openQuoteForm, refuseNextEnquiry} from '../support/enquiryActions.js';
+import {
+  fillQuoteForm,
+  openQuoteForm,
+  refuseNextEnquiry,
+  waitForVisitorDraft,
+} from '../support/enquiryActions.js';
 import {openApp, useAppHarness} from '../support/harness.js';
 
 useAppHarness();
@@ -33,6 +38,17 @@ test('a visitor requests a quote for two and gets its reference', async () => {
   expect(await listEnquiries()).toMatchObject([
     {reference, kind: 'quote', quantity: 2, productName: 'Halo 440', status: 'open'},
   ]);
+});
+
+test("a visitor's unsent form survives a restart", async () => {
+  const app = await openFilledQuoteForm();
+  await waitForVisitorDraft(app, '0491 570 156');
+
+  await app.restart();
+  await openQuoteForm(app, 'Halo 440');
+
+  await expect(app.getByLabel('Name')).toHaveValue('Ann Park');
+  await expect(app.getByLabel('Quantity')).toHaveValue('2');
 });
 
 test('a request made offline survives a restart and a lost reply, and is stored once', async () => {

@@ -5,7 +5,9 @@ import {Banner, Button, FormScreen} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectIsConnected} from '../../../sync/connectionSlice';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
+import {useFormDraft} from '../../forms/useFormDraft';
 import {useValidatedForm} from '../../forms/useValidatedForm';
 import {selectOrganization} from '../../organization/organization';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
@@ -57,6 +59,8 @@ export function EnquiryFormScreen({navigation, route: {params = {}}}) {
     onSubmit: saveRequest,
     onSaved: requestId => navigation.replace(ROUTES.enquiryConfirmation, {requestId}),
   });
+  // One draft serves every product, so it is found whichever product the form is next opened from.
+  const draft = useFormDraft(`request ${params.requestId ?? initialFields.kind}`, form);
 
   return (
     <FormScreen
@@ -74,6 +78,7 @@ export function EnquiryFormScreen({navigation, route: {params = {}}}) {
         <Banner tone="error" title="Not sent" message={getRefusalMessage(refusedRequest.error)} />
       ) : null}
       {isConnected ? null : <OfflineNotice message="We will save it and send it later" />}
+      <DraftBanner draft={draft} />
       <EnquiryFormFields form={form} isQuote={isQuote} productOptions={productOptions} />
       <PrivacyNote />
       <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
