@@ -1,13 +1,12 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSelector} from 'react-redux';
 import {TabBar, useLayout} from '../design-system';
-import {selectOrganization} from '../features/organization/organization';
 import {CatalogPreloader} from '../features/catalog/CatalogPreloader';
 import {selectProblemCount} from '../sync/outboxSelectors';
 import {selectIsSignedIn} from '../sync/sessionSlice';
 import {renderScreenLayout} from './renderScreenLayout';
 import {ROUTES} from './routeNames';
-import {MEMBER_TABS, VISITOR_TABS} from './tabRoutes';
+import {selectTabs} from './tabRoutes';
 
 const Tab = createBottomTabNavigator();
 
@@ -15,10 +14,7 @@ export function TabNavigator() {
   const {isTablet} = useLayout();
   const isSignedIn = useSelector(selectIsSignedIn);
   const problemCount = useSelector(selectProblemCount);
-  const {storeUrl} = useSelector(selectOrganization);
-  const tabs = (isSignedIn ? MEMBER_TABS : VISITOR_TABS).filter(
-    ({name}) => name !== ROUTES.storeTab || storeUrl,
-  );
+  const tabs = useSelector(selectTabs);
 
   function renderTabBar({state, navigation}) {
     function handleSelect(name) {

@@ -58,6 +58,7 @@ export function useWebPage() {
   return {
     isConnected,
     host: page.url ? getWebHost(page.url) : null,
+    isBlank: !page.url && progress < 1,
     hasFailed,
     progress,
     canGoBack,

@@ -1,7 +1,5 @@
-import {useSelector} from 'react-redux';
-import {Button, List, Screen, useLayout} from '../../../design-system';
+import {List, Screen, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
-import {selectIsSignedIn} from '../../../sync/sessionSlice';
 import {SignOutNotice} from '../../auth/components/SignOutNotice';
 import {EstimatePromoCard} from '../../estimate/EstimatePromoCard';
 import {RefusedRequestBanner} from '../../requests/components/RefusedRequestBanner';
@@ -13,6 +11,7 @@ import {AdviceCard} from '../components/AdviceCard';
 import {CatalogEmptyState} from '../components/CatalogEmptyState';
 import {CatalogFilters} from '../components/CatalogFilters';
 import {ProductCard} from '../components/ProductCard';
+import {SignInButton} from '../components/SignInButton';
 import {useProductFilters} from '../useProductFilters';
 
 const WINDOW_WIDTH_PER_COLUMN = 250;
@@ -23,7 +22,6 @@ function getColumnCount({width, isLargeText}) {
 }
 
 export function CatalogScreen({navigation}) {
-  const isSignedIn = useSelector(selectIsSignedIn);
   const columnCount = getColumnCount(useLayout());
   const productQuery = useProducts();
   const refreshProps = useQueryRefresh(productQuery.refetch);
@@ -55,14 +53,7 @@ export function CatalogScreen({navigation}) {
       actions={
         <>
           <RequestsButton />
-          {isSignedIn ? null : (
-            <Button
-              variant="tonal"
-              size="medium"
-              label="Sign in"
-              onPress={() => navigation.navigate(ROUTES.signIn)}
-            />
-          )}
+          <SignInButton />
         </>
       }>
       <List

@@ -11,6 +11,8 @@ import {
 } from '../../../design-system';
 import {BookOpenIcon, SearchXIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
+import {AskQuestionButton} from '../../catalog/components/AskQuestionButton';
+import {SignInButton} from '../../catalog/components/SignInButton';
 import {QueryFailure} from '../../sync-status/QueryFailure';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
@@ -48,10 +50,9 @@ export function ResourcesScreen({navigation, route}) {
         <EmptyState
           icon={BookOpenIcon}
           title="No resources yet"
-          message="Datasheets, guides and videos will appear here."
-          actionLabel="Ask a question"
-          onAction={() => navigation.navigate(ROUTES.enquiryForm, {kind: 'enquiry'})}
-        />
+          message="Datasheets, guides and videos will appear here.">
+          <AskQuestionButton variant="primary" />
+        </EmptyState>
       );
     }
     const sections = groupResources(resources, query);
@@ -74,6 +75,7 @@ export function ResourcesScreen({navigation, route}) {
       title="Resources"
       width="full"
       onBack={route.name === ROUTES.resources ? navigation.goBack : undefined}
+      actions={<SignInButton />}
       banner={<StoredResultBanner query={resourceQuery} />}
       toolbar={
         resources?.length > 0 ? (

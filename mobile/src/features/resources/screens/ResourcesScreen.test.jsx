@@ -24,6 +24,14 @@ test('a visitor asks for the public resources, without a token', async () => {
   expect(headers.authorization).toBeUndefined();
 });
 
+test('a visitor can open Sign In', async () => {
+  const {navigationActions} = await renderResources({user: null});
+
+  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+
+  expect(navigationActions).toMatchObject([{payload: {name: 'SignIn'}}]);
+});
+
 test('marks a private resource', async () => {
   await renderResources();
 

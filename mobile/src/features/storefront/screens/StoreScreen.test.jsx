@@ -4,11 +4,12 @@ import {buildOrganization} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {StoreScreen} from './StoreScreen';
 
+const ORGANIZATION = buildOrganization({storeUrl: 'https://store.example.com'});
+
 const getWebView = () => screen.getByTestId('web-view', {includeHiddenElements: true});
 
 function renderStore(options) {
-  const organization = buildOrganization({storeUrl: 'https://store.example.com'});
-  return renderWithProviders(StoreScreen, {user: null, organization, ...options});
+  return renderWithProviders(StoreScreen, {user: null, organization: ORGANIZATION, ...options});
 }
 
 async function followLink(adapters, url) {
@@ -20,6 +21,33 @@ test('says that the store is unavailable offline', async () => {
   await renderStore({isOffline: true});
 
   expect(screen.getByText('Store unavailable offline')).toBeOnTheScreen();
+});
+
+test('says that the store is unavailable offline on a device that has never reached the server', async () => {
+  await renderStore({organization: {}, isOffline: true});
+
+  expect(screen.getByText('Store unavailable offline')).toBeOnTheScreen();
+});
+
+test('a retry fetches the address of the store after a first launch on weak signal', async () => {
+  const {api} = await renderStore({
+    organization: {},
+    beforeRender: runtime => delete runtime.api.routes['GET /organization'],
+  });
+  const retryButton = await screen.findByRole('button', {name: 'Try again'});
+  api.routes['GET /organization'] = ORGANIZATION;
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByTestId('web-view')).toBeOnTheScreen();
+});
+
+test('a visitor can open Sign In', async () => {
+  const {navigationActions} = await renderStore();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+
+  expect(navigationActions).toMatchObject([{payload: {name: 'SignIn'}}]);
 });
 
 test('a page that failed offline loads again when the network returns', async () => {
