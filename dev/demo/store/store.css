@@ -77,5 +77,7 @@ footer {
 .article {
   display: grid;
   gap: 12px;
+  width: 100%;
   max-width: 560px;
+  margin: auto;
 }

@@ -7,6 +7,8 @@ import {FILL_STYLE} from './fillStyle.js';
 export function FakeVideoView({uri, headers, isPaused = false, onBufferingChange, onError, style}) {
   const videoRef = useRef(null);
   const [downloadedUri, setDownloadedUri] = useState();
+  // Without metadata the browser's controls draw a spinner of their own, under the app's.
+  const [hasMetadata, setHasMetadata] = useState(false);
   const authorization = headers?.Authorization;
 
   function handleError(error) {
@@ -37,7 +39,7 @@ export function FakeVideoView({uri, headers, isPaused = false, onBufferingChange
       {/* A browser starts only a muted video without a gesture. */}
       <video
         ref={videoRef}
-        controls
+        controls={hasMetadata}
         muted
         playsInline
         autoPlay={!isPaused}
@@ -47,6 +49,7 @@ export function FakeVideoView({uri, headers, isPaused = false, onBufferingChange
         onError={({currentTarget}) =>
           handleError(new Error(`Video playback failed: ${currentTarget.error?.message}`))
         }
+        onLoadedMetadata={() => setHasMetadata(true)}
         onLoadStart={() => onBufferingChange?.(true)}
         onPlaying={() => onBufferingChange?.(false)}
         onWaiting={() => onBufferingChange?.(true)}

@@ -21,7 +21,7 @@ export function EnquiryFormFields({form: {control, setFocus}, isQuote, productOp
           control={control}
           name="productId"
           label="Product"
-          placeholder="No particular product"
+          placeholder="Any product"
           icon={SolarPanelIcon}
           options={productOptions}
           isClearable
@@ -63,7 +63,7 @@ export function EnquiryFormFields({form: {control, setFocus}, isQuote, productOp
         control={control}
         name="message"
         label="Message"
-        placeholder={isQuote ? 'Your roof, your power bill, your timing' : 'How can we help?'}
+        placeholder={isQuote ? 'Your roof, bill and timing' : 'How can we help?'}
         multiline
       />
     </>

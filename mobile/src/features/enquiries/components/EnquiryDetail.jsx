@@ -1,4 +1,4 @@
-import {Avatar, ListSkeleton, Row, Screen, Stack, Text} from '../../../design-system';
+import {Screen} from '../../../design-system';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
 import {ContactTiles} from '../../contact/ContactTiles';
 import {QueryFailure} from '../../sync-status/QueryFailure';
@@ -8,8 +8,9 @@ import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useEnquiry} from '../queueQueries';
 import {ConvertedLeadCard} from './ConvertedLeadCard';
 import {EnquiryActions} from './EnquiryActions';
-import {EnquiryBadges} from './EnquiryBadges';
+import {EnquiryDetailSkeleton} from './EnquiryDetailSkeleton';
 import {EnquiryFields} from './EnquiryFields';
+import {EnquiryHeading} from './EnquiryHeading';
 import {ExistingLeadBanner} from './ExistingLeadBanner';
 
 /** An enquiry's page. Without `onBack` it is the detail pane beside a tablet's list. */
@@ -26,7 +27,7 @@ export function EnquiryDetail({enquiryId, onBack}) {
         {error && !isFetching ? (
           <QueryFailure subject="this enquiry" query={enquiryQuery} />
         ) : (
-          <ListSkeleton rowCount={3} label="Loading the enquiry" />
+          <EnquiryDetailSkeleton />
         )}
       </Screen>
     );
@@ -40,15 +41,7 @@ export function EnquiryDetail({enquiryId, onBack}) {
       banner={onBack ? <StoredResultBanner query={enquiryQuery} /> : null}
       footer={isConverted ? null : <EnquiryActions enquiry={enquiry} />}
       {...refreshProps}>
-      <Row gap="md">
-        <Avatar name={enquiry.name} size={60} />
-        <Stack gap="xs" flex={1}>
-          <Text variant="title" role="heading" selectable>
-            {enquiry.name}
-          </Text>
-          <EnquiryBadges enquiry={enquiry} now={now} />
-        </Stack>
-      </Row>
+      <EnquiryHeading enquiry={enquiry} now={now} />
       <ExistingLeadBanner enquiry={enquiry} />
       <ContactTiles phone={enquiry.phone} email={enquiry.email} />
       {isConverted ? <ConvertedLeadCard leadId={enquiry.leadId} /> : null}

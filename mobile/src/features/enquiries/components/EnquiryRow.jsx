@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Avatar, Badge, Button, Card, Row, Stack, Text} from '../../../design-system';
+import {Avatar, Badge, Button, Card, Row, Stack, Text, useLayout} from '../../../design-system';
 import {MailIcon, PhoneIcon, UserCheckIcon} from '../../../design-system/icons';
 import {formatShortDateTime} from '../../../utils/formatDate';
 import {joinDetails} from '../../../utils/formatText';
@@ -22,6 +22,7 @@ function ReplyButton({enquiry: {name, phone, email}}) {
 }
 
 export const EnquiryRow = memo(function EnquiryRowContent({enquiry, now, isSelected, onPress}) {
+  const {isLargeText} = useLayout();
   const existingLead = useExistingLead(enquiry);
   const {id, name, message, reference, status, createdAt} = enquiry;
 
@@ -39,7 +40,7 @@ export const EnquiryRow = memo(function EnquiryRowContent({enquiry, now, isSelec
         </Row>
       }>
       <Row gap="md">
-        <Avatar name={name} />
+        {isLargeText ? null : <Avatar name={name} />}
         <Stack gap="none" flex={1}>
           <Text variant="bodyBold" numberOfLines={1}>
             {name}

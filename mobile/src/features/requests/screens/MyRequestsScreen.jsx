@@ -2,6 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {EmptyState, List, Screen} from '../../../design-system';
 import {ClipboardListIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
+import {AskQuestionButton} from '../../catalog/components/AskQuestionButton';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {RequestCard} from '../components/RequestCard';
 import {UnsentRequestsBanner} from '../components/UnsentRequestsBanner';
@@ -36,10 +37,9 @@ export function MyRequestsScreen({navigation}) {
           <EmptyState
             icon={ClipboardListIcon}
             title="No requests yet"
-            message="Your enquiries and quote requests appear here with their references."
-            actionLabel="Ask a question"
-            onAction={() => navigation.navigate(ROUTES.enquiryForm, {kind: 'enquiry'})}
-          />
+            message="Your enquiries and quote requests appear here with their references.">
+            <AskQuestionButton variant="primary" />
+          </EmptyState>
         }
         {...refreshProps}
       />

@@ -1,4 +1,5 @@
 import {isMediaPath} from '@sunward/domain';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Icon, Stack, Text} from '../../../design-system';
 import {CircleAlertIcon, RefreshCwIcon, WifiOffIcon} from '../../../design-system/icons';
@@ -21,7 +22,7 @@ export function VideoFailure({url, isRetrying, onRetry}) {
           Check your connection and try again.
         </Text>
       </Stack>
-      <Stack gap="sm">
+      <Stack gap="sm" style={styles.actions}>
         <Button
           variant="accent"
           label="Try again"
@@ -37,3 +38,5 @@ export function VideoFailure({url, isRetrying, onRetry}) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({actions: {minWidth: 200}});

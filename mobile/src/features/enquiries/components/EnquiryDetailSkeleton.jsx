@@ -1,0 +1,22 @@
+import {Row, Skeleton, SkeletonGroup, Stack} from '../../../design-system';
+
+export function EnquiryDetailSkeleton() {
+  return (
+    <SkeletonGroup label="Loading the enquiry">
+      <Row gap="md">
+        <Skeleton width={60} height={60} radius="pill" />
+        <Stack gap="sm" flex={1}>
+          <Skeleton width="70%" height={24} />
+          <Skeleton width="50%" />
+        </Stack>
+      </Row>
+      <Row gap="md">
+        <Skeleton flex={1} height={48} radius="control" />
+        <Skeleton flex={1} height={48} radius="control" />
+        <Skeleton flex={1} height={48} radius="control" />
+      </Row>
+      <Skeleton height={88} radius="card" />
+      <Skeleton height={220} radius="card" />
+    </SkeletonGroup>
+  );
+}
