@@ -14,6 +14,11 @@ export function failDemoStore(app) {
   return app.page.route(DEMO_STORE_PATTERN, route => route.abort());
 }
 
+/** Leaves the device's requests to the demo store unanswered. */
+export function holdDemoStore(app) {
+  return app.page.route(DEMO_STORE_PATTERN, () => {});
+}
+
 export function getWebPage(app) {
   return app.getByTestId('web-view').frameLocator('iframe');
 }

@@ -1,6 +1,23 @@
 import {Product} from '../../../server/src/models/index.js';
 
+const LONG_PRODUCT_FIELDS = {
+  name: 'Halo 440 bifacial all-black photovoltaic module with microinverter',
+  category: 'Commercial and agricultural rooftop panels',
+  specs: {
+    'Temperature coefficient of maximum power': '−0.29% per degree above 25 °C',
+    Certification: 'IEC 61215, IEC 61730, IEC 61701 salt mist and IEC 62716 ammonia corrosion',
+  },
+};
+
 const openProduct = app => app.press(/Halo 440/);
+
+/** Gives the first product long text, and removes the images of the second. */
+async function restartWithLongNames(app) {
+  await Product.update(LONG_PRODUCT_FIELDS, {where: {name: 'Halo 440'}});
+  await Product.update({imagePaths: []}, {where: {name: 'Current 8 Hybrid'}});
+  await app.restart();
+  await app.waitForText(LONG_PRODUCT_FIELDS.name);
+}
 
 /** Expects a device that started offline, so that it has no stored products. */
 async function restartWithRule(app, rule) {
@@ -23,6 +40,13 @@ export const scenarios = [
     async run(app) {
       await app.press('Batteries');
       await app.getByText('Not sure what you need?').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'catalog-long-names',
+    async run(app) {
+      await restartWithLongNames(app);
+      await app.getByText(/IEC 61215/).scrollIntoViewIfNeeded();
     },
   },
   {name: 'catalog-no-match', run: app => app.fill('Search products', 'wind turbine')},
@@ -79,6 +103,30 @@ export const scenarios = [
     },
   },
   {
+    name: 'product-long-names',
+    async run(app) {
+      await restartWithLongNames(app);
+      await openProduct(app);
+      await app.getByText(/^IEC 61215/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'product-offline',
+    async run(app) {
+      await openProduct(app);
+      await app.waitForText('Documents');
+      await app.setOffline(true);
+    },
+  },
+  {
+    name: 'product-photo',
+    async run(app) {
+      await openProduct(app);
+      await app.press(/image 1 of 2/);
+      await app.getByRole('button', {name: 'Close photo'}).waitFor();
+    },
+  },
+  {
     name: 'product-removed',
     async run(app) {
       await app.waitForText('Halo 440');
@@ -100,6 +148,15 @@ export const scenarios = [
     async run(app) {
       await openVideo(app, {fault: 'serverError'});
       await app.waitForText('This video could not be played');
+    },
+  },
+  {
+    name: 'video-offline-long-name',
+    async run(app) {
+      await restartWithLongNames(app);
+      await app.setOffline(true);
+      await openVideo(app);
+      await app.waitForText('Video unavailable offline');
     },
   },
 ];

@@ -1,5 +1,12 @@
 import {Enquiry} from '../../../server/src/models/index.js';
 
+const LONG_ENQUIRY_FIELDS = {
+  name: 'Alexandria Featherstonehaugh-Wickramasinghe',
+  email: 'alexandria.featherstonehaugh@northern-rivers-dairy.example.com',
+  productName: 'Halo 440 bifacial all-black photovoltaic module with microinverter',
+  quantity: 12000,
+};
+
 async function openQueue(app) {
   await app.openTab('More');
   await app.press(/^Enquiries/);
@@ -9,6 +16,21 @@ async function openEnquiry(app, name) {
   await openQueue(app);
   await app.getByText(name).first().click();
   await app.getByRole('heading', {name}).waitFor();
+}
+
+function lengthenFirstEnquiry() {
+  return Enquiry.update(LONG_ENQUIRY_FIELDS, {where: {name: 'Hannah Brooks'}});
+}
+
+/** Opens an enquiry that the device has not stored, as its alert does, with `fault` on its request. */
+async function openAlertWithFault(app, fault) {
+  const {id} = await Enquiry.findOne({where: {name: 'Hannah Brooks'}});
+  const rule = app.proxy.addRule({fault, method: 'GET', path: `/enquiries/${id}`});
+  await app.withAdapters(
+    ({pushService}, recordId) => pushService.emitOpen({recordType: 'enquiry', recordId}),
+    id,
+  );
+  await rule.waitUntilApplied();
 }
 
 export const scenarios = [
@@ -21,6 +43,30 @@ export const scenarios = [
     },
   },
   {name: 'queue-detail', run: app => openEnquiry(app, 'Hannah Brooks')},
+  {
+    name: 'queue-offline-long-names',
+    async run(app) {
+      await lengthenFirstEnquiry();
+      await openQueue(app);
+      await app.waitForText(LONG_ENQUIRY_FIELDS.name);
+      await app.setOffline(true);
+    },
+  },
+  {
+    name: 'queue-detail-long-names',
+    async run(app) {
+      await lengthenFirstEnquiry();
+      await openEnquiry(app, LONG_ENQUIRY_FIELDS.name);
+    },
+  },
+  {name: 'queue-detail-loading', run: app => openAlertWithFault(app, 'holdRequest')},
+  {
+    name: 'queue-detail-error',
+    async run(app) {
+      await openAlertWithFault(app, 'serverError');
+      await app.waitForText('Could not load this enquiry');
+    },
+  },
   {name: 'queue-existing-lead', run: app => openEnquiry(app, 'Tom Whelan')},
   {
     name: 'queue-owner-picker',

@@ -1,9 +1,22 @@
 import {Resource} from '../../../server/src/models/index.js';
-import {failDemoStore, getWebPage, routeDemoStore} from '../../support/routeDemoStore.js';
+import {updateOrganization} from '../../../server/src/services/organizationService.js';
+import {
+  failDemoStore,
+  getWebPage,
+  holdDemoStore,
+  routeDemoStore,
+} from '../../support/routeDemoStore.js';
+
+const LONG_TITLE = 'Halo 440 installation, commissioning and maintenance manual, third edition';
 
 async function openResources(app, expectedText = 'Halo 440 datasheet') {
   await app.openTab('Resources');
   await app.waitForText(expectedText);
+}
+
+async function openResourcesWithLongTitle(app) {
+  await Resource.update({title: LONG_TITLE}, {where: {title: 'Halo 440 datasheet'}});
+  await openResources(app, LONG_TITLE);
 }
 
 async function openStore(app) {
@@ -21,6 +34,13 @@ export const scenarios = [
       await app.openTab('More');
       await app.press('Resources');
       await app.getByText('Site visit checklist').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'resources-offline-long-name',
+    async run(app) {
+      await openResourcesWithLongTitle(app);
+      await app.setOffline(true);
     },
   },
   {
@@ -68,6 +88,16 @@ export const scenarios = [
     },
   },
   {
+    name: 'resource-pdf-damaged-long-name',
+    async run(app) {
+      await openResourcesWithLongTitle(app);
+      const headers = {'access-control-allow-origin': '*'};
+      await app.page.route('**/*.pdf', route => route.fulfill({headers, body: 'Not a PDF'}));
+      await app.press(new RegExp(LONG_TITLE));
+      await app.waitForText('This document cannot be shown');
+    },
+  },
+  {
     name: 'resource-withdrawn',
     async run(app) {
       await openResources(app);
@@ -95,6 +125,35 @@ export const scenarios = [
     },
   },
   {name: 'store', run: openStore},
+  {
+    name: 'store-loading',
+    async run(app) {
+      await holdDemoStore(app);
+      await app.waitForText('Halo 440');
+      await app.openTab('Store');
+    },
+  },
+  {
+    name: 'store-first-launch-offline',
+    deviceOptions: {isOffline: true},
+    async run(app) {
+      await app.openTab('Store');
+      await app.waitForText('Store unavailable offline');
+    },
+  },
+  {
+    name: 'store-closed',
+    login: 'rep',
+    async run(app) {
+      await routeDemoStore(app);
+      await app.openTab('More');
+      await app.press('Store');
+      await updateOrganization({storeUrl: null});
+      await app.setActive(false);
+      await app.setActive(true);
+      await app.waitForText('The store is closed');
+    },
+  },
   {
     name: 'store-offline',
     async run(app) {
