@@ -1,6 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildUser} from '../../../../test/builders';
 import {buildPage, buildProduct} from '../../../../test/catalogBuilders';
+import {renderApp} from '../../../../test/renderApp';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {FORM_DRAFTS_NAME, selectStoredValue} from '../../../sync/storedValues';
 import {selectRequests} from '../../requests/requestOutbox';
 import {EnquiryFormScreen} from './EnquiryFormScreen';
 
@@ -15,6 +18,10 @@ async function renderForm(params, options) {
   });
   await screen.findByRole('button', {name: /^Product/});
   return runtime;
+}
+
+function getDrafts(store, scope) {
+  return selectStoredValue(store.getState(), scope, FORM_DRAFTS_NAME);
 }
 
 function fillContactFields() {
@@ -62,6 +69,27 @@ test('keeps the typed text when the device cannot store the request', async () =
 
   expect(await screen.findByText(/^Could not save on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ann Park');
+});
+
+test("removes a visitor's draft once the request is queued", async () => {
+  const {store} = await renderApp({user: null});
+  fireEvent.press(await screen.findByRole('button', {name: 'Send an enquiry'}));
+  await screen.findByLabelText('Name');
+  fillContactFields();
+  await waitFor(() => expect(getDrafts(store, 'device')).toHaveProperty('request enquiry'));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+
+  await waitFor(() => expect(getDrafts(store, 'device')).toEqual({}));
+});
+
+test("stores a user's draft for a customer outside the scope that visitors read", async () => {
+  const {store} = await renderForm({kind: 'enquiry'}, {user: buildUser()});
+
+  fillContactFields();
+
+  await waitFor(() => expect(getDrafts(store, 'user')).toHaveProperty('request enquiry'));
+  expect(getDrafts(store, 'device')).toBeUndefined();
 });
 
 test('a US device that has never reached the server sends a local phone as typed', async () => {
