@@ -28,7 +28,7 @@ function drawRows(document, rows, top) {
   });
 }
 
-/** Resolves to a one-page PDF with a picture, an introduction and a table of `rows`. */
+/** Resolves to a one-page PDF with an image, an introduction and a table of `rows`. */
 export function renderDocument({title, subtitle, imageFile, introduction, rows}) {
   const document = new PDFDocument({size: 'A4', margin: MARGIN, info: {Title: title}});
   drawHeader(document, {title, subtitle});

@@ -4,7 +4,7 @@ function wrapSvg(content) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="720" viewBox="0 0 960 720">${content}</svg>`;
 }
 
-/** Returns the SVG of the product alone on a tinted ground. */
+/** Returns the SVG of the product alone on a tinted background. */
 export function drawStudioScene(drawing) {
   return wrapSvg(`<rect width="960" height="720" fill="${getShapeBackground(drawing)}"/>
     <circle cx="480" cy="350" r="310" fill="#FFF" opacity=".45"/>

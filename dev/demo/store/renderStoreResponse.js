@@ -20,12 +20,9 @@ function renderPage(title, content) {
     <footer><a href="mailto:store@example.com">Email the store</a> · <a href="/privacy">Privacy</a></footer></html>`;
 }
 
-function renderArticle({title, picture = '', paragraphs, action = ''}) {
+function renderArticle({title, image = '', paragraphs, action = ''}) {
   const text = paragraphs.map(paragraph => `<p>${paragraph}</p>`).join('');
-  return renderPage(
-    title,
-    `<div class="article">${picture}<h1>${title}</h1>${text}${action}</div>`,
-  );
+  return renderPage(title, `<div class="article">${image}<h1>${title}</h1>${text}${action}</div>`);
 }
 
 function renderHomePage() {
@@ -45,7 +42,7 @@ function renderHomePage() {
 function renderProductPage(product) {
   return renderArticle({
     title: product.name,
-    picture: drawStudioScene(product.drawing),
+    image: drawStudioScene(product.drawing),
     paragraphs: [product.description],
     action: `<a class="button" href="${PHONE_LINK}">Call to order</a>`,
   });
@@ -58,7 +55,7 @@ const PAGES_BY_PATH = new Map([
     '/installation',
     renderArticle({
       title: 'Installation day',
-      picture: drawInstalledScene({shape: 'panel'}),
+      image: drawInstalledScene({shape: 'panel'}),
       paragraphs: [
         'The crew arrives at about 7 am and walks you through where each part will go.',
         'Rails and panels go up in the morning. Your power is off for about an hour while the inverter is connected.',

@@ -5,10 +5,10 @@ const NO_FILTERS = {query: '', category: null};
 
 /** Holds the search text and category of the catalog, and returns the products that match. */
 export function useProductFilters(products) {
-  const [{query, category: chosenCategory}, setFilters] = useState(NO_FILTERS);
+  const [{query, category: selectedCategory}, setFilters] = useState(NO_FILTERS);
   const categories = useMemo(() => listProductCategories(products ?? []), [products]);
-  // A refresh can remove the chosen category, and its chip with it.
-  const category = categories.includes(chosenCategory) ? chosenCategory : null;
+  // A refresh can remove the selected category, and its chip with it.
+  const category = categories.includes(selectedCategory) ? selectedCategory : null;
   const matchingProducts = useMemo(
     () => filterProducts(products ?? [], {query, category}),
     [category, products, query],

@@ -36,6 +36,13 @@ export function useUpload() {
     }
   }
 
-  const cancel = () => abortControllerRef.current?.abort();
-  return {progress, isUploading: progress !== null, error, setError, sendFile, cancel};
+  const cancelUpload = () => abortControllerRef.current?.abort();
+  return {
+    progress,
+    isUploading: progress !== null,
+    error,
+    setError,
+    sendFile,
+    cancel: cancelUpload,
+  };
 }

@@ -9,10 +9,10 @@ const ACCEPTED = {status: 201, body: {reference: 'K7RW-4H2X'}};
 const REFUSED = {status: 400, body: {error: {code: 'invalid', message: 'Check the fields'}}};
 const RATE_LIMITED = {status: 429, body: {error: {code: 'rate_limited', message: 'Too many'}}};
 
-async function startOutbox(answerRequest, options) {
+async function startOutbox(handleRequest, options) {
   const {store, adapters, api} = await startTestRuntime({
     user: null,
-    routes: {'POST /enquiries': answerRequest},
+    routes: {'POST /enquiries': handleRequest},
     ...options,
   });
 
@@ -37,15 +37,15 @@ test.each([
   ['a 429', RATE_LIMITED],
   ['a 503', {status: 503}],
   ['a 200 without a reference', {body: '<html>Sign in to this network</html>'}],
-])('keeps a request queued after %s', async (_description, answer) => {
-  const {submitForm} = await startOutbox(() => answer);
+])('keeps a request queued after %s', async (_description, response) => {
+  const {submitForm} = await startOutbox(() => response);
 
   expect((await submitForm()).status).toBe('queued');
 });
 
 test('resends a request with the same idempotency key', async () => {
-  const answers = [{status: 503}, ACCEPTED];
-  const {submitForm, listPosts} = await startOutbox(() => answers.shift());
+  const responses = [{status: 503}, ACCEPTED];
+  const {submitForm, listPosts} = await startOutbox(() => responses.shift());
 
   const {id} = await submitForm();
 
@@ -60,8 +60,8 @@ test('keeps a refused request without sending it again', async () => {
 });
 
 test('a corrected request replaces the refused one', async () => {
-  const answers = [REFUSED, ACCEPTED];
-  const {store, submitForm} = await startOutbox(() => answers.shift());
+  const responses = [REFUSED, ACCEPTED];
+  const {store, submitForm} = await startOutbox(() => responses.shift());
   const refusedRequest = await submitForm();
 
   await submitForm({...FIELDS, name: 'Anne Park'}, {replacedRequestId: refusedRequest.id});

@@ -36,7 +36,7 @@ export function useWebPage() {
     setViewKey(key => key + 1);
   }
 
-  const reload = () => (hasFailed ? restartPage() : viewRef.current.reload());
+  const reloadPage = () => (hasFailed ? restartPage() : viewRef.current.reload());
 
   const restartIfFailed = useEffectEvent(() => hasFailed && restartPage());
   useEffect(() => {
@@ -65,7 +65,7 @@ export function useWebPage() {
     canGoForward: isConnected && page.canGoForward,
     goBack,
     goForward,
-    reload,
+    reload: reloadPage,
     viewKey,
     viewProps: {
       ref: viewRef,

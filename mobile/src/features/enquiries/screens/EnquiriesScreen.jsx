@@ -9,25 +9,25 @@ import {useEnquiryList} from '../queueQueries';
 export function EnquiriesScreen({navigation}) {
   const {isTablet} = useLayout();
   const [status, setStatus] = useState('open');
-  const [chosenEnquiryId, setChosenEnquiryId] = useState(null);
+  const [selectedEnquiryId, setSelectedEnquiryId] = useState(null);
   const listQuery = useEnquiryList(status);
-  const openEnquiryId = isTablet ? chosenEnquiryId : null;
+  const openEnquiryId = isTablet ? selectedEnquiryId : null;
   // A tablet starts on the first enquiry and stays on it after it is converted or closed.
-  if (isTablet && !chosenEnquiryId && listQuery.data?.length > 0) {
-    setChosenEnquiryId(listQuery.data[0].id);
+  if (isTablet && !selectedEnquiryId && listQuery.data?.length > 0) {
+    setSelectedEnquiryId(listQuery.data[0].id);
   }
 
   const handleOpenEnquiry = useCallback(
     enquiryId =>
       isTablet
-        ? setChosenEnquiryId(enquiryId)
+        ? setSelectedEnquiryId(enquiryId)
         : navigation.navigate(ROUTES.enquiryDetail, {enquiryId}),
     [isTablet, navigation],
   );
 
   function handleStatusChange(nextStatus) {
     setStatus(nextStatus);
-    setChosenEnquiryId(null);
+    setSelectedEnquiryId(null);
   }
 
   return (

@@ -2,9 +2,9 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
 import {selectRequests} from '../requestOutbox';
 
-/** Without an `answer`, the server drops the request. */
-async function sendEnquiry(answer) {
-  const routes = answer ? {'POST /enquiries': () => answer} : {};
+/** Without a `response`, the server drops the request. */
+async function sendEnquiry(response) {
+  const routes = response ? {'POST /enquiries': () => response} : {};
   const runtime = await renderApp({user: null, routes});
   fireEvent.press(await screen.findByRole('button', {name: 'Send an enquiry'}));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Ann Park');

@@ -3,10 +3,10 @@ import {buildPage, buildResource} from '../../../../test/catalogBuilders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {ResourceViewerScreen} from './ResourceViewerScreen';
 
-function renderViewer(resource, answer = {body: '%PDF-1.7'}) {
+function renderViewer(resource, response = {body: '%PDF-1.7'}) {
   return renderWithProviders(ResourceViewerScreen, {
     params: {resource},
-    routes: {[`GET ${resource.url}`]: () => answer},
+    routes: {[`GET ${resource.url}`]: () => response},
   });
 }
 
