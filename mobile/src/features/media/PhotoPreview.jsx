@@ -74,6 +74,6 @@ const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
     bottom: spacing.sm,
     padding: 7,
     borderRadius: radius.pill,
-    backgroundColor: `${colors.scrim}99`,
+    backgroundColor: colors.mediaOverlay,
   },
 }));

@@ -1,17 +1,22 @@
 import {EmptyState} from '../../../design-system';
 import {SearchXIcon, SolarPanelIcon} from '../../../design-system/icons';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {AskQuestionButton} from './AskQuestionButton';
 import {CatalogSkeleton} from './CatalogSkeleton';
 
 /** Explains why the grid shows no product. `productQuery` is the result of `useProducts`. */
 export function CatalogEmptyState({productQuery, columnCount, onClearFilters}) {
-  const {data: products, error, isFetching} = productQuery;
+  const {data: products} = productQuery;
 
-  if (!products && error && !isFetching) {
-    return <QueryFailure subject="the catalog" query={productQuery} />;
+  if (!products) {
+    return (
+      <QueryPlaceholder
+        subject="the catalog"
+        query={productQuery}
+        skeleton={<CatalogSkeleton columnCount={columnCount} />}
+      />
+    );
   }
-  if (!products) return <CatalogSkeleton columnCount={columnCount} />;
   if (products.length === 0) {
     return (
       <EmptyState

@@ -1,16 +1,20 @@
 import {DetailRow, RowGroup, Section, Text} from '../../../design-system';
 
-export function ProductFacts({product: {description, specs}}) {
+// A phone's header has two lines, and truncates a name that is much longer than this.
+const MAX_HEADER_NAME_LENGTH = 32;
+
+export function ProductFacts({product: {name, description, specs}}) {
   const specEntries = Object.entries(specs);
 
   return (
     <>
+      {name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{name}</Text> : null}
       {description ? <Text color="textSecondary">{description}</Text> : null}
       {specEntries.length > 0 ? (
         <Section title="Specifications">
           <RowGroup>
-            {specEntries.map(([name, value]) => (
-              <DetailRow key={name} label={name} value={value} />
+            {specEntries.map(([label, value]) => (
+              <DetailRow key={label} label={label} value={value} />
             ))}
           </RowGroup>
         </Section>

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
     gap: spacing.xs,
     padding: 7,
     borderRadius: radius.pill,
-    backgroundColor: `${colors.scrim}99`,
+    backgroundColor: colors.mediaOverlay,
     pointerEvents: 'none',
   },
   dot: {width: 6, height: 6, borderRadius: 3, opacity: 0.6, backgroundColor: colors.onMedia},

@@ -8,7 +8,8 @@ import {ProductImage} from './ProductImage';
 export function ProductVideoRow({product: {name, imagePaths, videoUrls}, videoIndex}) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const title = videoUrls.length > 1 ? `${name}, video ${videoIndex + 1}` : name;
+  const hasSeveralVideos = videoUrls.length > 1;
+  const title = hasSeveralVideos ? `${name}, video ${videoIndex + 1}` : name;
 
   const thumbnail = (
     <View style={styles.thumbnail}>
@@ -24,8 +25,8 @@ export function ProductVideoRow({product: {name, imagePaths, videoUrls}, videoIn
   return (
     <MenuRow
       leading={thumbnail}
-      title={title}
-      subtitle="Watch the video"
+      title="Watch the video"
+      subtitle={hasSeveralVideos ? `${videoIndex + 1} of ${videoUrls.length}` : undefined}
       onPress={() => navigation.navigate(ROUTES.videoPlayer, {title, url: videoUrls[videoIndex]})}
     />
   );
@@ -41,5 +42,5 @@ const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.primaryContainer,
   },
-  playMark: {padding: spacing.sm, borderRadius: radius.pill, backgroundColor: `${colors.scrim}B3`},
+  playMark: {padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.mediaOverlay},
 }));

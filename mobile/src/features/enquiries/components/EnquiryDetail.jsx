@@ -1,7 +1,7 @@
 import {Screen} from '../../../design-system';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
 import {ContactTiles} from '../../contact/ContactTiles';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {RecordNotAvailable} from '../../sync-status/RecordNotAvailable';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
@@ -18,17 +18,17 @@ export function EnquiryDetail({enquiryId, onBack}) {
   const now = useCurrentTime();
   const enquiryQuery = useEnquiry(enquiryId);
   const refreshProps = useQueryRefresh(enquiryQuery.refetch);
-  const {data: enquiry, isAvailable, error, isFetching} = enquiryQuery;
+  const {data: enquiry, isAvailable} = enquiryQuery;
 
   if (!isAvailable) return <RecordNotAvailable onBack={onBack} />;
   if (!enquiry) {
     return (
       <Screen width="narrow" onBack={onBack}>
-        {error && !isFetching ? (
-          <QueryFailure subject="this enquiry" query={enquiryQuery} />
-        ) : (
-          <EnquiryDetailSkeleton />
-        )}
+        <QueryPlaceholder
+          subject="this enquiry"
+          query={enquiryQuery}
+          skeleton={<EnquiryDetailSkeleton />}
+        />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {CountTabs, EmptyState, List, ListSkeleton, Screen} from '../../../design-system';
 import {CircleXIcon, InboxIcon, UserCheckIcon} from '../../../design-system/icons';
 import {useCurrentTime} from '../../../utils/useCurrentTime';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useQueueSummary} from '../queueQueries';
@@ -62,10 +62,13 @@ export function EnquiryListPane({
 
   function renderEmptyState() {
     if (listQuery.data) return <EmptyState {...EMPTY_STATE_BY_STATUS[status]} />;
-    if (listQuery.error && !listQuery.isFetching) {
-      return <QueryFailure subject="the enquiries" query={listQuery} />;
-    }
-    return <ListSkeleton label="Loading enquiries" />;
+    return (
+      <QueryPlaceholder
+        subject="the enquiries"
+        query={listQuery}
+        skeleton={<ListSkeleton label="Loading enquiries" />}
+      />
+    );
   }
 
   return (

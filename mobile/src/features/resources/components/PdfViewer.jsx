@@ -62,7 +62,7 @@ export function PdfViewer({uri, onRetry}) {
       />
       {position ? (
         <View style={[styles.position, {marginBottom: insets.bottom}]}>
-          <Text variant="label" color="onInverseSurface">
+          <Text variant="label" color="onMedia">
             {`Page ${position.pageNumber} of ${position.pageCount}`}
           </Text>
         </View>
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(({colors, radius, sizes, spacing}) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.mediaOverlay,
     pointerEvents: 'none',
   },
 }));

@@ -13,7 +13,7 @@ import {BookOpenIcon, SearchXIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {AskQuestionButton} from '../../catalog/components/AskQuestionButton';
 import {SignInButton} from '../../catalog/components/SignInButton';
-import {QueryFailure} from '../../sync-status/QueryFailure';
+import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
 import {useResources} from '../api';
@@ -36,15 +36,20 @@ function renderSection({group, resources}) {
 export function ResourcesScreen({navigation, route}) {
   const {isTablet} = useLayout();
   const resourceQuery = useResources();
-  const {data: resources, error, isFetching, refetch} = resourceQuery;
+  const {data: resources, refetch} = resourceQuery;
   const refreshProps = useQueryRefresh(refetch);
   const [query, setQuery] = useState('');
 
   function renderContent() {
-    if (!resources && error && !isFetching) {
-      return <QueryFailure subject="the resources" query={resourceQuery} />;
+    if (!resources) {
+      return (
+        <QueryPlaceholder
+          subject="the resources"
+          query={resourceQuery}
+          skeleton={<ResourcesSkeleton />}
+        />
+      );
     }
-    if (!resources) return <ResourcesSkeleton />;
     if (resources.length === 0) {
       return (
         <EmptyState
