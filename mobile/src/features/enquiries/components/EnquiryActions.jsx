@@ -33,7 +33,7 @@ export function EnquiryActions({enquiry}) {
   return (
     <>
       {isConnected ? null : (
-        <Text variant="secondary" align="center">
+        <Text variant="secondary" align="center" maxFontSizeMultiplier={1.3}>
           Connect to change this enquiry.
         </Text>
       )}
