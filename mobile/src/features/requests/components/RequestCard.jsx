@@ -14,7 +14,9 @@ export function RequestCard({request, onPress}) {
         <IconTile icon={fields.kind === 'quote' ? ReceiptIcon : MessageSquareIcon} size={44} />
         <Stack gap="none" flex={1}>
           <Text variant="caption">{ENQUIRY_KIND_LABELS[fields.kind]}</Text>
-          <Text variant="bodyBold">{fields.productName ?? 'General request'}</Text>
+          <Text variant="bodyBold" numberOfLines={2}>
+            {fields.productName ?? 'General request'}
+          </Text>
           <Text variant="secondary">{formatDateTime(createdAt)}</Text>
         </Stack>
         <Icon icon={ChevronRightIcon} size={18} />

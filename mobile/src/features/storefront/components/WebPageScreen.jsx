@@ -22,13 +22,13 @@ import {WebPageSkeleton} from './WebPageSkeleton';
 export function WebPageScreen({title, subject, url, action, onClose}) {
   const styles = useStyles();
   const {WebView} = useAdapters();
-  const {isTablet, isCompact} = useLayout();
+  const {isTablet, isCompact, isLargeText} = useLayout();
   const page = useWebPage();
   const isCovered = !page.isConnected || page.hasFailed;
   // There is no address bar, so another site would pass for the one that `title` names.
   const isOtherSite = page.host !== null && page.host !== getWebHost(url);
-  // The header has no room for the controls on a small phone, or on any phone beside a close button.
-  const hasFooterControls = isCompact || (Boolean(onClose) && !isTablet);
+  // A phone's header has room for the controls only at the regular sizes, without a close button.
+  const hasFooterControls = !isTablet && (isCompact || isLargeText || Boolean(onClose));
   const controls = <WebPageControls page={page} />;
 
   return (

@@ -21,6 +21,8 @@ export function StoreScreen({navigation, route}) {
             icon={ShoppingBagIcon}
             title="The store is closed"
             message="You can still browse the catalog and request a quote."
+            actionLabel="Browse the catalog"
+            onAction={() => navigation.popTo(ROUTES.tabs, {screen: ROUTES.catalog})}
           />
         ) : (
           <StoreUrlLoader />
