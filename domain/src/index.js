@@ -1,6 +1,7 @@
 export * from './activities.js';
 export * from './callOutcomes.js';
 export * from './catalog.js';
+export * from './catalogBrowsing.js';
 export * from './catalogUploads.js';
 export * from './credentials.js';
 export * from './dashboard.js';
