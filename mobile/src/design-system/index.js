@@ -43,6 +43,7 @@ export {HeroGradient} from './components/HeroGradient';
 export {Icon} from './components/Icon';
 export {IconButton} from './components/IconButton';
 export {IconTile} from './components/IconTile';
+export {InlineIcon} from './components/InlineIcon';
 export {ListSkeleton} from './components/ListSkeleton';
 export {MenuRow} from './components/MenuRow';
 export {MetricTile} from './components/MetricTile';

@@ -3,7 +3,7 @@ import {useTheme} from '../theme/useTheme';
 import {tones} from '../tokens/colors';
 import {radius} from '../tokens/radius';
 import {spacing} from '../tokens/spacing';
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -33,11 +33,11 @@ export function Badge({
         style,
       ]}
       {...containerProps}>
-      {icon ? <Icon icon={icon} size={12} color={foreground} /> : null}
+      {icon ? <InlineIcon icon={icon} size={12} color={foreground} /> : null}
       <Text variant="badge" color={foreground}>
         {label}
       </Text>
-      {trailingIcon ? <Icon icon={trailingIcon} size={14} color={foreground} /> : null}
+      {trailingIcon ? <InlineIcon icon={trailingIcon} size={14} color={foreground} /> : null}
     </Container>
   );
 }

@@ -7,7 +7,7 @@ import {tones} from '../tokens/colors';
 import {radius} from '../tokens/radius';
 import {spacing} from '../tokens/spacing';
 import {Button} from './Button';
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -52,7 +52,7 @@ export function Banner({
         aria-live="polite"
         style={[styles.summary, {flexBasis: getSummaryBasis({title, message, isLargeText})}]}
         {...summaryProps}>
-        <Icon
+        <InlineIcon
           icon={icon ?? ICON_BY_TONE[tone] ?? InfoIcon}
           size={isCompact ? 16 : 20}
           color={foreground}

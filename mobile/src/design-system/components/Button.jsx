@@ -1,7 +1,7 @@
 import {ActivityIndicator} from 'react-native';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useTheme} from '../theme/useTheme';
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -50,11 +50,11 @@ export function Button({
       ]}
       {...touchableProps}>
       {isLoading ? <ActivityIndicator size="small" color={colors[foreground]} /> : null}
-      {icon && !isLoading ? <Icon icon={icon} size={iconSize} color={foreground} /> : null}
+      {icon && !isLoading ? <InlineIcon icon={icon} size={iconSize} color={foreground} /> : null}
       <Text variant={isSmall ? 'label' : 'bodyBold'} color={foreground} align="center">
         {label}
       </Text>
-      {trailingIcon ? <Icon icon={trailingIcon} size={iconSize} color={foreground} /> : null}
+      {trailingIcon ? <InlineIcon icon={trailingIcon} size={iconSize} color={foreground} /> : null}
     </Touchable>
   );
 }
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({radius, sizes, spacing}) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  regular: {minHeight: 50, paddingHorizontal: spacing.md},
+  regular: {minHeight: 50, paddingVertical: spacing.sm, paddingHorizontal: spacing.md},
   medium: {minHeight: sizes.touchTarget},
   small: {minHeight: 36, gap: 6, borderRadius: radius.pill},
   textButton: {paddingHorizontal: 0},

@@ -1,5 +1,5 @@
 import {createThemedStyles} from '../theme/createThemedStyles';
-import {Icon} from './Icon';
+import {InlineIcon} from './InlineIcon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -26,11 +26,11 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
       {...stateProps}
       {...touchableProps}>
-      {icon ? <Icon icon={icon} size={15} color={color} /> : null}
+      {icon ? <InlineIcon icon={icon} size={15} color={color} /> : null}
       <Text variant="label" color={color}>
         {count === undefined ? label : `${label} ${count}`}
       </Text>
-      {trailingIcon ? <Icon icon={trailingIcon} size={15} color={color} /> : null}
+      {trailingIcon ? <InlineIcon icon={trailingIcon} size={15} color={color} /> : null}
     </Touchable>
   );
 }

@@ -40,7 +40,7 @@ export function ScreenHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+          <Text variant="secondary" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}
