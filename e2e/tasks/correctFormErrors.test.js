@@ -8,22 +8,38 @@ useAppHarness();
 function isOnTop(locator) {
   return locator.evaluate(element => {
     const {left, bottom} = element.getBoundingClientRect();
-    return element.ownerDocument.elementFromPoint(left + 1, bottom - 1) === element;
+    return element.contains(element.ownerDocument.elementFromPoint(left + 1, bottom - 1));
   });
 }
 
-test('a failed submit scrolls the error in a sheet above its footer', async () => {
+/** Opens a sheet whose content is taller than the screen. */
+async function openLostReasonSheet() {
   const rep = await createUser();
   await createDeal({owner: rep, title: 'Shed', stage: 'proposal'});
   const app = await openApp({user: rep, device: 'small', textScale: 2});
   await app.openTab('Deals');
   await app.press('Stage of Shed, Proposal');
   await app.press('Lost');
+  return app;
+}
+
+test('a failed submit scrolls the error in a sheet above its footer', async () => {
+  const app = await openLostReasonSheet();
 
   await app.press('Mark as lost');
 
   const error = app.getByText('Add a reason for losing this deal');
   await expect.poll(() => isOnTop(error)).toBe(true);
+});
+
+test('a failed save scrolls its message back into a sheet', async () => {
+  const app = await openLostReasonSheet();
+  await app.fill('Reason', 'Selling the house');
+  await app.withAdapters(({keyValueStorage}) => keyValueStorage.setWritesFailing(true));
+
+  await app.press('Mark as lost');
+
+  await expect.poll(() => isOnTop(app.getByRole('dialog').getByRole('alert'))).toBe(true);
 });
 
 test('a second failed submit scrolls back to the first error of a form', async () => {

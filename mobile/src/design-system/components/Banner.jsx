@@ -1,6 +1,8 @@
+import {useContext, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon} from '../icons';
 import {Row} from '../layout/Row';
+import {ScrollIntoViewContext} from '../layout/useScrollIntoView';
 import {useLayout} from '../theme/useLayout';
 import {useTheme} from '../theme/useTheme';
 import {tones} from '../tokens/colors';
@@ -23,7 +25,10 @@ function getSummaryBasis({title, message, isLargeText}) {
   return isLong ? TEXT_WIDTH.long : TEXT_WIDTH.short;
 }
 
-/** `isCompact` puts the title and message on one line. `actions` takes small buttons. */
+/**
+ * `isCompact` puts the title and message on one line. `actions` takes small buttons. In a form or
+ * a sheet, an error scrolls into view when it appears.
+ */
 export function Banner({
   tone = 'primary',
   icon,
@@ -37,14 +42,21 @@ export function Banner({
 }) {
   const {colors} = useTheme();
   const {isLargeText} = useLayout();
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const containerRef = useRef(null);
   const {foreground, background} = tones[tone];
   const Summary = onPress ? Touchable : View;
   const summaryProps = onPress
     ? {onPress, hitSlop: spacing.md}
     : {accessible: true, role: tone === 'error' ? 'alert' : 'status'};
 
+  useEffect(() => {
+    if (tone === 'error') scrollIntoView?.(containerRef);
+  }, [scrollIntoView, tone]);
+
   return (
     <Row
+      ref={containerRef}
       wrap
       justify="flex-end"
       style={[styles.banner, isCompact && styles.compact, {backgroundColor: colors[background]}]}>
