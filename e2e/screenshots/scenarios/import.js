@@ -46,11 +46,17 @@ async function openReport(app) {
 
 /** Shows the report of a job in a state that a real import passes too quickly, or never reaches. */
 async function openJobState(app, jobValues) {
-  await app.page.route(/\/lead-imports\/[\da-f-]{36}$/, async route => {
+  const counts = {rowCount: 4820, createdCount: 2904, duplicateCount: 96, failedCount: 0};
+  // Only the first request reaches the server, since reading a poll's reply fails once the page closes.
+  let reply;
+  async function fetchReply(route) {
     const response = await route.fetch();
-    const counts = {rowCount: 4820, createdCount: 2904, duplicateCount: 96, failedCount: 0};
     const job = {...(await response.json()), ...counts, rowErrors: [], duplicateRows: []};
-    await route.fulfill({response, json: {...job, ...jobValues}});
+    return {response, json: {...job, ...jobValues}};
+  }
+  await app.page.route(/\/lead-imports\/[\da-f-]{36}$/, async route => {
+    reply ??= await fetchReply(route);
+    await route.fulfill(reply);
   });
   await openReviewStep(app);
   await app.press('Import 6 rows');
@@ -78,6 +84,7 @@ export const scenarios = [
     async run(app) {
       app.proxy.addRule({fault: 'holdReply', method: 'GET', path: '/lead-imports'});
       await openImportExport(app);
+      await app.getByRole('progressbar').scrollIntoViewIfNeeded();
     },
   },
   {name: 'import-file', run: openFileStep},

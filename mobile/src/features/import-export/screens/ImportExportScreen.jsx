@@ -34,7 +34,7 @@ export function ImportExportScreen({navigation}) {
           </Stack>
           <Row>
             <Button
-              variant="accent"
+              variant={isOffline ? 'surface' : 'accent'}
               size="small"
               icon={UploadIcon}
               label="Import leads"
