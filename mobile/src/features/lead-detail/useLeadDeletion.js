@@ -8,6 +8,9 @@ import {useSaveAction} from '../forms/useSaveAction';
 import {deleteLead, UNDO_DURATION_MS, undoLeadDeletion} from '../leads/leadChanges';
 import {selectLeadDeals} from '../leads/leadSelectors';
 
+// A longer name makes the snackbar cover much of a small screen.
+const MAX_TOAST_NAME_LENGTH = 24;
+
 /** Returns `requestDeletion` and the props of the confirmation that a lead with deals needs. */
 export function useLeadDeletion(lead, onDeleted) {
   const saveAction = useSaveAction();
@@ -21,7 +24,7 @@ export function useLeadDeletion(lead, onDeleted) {
     if (!saved) return;
     onDeleted?.();
     showToast({
-      message: `${name} deleted`,
+      message: `${name.length > MAX_TOAST_NAME_LENGTH ? 'Lead' : name} deleted`,
       actionLabel: 'Undo',
       onAction: () => saveAction(undoLeadDeletion(saved.result)),
       durationMs: UNDO_DURATION_MS,

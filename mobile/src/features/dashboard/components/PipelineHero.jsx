@@ -1,6 +1,6 @@
 import {OPEN_DEAL_STAGES} from '@sunward/domain';
 import {View} from 'react-native';
-import {createThemedStyles, HeroCard, Row, Stack, Text} from '../../../design-system';
+import {createThemedStyles, HeroCard, HeroFigure, Row, Stack, Text} from '../../../design-system';
 import {formatCount, formatSystemSize, joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 
@@ -49,13 +49,7 @@ export function PipelineHero({pipeline, systemSizeKw, onPress}) {
       <Text variant="secondary" color="onHeroSecondary">
         Open deal value
       </Text>
-      <Text
-        variant={openValue.length > 10 ? 'figure' : 'hero'}
-        color="onHero"
-        numberOfLines={1}
-        adjustsFontSizeToFit>
-        {openValue}
-      </Text>
+      <HeroFigure>{openValue}</HeroFigure>
     </HeroCard>
   );
 }

@@ -9,6 +9,7 @@ import {
   RowGroup,
   Section,
   Text,
+  useLayout,
 } from '../../../design-system';
 import {CircleCheckIcon, MailIcon, PhoneIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
@@ -20,6 +21,7 @@ const MAX_ROW_COUNT = 12;
 
 function FollowUpRow({lead, now}) {
   const navigation = useNavigation();
+  const {isLargeText} = useLayout();
   const {callPhone, sendEmail} = useContactActions();
   const name = getLeadName(lead);
   const isOverdue = isFollowUpOverdue(lead.nextFollowUpAt, now);
@@ -28,7 +30,7 @@ function FollowUpRow({lead, now}) {
 
   return (
     <MenuRow
-      leading={<Avatar name={name} size={40} />}
+      leading={isLargeText ? null : <Avatar name={name} size={40} />}
       title={name}
       subtitle={
         <>

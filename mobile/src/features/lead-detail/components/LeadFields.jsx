@@ -1,12 +1,11 @@
 import {useSelector} from 'react-redux';
-import {Card, DetailRow, MenuRow, RowGroup, Text} from '../../../design-system';
+import {Card, DetailRow, EmailText, MenuRow, RowGroup, Text} from '../../../design-system';
 import {NavigationIcon} from '../../../design-system/icons';
 import {selectIsManager} from '../../../sync/sessionSlice';
 import {formatSystemSize} from '../../../utils/formatText';
 import {useContactActions} from '../../contact/useContactActions';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
 import {selectUserName} from '../../team/teamSelectors';
-import {EmailRow} from './EmailRow';
 
 export function LeadFields({lead}) {
   const {formatPhone} = useRegionalSettings();
@@ -21,7 +20,11 @@ export function LeadFields({lead}) {
     <>
       <RowGroup>
         {lead.phone ? <DetailRow label="Phone" value={formatPhone(lead.phone)} /> : null}
-        {lead.email ? <EmailRow email={lead.email} /> : null}
+        {lead.email ? (
+          <DetailRow label="Email">
+            <EmailText email={lead.email} selectable />
+          </DetailRow>
+        ) : null}
         {systemSize ? <DetailRow label="System size" value={systemSize} /> : null}
         {lead.postcode && !lead.address ? (
           <DetailRow label="Postcode" value={lead.postcode} />
