@@ -4,6 +4,10 @@ import {openApp, useAppHarness} from '../support/harness.js';
 
 useAppHarness();
 
+// Long enough to push the reason's error behind the footer of the sheet.
+const DEAL_TITLE =
+  'Southern Highlands Regional Aquatic Centre 420 kW with batteries and car chargers';
+
 /** Playwright's `toBeVisible` also passes for an element that is scrolled away or covered. */
 function isOnTop(locator) {
   return locator.evaluate(element => {
@@ -15,10 +19,10 @@ function isOnTop(locator) {
 /** Opens a sheet whose content is taller than the screen. */
 async function openLostReasonSheet() {
   const rep = await createUser();
-  await createDeal({owner: rep, title: 'Shed', stage: 'proposal'});
+  await createDeal({owner: rep, title: DEAL_TITLE, stage: 'proposal'});
   const app = await openApp({user: rep, device: 'small', textScale: 2});
   await app.openTab('Deals');
-  await app.press('Stage of Shed, Proposal');
+  await app.press(`Stage of ${DEAL_TITLE}, Proposal`);
   await app.press('Lost');
   return app;
 }
@@ -34,7 +38,7 @@ test('a failed submit scrolls the error in a sheet above its footer', async () =
 
 test('a failed save scrolls its message back into a sheet', async () => {
   const app = await openLostReasonSheet();
-  await app.fill('Reason', 'Selling the house');
+  await app.press('No response');
   await app.withAdapters(({keyValueStorage}) => keyValueStorage.setWritesFailing(true));
 
   await app.press('Mark as lost');
@@ -42,15 +46,14 @@ test('a failed save scrolls its message back into a sheet', async () => {
   await expect.poll(() => isOnTop(app.getByRole('dialog').getByRole('alert'))).toBe(true);
 });
 
-test('a second failed submit scrolls back to the first error of a form', async () => {
-  const app = await openApp({user: await createUser(), device: 'small'});
+test('a failed submit scrolls the error in a form above its footer', async () => {
+  const app = await openApp({user: await createUser(), device: 'small', textScale: 2});
   await app.openTab('Leads');
   await app.press('Add a lead');
-  await app.press('Save lead');
-  await app.waitForText('Add a first or last name');
-  await app.fill('Notes', 'Call after six');
+  await app.fill('First name', 'Ann');
+  await app.fill('Email', 'ann@');
 
   await app.press('Save lead');
 
-  await expect.poll(() => isOnTop(app.getByText('Add a first or last name'))).toBe(true);
+  await expect.poll(() => isOnTop(app.getByRole('alert'))).toBe(true);
 });
