@@ -37,5 +37,5 @@ export async function createDemoTemplate() {
     await removeTemplate();
     throw error;
   }
-  return {startServerOnCopy, close: removeTemplate};
+  return {databaseUrl: template.url, startServerOnCopy, close: removeTemplate};
 }

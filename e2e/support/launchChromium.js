@@ -15,7 +15,7 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchChromium() {
+export function launchChromium(extraArguments = []) {
   return chromium.launch({
     executablePath: findChromium(),
     // Chromium refuses to start its sandbox as root.
@@ -25,6 +25,7 @@ export function launchChromium() {
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--font-render-hinting=none',
       '--disable-lcd-text',
+      ...extraArguments,
     ],
   });
 }
