@@ -1,4 +1,4 @@
-import {useContext, useEffect, useRef} from 'react';
+import {isValidElement, useContext, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CircleAlertIcon, CircleCheckIcon, InfoIcon, TriangleAlertIcon} from '../icons';
 import {Row} from '../layout/Row';
@@ -21,7 +21,9 @@ const MAX_SHORT_TEXT_LENGTH = 32;
 
 function getSummaryBasis({title, message, isLargeText}) {
   if (isLargeText) return '100%';
-  const isLong = [title, message].some(text => text?.length > MAX_SHORT_TEXT_LENGTH);
+  const isLong = [title, message].some(
+    text => isValidElement(text) || text?.length > MAX_SHORT_TEXT_LENGTH,
+  );
   return isLong ? TEXT_WIDTH.long : TEXT_WIDTH.short;
 }
 

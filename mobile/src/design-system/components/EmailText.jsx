@@ -6,19 +6,28 @@ import {Text} from './Text';
 // The number of characters that fit on one line of a card on the narrowest phone.
 const LINE_LENGTH = 30;
 
+/** Splits `email` before its "@", and a half that is longer than `maxLength` before its dots. */
+function splitEmail(email, maxLength) {
+  return email
+    .split(/(?=@)/)
+    .flatMap(half => (half.length > maxLength ? half.split(/(?=\.)/) : half));
+}
+
 /**
- * Wraps a long `email` before its "@" instead of inside a word. It is two texts, because a
- * zero-width space would be copied with the address.
+ * Wraps a long `email` at its punctuation instead of inside a word. The parts are separate texts,
+ * because a zero-width space would be copied with the address.
  */
 export function EmailText({email, ...textProps}) {
-  const {fontScale} = useLayout();
-  if (email.length * fontScale <= LINE_LENGTH) return <Text {...textProps}>{email}</Text>;
+  const maxLength = LINE_LENGTH / useLayout().fontScale;
+  if (email.length <= maxLength) return <Text {...textProps}>{email}</Text>;
 
-  const domainIndex = email.lastIndexOf('@');
   return (
     <Row wrap gap="none" accessible aria-label={email} style={styles.parts}>
-      <Text {...textProps}>{email.slice(0, domainIndex)}</Text>
-      <Text {...textProps}>{email.slice(domainIndex)}</Text>
+      {splitEmail(email, maxLength).map((part, index) => (
+        <Text key={index} {...textProps}>
+          {part}
+        </Text>
+      ))}
     </Row>
   );
 }

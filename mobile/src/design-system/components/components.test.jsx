@@ -59,6 +59,14 @@ test('splits a long email before its "@"', () => {
   expect(screen.getByText('@example.com.au')).toBeOnTheScreen();
 });
 
+test('splits an overlong half of an email before its dots', () => {
+  renderWithDesignSystem(
+    <DetailRow label="Email" value="maria-antonietta.featherstonehaugh@example.com" />,
+  );
+
+  expect(screen.getByText('.featherstonehaugh')).toBeOnTheScreen();
+});
+
 test('exposes an error banner as an alert', () => {
   renderWithDesignSystem(<Banner tone="error" title="No connection" />);
 
