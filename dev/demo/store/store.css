@@ -35,6 +35,9 @@ header a:last-child,
 footer a {
   color: #2443c4;
 }
+footer {
+  text-align: center;
+}
 main {
   display: grid;
   gap: 16px;

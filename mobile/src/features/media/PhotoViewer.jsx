@@ -19,7 +19,8 @@ export function PhotoViewer({uri, label, onClose}) {
       onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
       {/* On Android a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView
+        style={[styles.backdrop, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
         <ZoomableImage uri={uri} label={label} />
         <View style={[styles.close, {top: insets.top, left: insets.left}]}>
           <IconButton variant="overlay" icon={XIcon} label="Close photo" onPress={onClose} />

@@ -6,7 +6,7 @@ import {useLayout} from '../../design-system';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
-/** Fills the window. A pinch or a double tap zooms, and a drag moves the zoomed image. */
+/** Fills a full-screen parent. A pinch or a double tap zooms, and a drag moves the zoomed image. */
 export function ZoomableImage({uri, label}) {
   const {width, height} = useLayout();
   const scale = useSharedValue(1);

@@ -1,15 +1,24 @@
-import {StyleSheet} from 'react-native';
-import {Card, Row, Skeleton, SkeletonGroup, Stack} from '../../../design-system';
+import {View} from 'react-native';
+import {
+  Card,
+  createThemedStyles,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+} from '../../../design-system';
 import {PRODUCT_IMAGE_ASPECT_RATIO} from './ProductImage';
 
 const ROW_COUNT = 3;
 const CHIP_WIDTHS = [48, 80, 96];
 
-function renderCard(_card, index) {
+function ProductCardSkeleton() {
+  const styles = useStyles();
+
   return (
-    <Stack key={index} flex={1}>
+    <Stack flex={1}>
       <Card padding="none" gap="none">
-        <Skeleton style={styles.image} />
+        <View style={styles.image} />
         <Stack gap="sm" padding="md">
           <Skeleton width="45%" height={10} />
           <Skeleton width="80%" />
@@ -31,13 +40,15 @@ export function CatalogSkeleton({columnCount}) {
       </Row>
       {Array.from({length: ROW_COUNT}, (_row, index) => (
         <Row key={index} gap="md">
-          {Array.from({length: columnCount}, renderCard)}
+          {Array.from({length: columnCount}, (_card, columnIndex) => (
+            <ProductCardSkeleton key={columnIndex} />
+          ))}
         </Row>
       ))}
     </SkeletonGroup>
   );
 }
 
-const styles = StyleSheet.create({
-  image: {height: 'auto', aspectRatio: PRODUCT_IMAGE_ASPECT_RATIO, borderRadius: 0},
-});
+const useStyles = createThemedStyles(({colors}) => ({
+  image: {aspectRatio: PRODUCT_IMAGE_ASPECT_RATIO, backgroundColor: colors.border},
+}));

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {Button, Icon, Row, Stack, Text} from '../../../design-system';
+import {Button, InlineIcon, Row, Stack, Text} from '../../../design-system';
 import {ShieldCheckIcon} from '../../../design-system/icons';
 import {useContactActions} from '../../contact/useContactActions';
 import {selectOrganization} from '../../organization/organization';
@@ -10,7 +10,7 @@ export function PrivacyNote() {
 
   return (
     <Row align="flex-start">
-      <Icon icon={ShieldCheckIcon} size={18} />
+      <InlineIcon icon={ShieldCheckIcon} size={18} />
       <Stack gap="none" align="flex-start" flex={1}>
         <Text variant="secondary">We use your details to follow up on this request.</Text>
         {privacyUrl ? (

@@ -1,12 +1,9 @@
-import {Button, Grid, Row, Screen, Stack, useLayout} from '../../../design-system';
+import {Button, Grid, Screen, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {StoredResultBanner} from '../../sync-status/StoredResultBanner';
 import {useProducts} from '../api';
 import {MissingProduct} from '../components/MissingProduct';
-import {ProductFacts} from '../components/ProductFacts';
-import {ProductGallery} from '../components/ProductGallery';
-import {ProductMedia} from '../components/ProductMedia';
-import {SimilarProducts} from '../components/SimilarProducts';
+import {ProductContent} from '../components/ProductContent';
 
 export function ProductDetailScreen({navigation, route}) {
   const {productId} = route.params;
@@ -34,25 +31,7 @@ export function ProductDetailScreen({navigation, route}) {
           <Button label="Request quote" onPress={() => openForm('quote')} />
         </Grid>
       }>
-      {isTablet ? (
-        <Row gap="xl" align="flex-start">
-          <Stack flex={1}>
-            <ProductGallery product={product} />
-            <ProductMedia product={product} products={productQuery.data} />
-          </Stack>
-          <Stack flex={1}>
-            <ProductFacts product={product} />
-            <SimilarProducts product={product} products={productQuery.data} />
-          </Stack>
-        </Row>
-      ) : (
-        <>
-          <ProductGallery product={product} />
-          <ProductFacts product={product} />
-          <ProductMedia product={product} products={productQuery.data} />
-          <SimilarProducts product={product} products={productQuery.data} />
-        </>
-      )}
+      <ProductContent product={product} products={productQuery.data} />
     </Screen>
   );
 }

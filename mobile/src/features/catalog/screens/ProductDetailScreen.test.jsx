@@ -32,6 +32,14 @@ test('lists the documents that are named after the product', async () => {
   expect(screen.queryByText('Reserve 13 datasheet')).toBeNull();
 });
 
+test('repeats a name that the header of a phone truncates', async () => {
+  const name = 'Halo 440 bifacial all-black photovoltaic module';
+
+  await renderDetail(buildProduct({name}));
+
+  expect(await screen.findAllByText(name)).toHaveLength(2);
+});
+
 test('says when the product has left the catalog', async () => {
   await renderDetail(buildProduct(), {products: []});
 

@@ -10,11 +10,7 @@ export function EnquiryDetailSkeleton() {
           <Skeleton width="50%" />
         </Stack>
       </Row>
-      <Row gap="md">
-        <Skeleton flex={1} height={48} radius="control" />
-        <Skeleton flex={1} height={48} radius="control" />
-        <Skeleton flex={1} height={48} radius="control" />
-      </Row>
+      <Skeleton height={48} radius="control" />
       <Skeleton height={88} radius="card" />
       <Skeleton height={220} radius="card" />
     </SkeletonGroup>

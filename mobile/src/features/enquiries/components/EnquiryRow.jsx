@@ -8,7 +8,8 @@ import {useExistingLead} from '../useExistingLead';
 import {EnquiryBadges} from './EnquiryBadges';
 
 function describeSubject({productName, quantity, postcode}) {
-  const product = productName && quantity ? `${quantity} × ${productName}` : productName;
+  const product =
+    productName && quantity ? `${quantity.toLocaleString('en')} × ${productName}` : productName;
   return joinDetails(product ?? 'General enquiry', postcode);
 }
 

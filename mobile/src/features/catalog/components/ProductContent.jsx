@@ -1,0 +1,51 @@
+import {Row, Stack, useLayout} from '../../../design-system';
+import {ProductFacts} from './ProductFacts';
+import {ProductGallery} from './ProductGallery';
+import {ProductMedia} from './ProductMedia';
+import {SimilarProducts} from './SimilarProducts';
+
+/** Arranges the sections of `product`, one of `products`, for the size of the window. */
+export function ProductContent({product, products}) {
+  const {isTablet, isLandscape} = useLayout();
+  const gallery = <ProductGallery product={product} />;
+  const facts = <ProductFacts product={product} />;
+  const media = <ProductMedia product={product} products={products} />;
+  const similarProducts = <SimilarProducts product={product} products={products} />;
+
+  if (!isTablet) {
+    return (
+      <>
+        {gallery}
+        {facts}
+        {media}
+        {similarProducts}
+      </>
+    );
+  }
+  if (isLandscape) {
+    return (
+      <Row gap="xl" align="flex-start">
+        <Stack flex={1}>
+          {gallery}
+          {media}
+        </Stack>
+        <Stack flex={1}>
+          {facts}
+          {similarProducts}
+        </Stack>
+      </Row>
+    );
+  }
+  return (
+    <>
+      {gallery}
+      <Row gap="xl" align="flex-start">
+        <Stack flex={1}>{facts}</Stack>
+        <Stack flex={1}>
+          {media}
+          {similarProducts}
+        </Stack>
+      </Row>
+    </>
+  );
+}
