@@ -24,8 +24,9 @@ async function renderProductEditor(routes) {
   return runtime;
 }
 
-const press = async name => userEvent.press(await screen.findByRole('button', {name}));
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
+const fillField = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function waitForPatch(api) {
   return waitFor(() => api.requests.find(request => request.method === 'PATCH').body);
@@ -33,36 +34,36 @@ function waitForPatch(api) {
 
 test('a moved spec is saved in its new position', async () => {
   const {api} = await renderProductEditor({'PATCH /admin/products/aurora': PRODUCT});
-  await press('Move spec 2 up');
+  await pressButton('Move spec 2 up');
 
-  await press('Save product');
+  await pressButton('Save product');
 
   expect(Object.keys((await waitForPatch(api)).specs)).toEqual(['Weight', 'Power']);
 });
 
 test('a typed price is sent alone, in minor units', async () => {
   const {api} = await renderProductEditor({'PATCH /admin/products/aurora': PRODUCT});
-  await fill('Price before tax', '289.50');
+  await fillField('Price before tax', '289.50');
 
-  await press('Save product');
+  await pressButton('Save product');
 
   expect(await waitForPatch(api)).toEqual({price: 28950});
 });
 
 test('a repeated spec name is refused beside its field', async () => {
   await renderProductEditor();
-  await fill('Spec 2 name', 'Power');
+  await fillField('Spec 2 name', 'Power');
 
-  await press('Save product');
+  await pressButton('Save product');
 
   expect(await screen.findByText('Another spec has this name')).toBeOnTheScreen();
 });
 
 test('a save without a connection keeps what was typed', async () => {
   await renderProductEditor();
-  await fill('Name', 'Aurora 450 W');
+  await fillField('Name', 'Aurora 450 W');
 
-  await press('Save product');
+  await pressButton('Save product');
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aurora 450 W');
@@ -72,7 +73,7 @@ test('a file over the limit is refused before any upload', async () => {
   const {adapters, api} = await renderWithProviders(ResourceEditorScreen);
   adapters.documentPicker.setNextFile(new File([new Uint8Array(31 * 1024 * 1024)], 'big.pdf'));
 
-  await press('Upload a file');
+  await pressButton('Upload a file');
 
   expect(await screen.findByText('big.pdf is too large. Use PDF, under 30 MB.')).toBeOnTheScreen();
   expect(api.requests.filter(request => request.method === 'POST')).toEqual([]);
@@ -81,7 +82,7 @@ test('a file over the limit is refused before any upload', async () => {
 test('choosing another type clears the upload error', async () => {
   const {adapters} = await renderWithProviders(ResourceEditorScreen);
   adapters.documentPicker.setNextFile(new File([new Uint8Array(31 * 1024 * 1024)], 'big.mp4'));
-  await press('Upload a file');
+  await pressButton('Upload a file');
   await screen.findByText(/big.mp4 is too large/);
 
   await userEvent.press(screen.getByRole('radio', {name: 'Video'}));
@@ -96,16 +97,16 @@ test('the reason that an uploaded file is refused appears beside it', async () =
   });
   await userEvent.press(await screen.findByRole('radio', {name: 'Web page'}));
 
-  await press('Save resource');
+  await pressButton('Save resource');
 
   expect(await screen.findByText('Enter a link that starts with https://')).toBeOnTheScreen();
 });
 
 test('a resource link must be http(s)', async () => {
   await renderWithProviders(ResourceEditorScreen);
-  await fill('Or a link', 'ftp://example.com/guide.pdf');
+  await fillField('Or a link', 'ftp://example.com/guide.pdf');
 
-  await press('Save resource');
+  await pressButton('Save resource');
 
   expect(await screen.findByText(/link that starts with https:/)).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ function renderScreen(Screen, routes = {}) {
   });
 }
 
-const press = async name => userEvent.press(await screen.findByRole('button', {name}));
+const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 
 function waitForRequestBody(api, method, path) {
   return waitFor(
@@ -55,7 +55,7 @@ test('a new password code is shown', async () => {
   const passwordCode = {code: 'ABCD-EFGH-JKMN', expiresAt: '2030-01-01T00:00:00.000Z'};
   await renderScreen(PersonDetailScreen, {'POST /admin/users/mia/password-code': passwordCode});
 
-  await press(/Issue a password code/);
+  await pressButton(/Issue a password code/);
 
   expect(await screen.findByText('ABCD-EFGH-JKMN')).toBeOnTheScreen();
 });
@@ -65,9 +65,9 @@ test('a password code goes to the share sheet', async () => {
   const {adapters} = await renderScreen(PersonDetailScreen, {
     'POST /admin/users/mia/password-code': passwordCode,
   });
-  await press(/Issue a password code/);
+  await pressButton(/Issue a password code/);
 
-  await press('Send the code');
+  await pressButton('Send the code');
 
   expect(adapters.share.sharedTexts).toEqual([expect.stringContaining('ABCD-EFGH-JKMN')]);
 });
@@ -75,7 +75,7 @@ test('a password code goes to the share sheet', async () => {
 test('deactivation offers only teammates as successors', async () => {
   await renderScreen(PersonDetailScreen);
 
-  await press(/Deactivate account/);
+  await pressButton(/Deactivate account/);
 
   expect(await screen.findByRole('radio', {name: /Omar Haddad/})).toBeOnTheScreen();
   expect(screen.queryByRole('radio', {name: /Zoë Park|Mia Chen/})).toBeNull();
@@ -86,10 +86,10 @@ test('a refused deactivation shows the reason', async () => {
   await renderScreen(PersonDetailScreen, {
     'POST /admin/users/mia/deactivate': () => ({status: 409, body: {error}}),
   });
-  await press(/Deactivate account/);
+  await pressButton(/Deactivate account/);
   await userEvent.press(await screen.findByRole('radio', {name: /Nobody yet/}));
 
-  await press('Deactivate');
+  await pressButton('Deactivate');
 
   expect(await screen.findByText('Add another one first.')).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test('an edit sends only the changed field', async () => {
   const {api} = await renderScreen(PersonEditorScreen, {'PATCH /admin/users/mia': MIA});
   await userEvent.press(await screen.findByRole('radio', {name: 'Manager'}));
 
-  await press('Save person');
+  await pressButton('Save person');
 
   expect(await waitForRequestBody(api, 'PATCH', '/admin/users/mia')).toEqual({role: 'manager'});
 });
@@ -106,7 +106,7 @@ test('an edit sends only the changed field', async () => {
 test('a change of team asks who takes over the records', async () => {
   await renderScreen(PersonEditorScreen);
 
-  await press('South');
+  await pressButton('South');
 
   expect(screen.getByText(/has 12 leads and 1 open deal\./)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: /Hand over to/})).toBeOnTheScreen();

@@ -35,7 +35,7 @@ const PREVIEW = {
   rows: [{rowNumber: 2, name: 'Cy', message: 'Add a phone or email.'}],
 };
 
-const press = async name => userEvent.press(await screen.findByRole('button', {name}));
+const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 
 function renderAsManager(Screen, options) {
   return renderWithProviders(Screen, {user: buildUser({role: 'manager'}), ...options});
@@ -53,7 +53,7 @@ async function chooseFile(previewRoute, content = 'Name') {
     routes: {'POST /lead-imports/preview': previewRoute},
   });
   adapters.documentPicker.setNextFile(new File([content], 'leads.csv'));
-  await press('Choose file');
+  await pressButton('Choose file');
 }
 
 test('refuses a file over 20 MB on the device', async () => {
@@ -73,7 +73,7 @@ test('shows why the server refuses a file', async () => {
 test('asks for a missing column before the review', async () => {
   await chooseFile({...PREVIEW, columnMapping: [null, 'phone', null]});
 
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(await screen.findByText('Choose the column that holds the name')).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('asks for a missing column before the review', async () => {
 test('states the reading rules and the skipped columns in the review', async () => {
   await chooseFile(PREVIEW);
 
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(await screen.findByText('“03/04/2027” is read day first.')).toBeOnTheScreen();
   expect(screen.getByText('1 column skipped')).toBeOnTheScreen();
@@ -121,7 +121,7 @@ test('disables importing and exporting offline', async () => {
 test('reports an export that fails', async () => {
   await renderAsManager(ImportExportScreen, {routes: {'GET /lead-imports': {items: [JOB]}}});
 
-  await press('Export deals');
+  await pressButton('Export deals');
 
   expect(await screen.findByText(/^Could not export/)).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export function SyncBanner() {
       <Banner
         tone="error"
         isCompact
-        title={formatCount(problemCount, 'change needs', 'changes need') + ' attention'}
+        title={`${formatCount(problemCount, 'change needs', 'changes need')} attention`}
         message="Tap to review"
         onPress={openPendingChanges}
       />

@@ -1,9 +1,10 @@
 import {ROLE_LABELS} from '@sunward/domain';
+import {StyleSheet} from 'react-native';
 import {Badge, Row} from '../../../design-system';
 
 export function PersonBadges({person}) {
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.badges}>
       <Badge label={ROLE_LABELS[person.role]} tone={person.active ? 'primary' : 'neutral'} />
       {person.isAdmin ? <Badge label="Administrator" tone="info" /> : null}
       {person.active ? null : <Badge label="Inactive" tone="error" />}
@@ -13,3 +14,5 @@ export function PersonBadges({person}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({badges: {flexShrink: 1}});

@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {
   Avatar,
   Card,
-  EmailText,
+  DetailRow,
   Grid,
   IconButton,
   MetricTile,
   Row,
+  RowGroup,
   Screen,
   Section,
   Stack,
@@ -47,7 +48,6 @@ export function PersonDetail({userId, onBack}) {
   return (
     <Screen
       title="Account"
-      subtitle={person.teamName}
       width="narrow"
       onBack={onBack}
       banner={onBack ? <ConnectionBanner query={personQuery} /> : null}
@@ -64,13 +64,17 @@ export function PersonDetail({userId, onBack}) {
           {isLargeText ? null : (
             <Avatar name={person.name} size={56} tone={person.active ? undefined : 'neutral'} />
           )}
-          <Stack gap="xxs" flex={1}>
+          <Stack gap="xs" flex={1}>
             <Text variant="heading">{person.name}</Text>
-            <EmailText email={person.email} variant="secondary" selectable />
+
             <PersonBadges person={person} />
           </Stack>
         </Row>
       </Card>
+      <RowGroup>
+        <DetailRow label="Email" value={person.email} />
+        <DetailRow label="Team" value={person.teamName} />
+      </RowGroup>
       <Grid>
         <MetricTile icon={UsersIcon} label="Leads" value={person.leadCount.toLocaleString('en')} />
         <MetricTile

@@ -1,5 +1,4 @@
 import {Avatar, Card, Row, Stack, Text, useLayout} from '../../../design-system';
-import {joinDetails} from '../../../utils/formatText';
 import {PersonBadges} from './PersonBadges';
 
 export function PersonRow({person, isSelected, onPress}) {
@@ -16,11 +15,16 @@ export function PersonRow({person, isSelected, onPress}) {
             <Text variant="bodyBold" numberOfLines={isLargeText ? 3 : 2}>
               {person.name}
             </Text>
-            <Text variant="secondary" numberOfLines={2}>
-              {joinDetails(person.teamName, person.email)}
+            <Text variant="secondary" numberOfLines={1}>
+              {person.email}
             </Text>
           </Stack>
-          <PersonBadges person={person} />
+          <Row wrap gap="xs" justify="space-between">
+            <PersonBadges person={person} />
+            <Text variant="caption" numberOfLines={1}>
+              {person.teamName}
+            </Text>
+          </Row>
         </Stack>
       </Row>
     </Card>

@@ -8,11 +8,11 @@ export function PersonSkeleton() {
           <Skeleton width={56} height={56} radius="pill" />
           <Stack gap="sm" flex={1}>
             <Skeleton width="50%" height={16} />
-            <Skeleton width="75%" height={12} />
             <Skeleton width={80} height={20} radius="pill" />
           </Stack>
         </Row>
       </Card>
+      <Skeleton height={96} radius="card" />
       <Grid>
         <Skeleton height={84} radius="card" />
         <Skeleton height={84} radius="card" />

@@ -16,6 +16,8 @@ import {
 const CARD_OVERLAP = 56;
 // Leaves room for the main button below the focused field.
 const KEYBOARD_CLEARANCE = 110;
+// Up to this offset, the header is still behind the status bar on the smallest phone.
+const BACKDROP_SCROLL_OFFSET = 96;
 
 /** The brand header and form card of the signed-out account screens. */
 export function AuthFrame({title, subtitle, footer, children}) {
@@ -32,7 +34,9 @@ export function AuthFrame({title, subtitle, footer, children}) {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        onScroll={({nativeEvent}) =>
+          setIsScrolled(nativeEvent.contentOffset.y > BACKDROP_SCROLL_OFFSET)
+        }
         contentContainerStyle={{paddingBottom: insets.bottom + 16}}>
         {isFocused ? <StatusBar barStyle="light-content" /> : null}
         <View style={[styles.hero, {minHeight: height * 0.38, paddingTop: insets.top + 24}]}>

@@ -10,7 +10,7 @@ const EXPORTS = [
     type: 'deals',
     icon: HandshakeIcon,
     title: 'Export deals',
-    subtitle: 'Open, won and lost deals, as CSV',
+    subtitle: 'Your team’s deals, as CSV',
   },
 ];
 

@@ -33,7 +33,7 @@ export function ImportSummary({job}) {
       {status === 'completed' ? (
         <HeroCard sunPosition="center">
           <Stack gap="xxs">
-            <Text variant="title" color="onHero">
+            <Text variant="titleSmall" color="onHero">
               {createdCount > 0 ? `${formatCount(createdCount, 'lead')} created` : 'No new leads'}
             </Text>
             <Text variant="secondary" color="onHeroSecondary">

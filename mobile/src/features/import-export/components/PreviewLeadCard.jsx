@@ -10,7 +10,8 @@ export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
   const {formatPhone} = useRegionalSettings();
   const lines = [
     joinDetails(lead.company, formatSystemSize(lead.systemSizeKw), LEAD_STATUS_LABELS[lead.status]),
-    joinDetails(lead.phone && formatPhone(lead.phone), lead.email),
+    lead.phone && formatPhone(lead.phone),
+    lead.email,
     joinDetails(lead.address, lead.postcode),
     joinDetails(
       lead.nextFollowUpAt && `Follow up ${formatDateTime(lead.nextFollowUpAt)}`,

@@ -39,10 +39,10 @@ test('groups the notifications by day', async () => {
 
 test('opens the lead of a notification and marks it as read', async () => {
   const lead = buildLead();
-  const {store, navigationActions} = await renderScreen({
-    leads: [lead],
-    notifications: [buildNotification({lead})],
-  });
+  const {store, navigationActions} = await renderScreen(
+    {leads: [lead], notifications: [buildNotification({lead})]},
+    {isOffline: true},
+  );
 
   fireEvent.press(await screen.findByText('New lead: Tom Whelan'));
 
@@ -80,10 +80,10 @@ test('opens the list for a summary', async () => {
 
 test('calls the lead from its notification', async () => {
   const lead = buildLead();
-  const {adapters} = await renderScreen({
-    leads: [lead],
-    notifications: [buildNotification({lead})],
-  });
+  const {adapters} = await renderScreen(
+    {leads: [lead], notifications: [buildNotification({lead})]},
+    {isOffline: true},
+  );
 
   fireEvent.press(await screen.findByRole('button', {name: /^Call/}));
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Button, Row} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {
@@ -11,48 +11,13 @@ import {
   selectDependents,
 } from '../../../sync/outboxRepairs';
 import {formatCount} from '../../../utils/formatText';
-import {ActivitySheet} from '../../activities/components/ActivitySheet';
 import {useSaveAction} from '../../forms/useSaveAction';
-import {EDIT_ROUTES} from '../entryDetails';
 import {DiscardButton} from './DiscardButton';
+import {EntryEditButton} from './EntryEditButton';
 
 function selectDependentCount(state, entry) {
   const {entries, uploads} = selectDependents(state, entry);
   return entries.length + uploads.length;
-}
-
-function ActivityEditButton({entry}) {
-  const dispatch = useDispatch();
-  const [isOpen, setIsOpen] = useState(false);
-  const {type, text} = entry.fields;
-  return (
-    <>
-      <Button variant="outline" size="small" label="Edit" onPress={() => setIsOpen(true)} />
-      <ActivitySheet
-        isOpen={isOpen}
-        title="Edit activity"
-        draftName={`activity ${entry.recordId}`}
-        defaultValues={{type, text}}
-        onSubmit={fields => dispatch(retryEntry(entry, {...entry.fields, ...fields}))}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
-
-function EditButton({entry}) {
-  const navigation = useNavigation();
-  const getRoute = EDIT_ROUTES[entry.operation];
-  if (entry.operation === 'createActivity')
-    return entry.status === 'failed' ? <ActivityEditButton entry={entry} /> : null;
-  return getRoute ? (
-    <Button
-      variant="outline"
-      size="small"
-      label="Edit"
-      onPress={() => navigation.navigate(...getRoute(entry))}
-    />
-  ) : null;
 }
 
 /** What the user can do about `entry` in its current state. */
@@ -100,7 +65,7 @@ export function EntryActions({entry}) {
           onPress={() => saveAction(retryEntry(entry))}
         />
       )}
-      {isConflict || isRecordGone ? null : <EditButton entry={entry} />}
+      {isConflict || isRecordGone ? null : <EntryEditButton entry={entry} />}
       <DiscardButton
         title="Discard this change?"
         message={`This cannot be undone.${dependentWarning}`}

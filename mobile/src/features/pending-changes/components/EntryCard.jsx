@@ -1,7 +1,7 @@
 import {Stack, Text} from '../../../design-system';
 import {getOperation} from '../../../sync/operations';
 import {isLeadGone} from '../../../sync/outboxRepairs';
-import {getEntrySubject} from '../entryDetails';
+import {getEntrySubject} from '../getEntrySubject';
 import {RECORD_FIELDS} from '../recordFields';
 import {isEmptyValue, useFieldFormatter} from '../useFieldFormatter';
 import {ChangeCard} from './ChangeCard';

@@ -14,7 +14,7 @@ import {listConflictingFields} from '../../../sync/conflicts';
 import {resolveConflict} from '../../../sync/outboxRepairs';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
 import {useSaveAction} from '../../forms/useSaveAction';
-import {getEntrySubject} from '../entryDetails';
+import {getEntrySubject} from '../getEntrySubject';
 import {RECORD_FIELDS} from '../recordFields';
 import {useFieldFormatter} from '../useFieldFormatter';
 

@@ -1,5 +1,4 @@
 import {getLeadName} from '@sunward/domain';
-import {ROUTES} from '../../navigation/routeNames';
 import {formatCount} from '../../utils/formatText';
 
 /** Returns the name of what `entry` changes, or null when it concerns no lead. */
@@ -9,13 +8,3 @@ export function getEntrySubject({operation, fields, baseRecord, lead, leadIds, c
   if (operation === 'createLead') return getLeadName({firstName: '', lastName: '', ...fields});
   return fields.title ?? baseRecord?.title ?? context.dealTitle ?? (lead && getLeadName(lead));
 }
-
-/** For each operation that a form can correct, the navigation arguments that open the form. */
-export const EDIT_ROUTES = {
-  createLead: ({recordId}) => [ROUTES.leadForm, {leadId: recordId}],
-  updateLead: ({recordId}) => [ROUTES.leadForm, {leadId: recordId}],
-  convertLead: ({recordId}) => [ROUTES.dealForm, {dealId: recordId}],
-  updateDeal: ({recordId}) => [ROUTES.dealForm, {dealId: recordId}],
-  saveSiteSurvey: ({recordId}) => [ROUTES.siteSurvey, {dealId: recordId}],
-  saveProposal: ({recordId}) => [ROUTES.proposal, {dealId: recordId}],
-};
