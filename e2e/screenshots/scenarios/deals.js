@@ -1,6 +1,7 @@
-import {DEMO_PASSWORD} from '../../../dev/demo/logins.js';
 import {createDeal, createLead} from '../../../server/test/factories.js';
 import {openDeal, reassignDeal} from '../../support/solarActions.js';
+import {createFirstSyncScenario} from '../createFirstSyncScenario.js';
+import {createLongNamedLead} from '../longNamedLead.js';
 
 const DEAL = {title: 'Home 10 kW + battery', query: 'Ana Costa'};
 const LONG_DEAL = {title: 'Shearing shed, mill and visitor centre 66 kW with ground mount'};
@@ -8,12 +9,6 @@ const LONG_DEAL = {title: 'Shearing shed, mill and visitor centre 66 kW with gro
 async function searchFor(app, text) {
   await app.press('Search');
   await app.fill('Leads, deals and products', text);
-}
-
-async function openBeforeFirstSync(app, user, fault) {
-  app.proxy.addRule({fault, path: '/sync'});
-  await app.signIn({email: user.email, password: DEMO_PASSWORD});
-  await app.openTab('Deals');
 }
 
 async function openStagePicker(app) {
@@ -46,17 +41,16 @@ export const scenarios = [
     await app.openTab('Deals');
     await app.waitForText('No deals yet');
   }),
-  createScenario('pipeline-loading', undefined, async (app, {users}) => {
-    await openBeforeFirstSync(app, users.rep, 'holdRequest');
+  createFirstSyncScenario('deals-pipeline-loading', 'holdRequest', async app => {
+    await app.openTab('Deals');
     await app.getByLabel('Loading deals').waitFor();
   }),
-  createScenario('pipeline-error', undefined, async (app, {users}) => {
-    await openBeforeFirstSync(app, users.rep, 'serverError');
+  createFirstSyncScenario('deals-pipeline-error', 'serverError', async app => {
+    await app.openTab('Deals');
     await app.waitForText('Your records have not loaded yet');
   }),
   createScenario('pipeline-long-names', 'newRep', async (app, {users}) => {
-    const owner = users.newRep;
-    const lead = await createLead({owner, lastName: 'Featherstonehaugh-Wojciechowska'});
+    const lead = await createLongNamedLead(users.newRep);
     await createDeal({lead, ...LONG_DEAL, value: 123_456_789, expectedCloseAt: '2025-12-01'});
     await createDeal({lead, ...LONG_DEAL, currency: 'NZD'});
     await app.openTab('Deals');
@@ -109,7 +103,7 @@ export const scenarios = [
     await app.press('Log activity');
     await app.fill('What happened', 'Will sign on Friday if the battery is included.');
     await reassignDeal(DEAL, {manager: users.manager, owner: users.newRep});
-    await app.getByText('Your unsaved note').scrollIntoViewIfNeeded();
+    await app.waitForText('Your unsaved note');
   }),
   createScenario('detail-history', 'rep', async app => {
     await openDeal(app, DEAL);

@@ -1,6 +1,6 @@
 import {createDeal, createUser} from '../../../server/test/factories.js';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowska';
+import {LONG_NAME} from '../longNamedLead.js';
+import {scrollTo} from '../scrollTo.js';
 
 async function openReports(app) {
   await app.openTab('More');
@@ -33,6 +33,14 @@ export const scenarios = [
     },
   },
   {
+    name: 'reports-charts',
+    login: 'rep',
+    async run(app) {
+      await openLoadedReports(app);
+      await scrollTo(app, 'Leads by source');
+    },
+  },
+  {
     name: 'reports-team-members',
     login: 'manager',
     async run(app) {
@@ -50,7 +58,7 @@ export const scenarios = [
     login: 'manager',
     async run(app, {users}) {
       await openLongReport(app, users.manager);
-      await app.getByText(LONG_NAME).evaluate(element => element.scrollIntoView({block: 'center'}));
+      await scrollTo(app, 'Why deals were lost');
     },
   },
   {
@@ -58,7 +66,7 @@ export const scenarios = [
     login: 'manager',
     async run(app, {users}) {
       await openLongReport(app, users.manager);
-      await app.getByText('Other currencies').evaluate(element => element.scrollIntoView());
+      await scrollTo(app, 'Other currencies');
     },
   },
   {name: 'reports-empty', login: 'newRep', run: openLoadedReports},

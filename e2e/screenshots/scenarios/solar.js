@@ -7,18 +7,13 @@ import {
   reassignDeal,
   takeSitePhoto,
 } from '../../support/solarActions.js';
+import {scrollTo} from '../scrollTo.js';
 
 const STARTED_DEAL = {title: 'Home 10 kW + battery', query: 'Ana Costa'};
 const BLANK_DEAL = {title: 'Townhouse 8 kW'};
 const LONG_DEAL = {title: 'Shearing shed, mill and visitor centre 66 kW with ground mount'};
 
 const PDF_PATH_PATTERN = /\/proposal\/pdf$/;
-
-const scrollTo = (app, text) =>
-  app
-    .getByText(text)
-    .last()
-    .evaluate(element => element.scrollIntoView());
 
 async function openEstimateResult(app) {
   await app.press('Get an estimate');

@@ -1,5 +1,5 @@
-import {Button} from '../../design-system';
 import {XIcon} from '../../design-system/icons';
+import {SelectAllButton} from './components/SelectAllButton';
 import {SelectionFooter} from './components/SelectionFooter';
 
 /**
@@ -8,24 +8,14 @@ import {SelectionFooter} from './components/SelectionFooter';
  */
 export function getSelectionScreenProps(selection, type, records) {
   if (!selection.isActive) return null;
-  const {selectedIds, selectIds, endSelection} = selection;
-  const isAllSelected = records.length > 0 && records.every(({id}) => selectedIds.has(id));
+  const {selectedIds, endSelection} = selection;
   return {
     title: `${selectedIds.size.toLocaleString('en')} selected`,
     subtitle: undefined,
     onBack: endSelection,
     backIcon: XIcon,
     backLabel: 'Cancel selection',
-    actions: (
-      <Button
-        variant="tonal"
-        size="medium"
-        label={isAllSelected ? 'Clear' : 'Select all'}
-        onPress={() =>
-          selectIds(isAllSelected ? [] : [...selectedIds, ...records.map(({id}) => id)])
-        }
-      />
-    ),
+    actions: <SelectAllButton records={records} selection={selection} />,
     floatingAction: null,
     footer: <SelectionFooter type={type} selection={selection} />,
   };

@@ -54,10 +54,9 @@ export const DealCard = memo(function DealCardContent({deal, now, onPickStage, .
       {...cardProps}>
       <Row gap="md" align="flex-start">
         {isSelecting ? <SelectionMark isSelected={rowProps.isChecked} /> : null}
-        <DealTitle deal={deal} />
+        <DealTitle deal={deal}>{isLargeText ? value : null}</DealTitle>
         {isLargeText ? null : value}
       </Row>
-      {isLargeText ? value : null}
     </Card>
   );
 });

@@ -1,4 +1,5 @@
 import {isCloseDatePast} from '@sunward/domain';
+import {StyleSheet} from 'react-native';
 import {Icon, Row, Text} from '../../../design-system';
 import {CalendarIcon} from '../../../design-system/icons';
 import {formatDate} from '../../../utils/formatDate';
@@ -11,7 +12,7 @@ export function DealDate({deal, now}) {
   const dateText = date ? formatDate(date, now) : 'No date';
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.row}>
       <Icon icon={CalendarIcon} size={14} color={color} />
       <Text variant="secondary" color={color}>
         {isPast ? `Was due ${dateText}` : dateText}
@@ -19,3 +20,5 @@ export function DealDate({deal, now}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({row: {flexShrink: 1}});

@@ -1,7 +1,7 @@
 import {DEAL_STAGE_LABELS, DEAL_STAGES, isClosedStage} from '@sunward/domain';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {createThemedStyles, HeroCard, Row, Stack, Text} from '../../../design-system';
+import {createThemedStyles, HeroCard, HeroFigure, Row, Stack, Text} from '../../../design-system';
 import {formatDate} from '../../../utils/formatDate';
 import {useDealTotals} from '../useDealTotals';
 
@@ -14,7 +14,7 @@ export function DealHero({deal, now}) {
   const stageIndex = PROGRESS_STAGES.indexOf(deal.stage);
   const summary = isClosedStage(deal.stage)
     ? `${DEAL_STAGE_LABELS[deal.stage]} on ${formatDate(deal.closedAt, now)}`
-    : `${deal.probability}% likely · ${weightedTotal} weighted`;
+    : `${deal.probability}% likely · ${weightedTotal}\u00A0weighted`;
 
   return (
     <HeroCard
@@ -33,22 +33,12 @@ export function DealHero({deal, now}) {
       <Text variant="secondary" color="onHeroSecondary">
         Deal value
       </Text>
-      <View style={styles.value}>
-        <Text
-          variant={total.length > 10 ? 'figure' : 'hero'}
-          color="onHero"
-          numberOfLines={1}
-          adjustsFontSizeToFit>
-          {total}
-        </Text>
-      </View>
+      <HeroFigure>{total}</HeroFigure>
     </HeroCard>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  // The height of a hero figure, which keeps the progress bar below the sun for a smaller one.
-  value: {minHeight: 42, justifyContent: 'center'},
   segment: {flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.onHero},
   unreached: {opacity: 0.25},
 }));

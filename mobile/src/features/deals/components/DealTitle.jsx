@@ -19,8 +19,8 @@ function selectPeopleText(state, deal) {
   );
 }
 
-/** A card's title, above the deal's lead and, for a manager, its owner. */
-export function DealTitle({deal}) {
+/** A card's title, above the deal's lead and, for a manager, its owner. `children` follow. */
+export function DealTitle({deal, children}) {
   const peopleText = useSelector(state => selectPeopleText(state, deal));
 
   return (
@@ -31,6 +31,7 @@ export function DealTitle({deal}) {
       <Text variant="secondary" numberOfLines={1}>
         {peopleText}
       </Text>
+      {children}
     </Stack>
   );
 }

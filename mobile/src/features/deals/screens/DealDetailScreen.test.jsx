@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeal, buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {selectRecords} from '../../../sync/recordSelectors';
 import {pageReceived} from '../../../sync/syncActions';
 import {DealDetailScreen} from './DealDetailScreen';
 
@@ -67,13 +68,28 @@ test('says that an unknown deal is not available', async () => {
   expect(await screen.findByText('Record not available')).toBeOnTheScreen();
 });
 
-test('shows an unsaved note when the deal leaves the device', async () => {
-  const id = randomUUID();
-  const {store} = await renderDeal({id});
-  fireEvent.press(screen.getByRole('button', {name: 'Log activity'}));
-  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Wants a battery');
+describe('an unsaved note', () => {
+  async function removeWhileTyping(recordTypes) {
+    const {store} = await renderDeal();
+    fireEvent.press(screen.getByRole('button', {name: 'Log activity'}));
+    fireEvent.changeText(await screen.findByLabelText('What happened'), 'Wants a battery');
+    const removals = recordTypes.map(type => ({
+      type,
+      id: selectRecords(store.getState(), type)[0].id,
+    }));
+    const receivedAt = new Date().toISOString();
+    await act(() => store.dispatch(pageReceived({changes: {}, removals, receivedAt})));
+  }
 
-  await act(() => store.dispatch(pageReceived({changes: {}, removals: [{type: 'deals', id}]})));
+  test('stays readable when the deal leaves the device', async () => {
+    await removeWhileTyping(['deals']);
 
-  expect(await screen.findByText('Wants a battery')).toBeOnTheScreen();
+    expect(await screen.findByText('Wants a battery')).toBeOnTheScreen();
+  });
+
+  test('can be saved on a new lead when the lead leaves too', async () => {
+    await removeWhileTyping(['deals', 'leads']);
+
+    expect(await screen.findByRole('button', {name: 'Save as new lead'})).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,13 @@
 import {ESTIMATE_DISCLAIMER, formatPayback, PROJECTION_YEAR_COUNT} from '@sunward/domain';
-import {Card, Grid, HeroCard, LineChart, MetricTile, Text} from '../../../design-system';
+import {
+  Card,
+  Grid,
+  HeroCard,
+  HeroFigure,
+  LineChart,
+  MetricTile,
+  Text,
+} from '../../../design-system';
 import {formatSystemSize} from '../../../utils/formatText';
 import {useEstimateFormatters} from '../useEstimateFormatters';
 
@@ -13,9 +21,7 @@ export function EstimateResult({estimate: {assumptions, projection}}) {
         <Text variant="secondary" color="onHeroSecondary">
           Estimated first-year saving
         </Text>
-        <Text variant="hero" color="onHero">
-          {formatEstimatedMoney(projection.annualSavings)}
-        </Text>
+        <HeroFigure>{formatEstimatedMoney(projection.annualSavings)}</HeroFigure>
         <Text variant="secondary" color="onHeroSecondary">
           {`${formatSystemSize(assumptions.systemSizeKw)} in ${assumptions.regionName}`}
         </Text>

@@ -39,7 +39,7 @@ export function ProposalEstimate({deal, proposal, typedProposal, canUseDefaultPr
           tone="warning"
           title={
             estimate
-              ? `Estimate for ${formatSystemSize(estimate.systemSizeKw)}`
+              ? `${formatSystemSize(estimate.systemSizeKw)} estimate`
               : 'Add a savings estimate'
           }
           subtitle={estimate ? describeEstimate() : 'Shows savings and payback in the PDF'}

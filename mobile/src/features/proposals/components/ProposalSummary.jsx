@@ -1,5 +1,5 @@
 import {calculateProposalTotals, listProposalTotalRows} from '@sunward/domain';
-import {Button, HeroCard, Row, Stack, Text} from '../../../design-system';
+import {Button, HeroCard, HeroFigure, Row, Stack, Text} from '../../../design-system';
 import {describeExpiry} from '../../../utils/describeExpiry';
 import {updateDeal} from '../../deals/dealChanges';
 import {useSaveAction} from '../../forms/useSaveAction';
@@ -46,9 +46,7 @@ export function ProposalSummary({deal, typedProposal, isSaved}) {
       <Text variant="secondary" color="onHeroSecondary">
         Total
       </Text>
-      <Text variant="hero" color="onHero">
-        {formatMoney(total, deal.currency)}
-      </Text>
+      <HeroFigure>{formatMoney(total, deal.currency)}</HeroFigure>
       <Text variant="secondary" color="onHeroSecondary">
         {describeExpiry(typedProposal)}
       </Text>

@@ -29,13 +29,23 @@ function buildFileName(deal, records) {
   return `Proposal-${deal.id.slice(0, 8)}-${format(changedAt, 'yyyyMMdd-HHmmssSSS')}.pdf`;
 }
 
-function UnsentNotice({deal, onReview}) {
+function PreviewNotice({deal, onBack, ...emptyStateProps}) {
+  return (
+    <PreviewFrame deal={deal} isScrollable onBack={onBack}>
+      <EmptyState {...emptyStateProps} />
+    </PreviewFrame>
+  );
+}
+
+function UnsentNotice({deal, onReview, onBack}) {
   const isOffline = useSelector(selectIsOffline);
   const syncState = useSelector(state => selectSyncState(state, deal.leadId));
 
   if (syncState === 'conflict' || syncState === 'failed') {
     return (
-      <EmptyState
+      <PreviewNotice
+        deal={deal}
+        onBack={onBack}
         icon={CircleAlertIcon}
         tone="warning"
         title="A change needs your attention"
@@ -45,9 +55,17 @@ function UnsentNotice({deal, onReview}) {
       />
     );
   }
-  if (!isOffline) return <PreviewSkeleton />;
+  if (!isOffline) {
+    return (
+      <PreviewFrame deal={deal} onBack={onBack}>
+        <PreviewSkeleton />
+      </PreviewFrame>
+    );
+  }
   return (
-    <EmptyState
+    <PreviewNotice
+      deal={deal}
+      onBack={onBack}
       icon={WifiOffIcon}
       tone="warning"
       title="The PDF needs a connection"
@@ -64,16 +82,17 @@ function ProposalPreview({deal, navigation}) {
 
   if (hasUnsentContent) {
     return (
-      <PreviewFrame {...frameProps}>
-        <UnsentNotice deal={deal} onReview={() => navigation.navigate(ROUTES.pendingChanges)} />
-      </PreviewFrame>
+      <UnsentNotice {...frameProps} onReview={() => navigation.navigate(ROUTES.pendingChanges)} />
     );
   }
   if (proposal.lines.length === 0) {
     return (
-      <PreviewFrame {...frameProps}>
-        <EmptyState icon={FileTextIcon} title="No items yet" message="Go back and add an item." />
-      </PreviewFrame>
+      <PreviewNotice
+        {...frameProps}
+        icon={FileTextIcon}
+        title="No items yet"
+        message="Go back and add an item."
+      />
     );
   }
   const fileName = buildFileName(deal, [proposal, deal, lead]);

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import {Banner, Text} from '../../../design-system';
+import {Banner, Text, useLayout} from '../../../design-system';
 import {selectUnsentCount} from '../../../sync/outboxSelectors';
-import {formatCount, joinDetails} from '../../../utils/formatText';
+import {formatCount} from '../../../utils/formatText';
 import {formatRange} from '../formatReport';
 import {MemberTable} from './MemberTable';
 import {OtherCurrenciesCard} from './OtherCurrenciesCard';
@@ -10,12 +10,12 @@ import {ReportTiles} from './ReportTiles';
 
 export function ReportContent({report}) {
   const unsentCount = useSelector(selectUnsentCount);
+  const {isLargeText} = useLayout();
+  const ranges = [formatRange(report), `compared with ${formatRange(report.previous)}`];
 
   return (
     <>
-      <Text variant="secondary">
-        {joinDetails(formatRange(report), `compared with ${formatRange(report.previous)}`)}
-      </Text>
+      <Text variant="secondary">{ranges.join(isLargeText ? '\n' : ' · ')}</Text>
       {unsentCount > 0 ? (
         <Banner
           tone="info"
