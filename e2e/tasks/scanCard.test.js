@@ -145,3 +145,35 @@ test('a scan that the end of the app interrupts leaves no photo behind', async (
 
   await expect.poll(() => listFiles(app)).toEqual([]);
 });
+
+async function correctCardCompany() {
+  const app = await openApp({user: await createUser()});
+  await scanCard(app, 'Tom Whelan');
+  await waitForRecognition(app);
+  await app.fill('Company', 'Berry Milk');
+  await expect
+    .poll(async () => Object.keys((await app.getState()).storedValues.user.formDrafts ?? {}))
+    .toHaveLength(1);
+  return app;
+}
+
+test('typed card details and their photo return after the end of the app', async () => {
+  const app = await correctCardCompany();
+
+  await app.restart();
+  await openCardScan(app);
+
+  await expect(getInput(app, 'Company')).toHaveValue('Berry Milk');
+  await app.waitForText('Text on the card');
+  await expect(getInput(app, 'Phone')).toHaveValue('0491 570 156');
+});
+
+test('a retake after typing opens the camera and removes the first photo', async () => {
+  const app = await correctCardCompany();
+
+  await app.press('Retake');
+  await app.press('Discard');
+
+  await expect(app.getByRole('button', {name: 'Take photo'})).toBeVisible();
+  await expect.poll(() => listFiles(app)).toEqual([]);
+});

@@ -1,15 +1,19 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useAdapters} from '../../adapters/AdaptersContext';
 import {discardPhoto} from '../../sync/discardPhoto';
 
-/** Removes the stored photo `fileName` on unmount, unless `setIsKept(true)` was the last call. */
-export function useUnsavedPhoto(fileName) {
+/**
+ * Removes the stored photo `fileName` on unmount, unless `setIsKept(true)` was the last call or
+ * `shouldKeep()` returns true at that time.
+ */
+export function useUnsavedPhoto(fileName, shouldKeep) {
   const {files} = useAdapters();
   const isKeptRef = useRef(false);
 
+  const isPhotoNeeded = useEffectEvent(() => isKeptRef.current || shouldKeep?.());
   useEffect(
     () => () => {
-      if (!isKeptRef.current) discardPhoto(files, fileName);
+      if (!isPhotoNeeded()) discardPhoto(files, fileName);
     },
     [fileName, files],
   );

@@ -1,18 +1,20 @@
 import {useRef, useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
+import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {useUnsavedPhoto} from '../camera/useUnsavedPhoto';
+import {useFormDraft} from '../forms/useFormDraft';
 import {useValidatedForm} from '../forms/useValidatedForm';
 import {createLeadFromCard, updateLeadFromCard} from './cardChanges';
 import {cardSchema, EMPTY_CARD_VALUES} from './cardFields';
 import {useCardMatches} from './useCardMatches';
 
 /**
- * Returns `{form, photoUri, matches, saveAsNew, saveAsUpdate(lead)}` for the photo `fileName`, which is
- * removed if the screen closes without a save. `onSaved` receives the lead's id.
+ * Returns `{form, draft, photoUri, matches, saveAsNew, saveAsUpdate(lead)}` for the photo `fileName`,
+ * which is removed if the screen closes without a save. `onSaved` receives the lead's id.
  */
 export function useCardForm(fileName, onSaved) {
   const dispatch = useDispatch();
-  const {uri: photoUri, setIsKept} = useUnsavedPhoto(fileName);
+  const store = useStore();
   const [isCommitted, setIsCommitted] = useState(false);
   const baseLeadRef = useRef(null);
 
@@ -41,6 +43,15 @@ export function useCardForm(fileName, onSaved) {
     onSaved,
   });
 
+  const draft = useFormDraft(`card ${fileName}`, form, {
+    canBeStale: false,
+    metadata: {photoFileName: fileName},
+  });
+  // A draft outlives the session, so its photo must too.
+  const {uri: photoUri, setIsKept} = useUnsavedPhoto(
+    fileName,
+    () => form.hasUnsavedChanges && !selectIsSignedIn(store.getState()),
+  );
   const matches = useCardMatches(form.control, {isFrozen: isCommitted});
 
   function submitForm(baseLead) {
@@ -48,5 +59,12 @@ export function useCardForm(fileName, onSaved) {
     return form.submit();
   }
 
-  return {form, photoUri, matches, saveAsNew: () => submitForm(null), saveAsUpdate: submitForm};
+  return {
+    form,
+    draft,
+    photoUri,
+    matches,
+    saveAsNew: () => submitForm(null),
+    saveAsUpdate: submitForm,
+  };
 }

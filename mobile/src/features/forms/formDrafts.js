@@ -16,9 +16,14 @@ export function buildDraft(defaultValues, formValues) {
   };
 }
 
-/** Returns the stored drafts by name, each `{values, baseValues, lead?}`. */
+/** Returns the stored drafts by name, each `{values, baseValues}` and its form's metadata. */
 export function selectDrafts(state, scope = 'user') {
   return selectStoredValue(state, scope, FORM_DRAFTS_NAME) ?? NO_DRAFTS;
+}
+
+/** Returns the file names of the photos that drafts hold in their `photoFileName` metadata. */
+export function selectDraftPhotoNames(state) {
+  return Object.values(selectDrafts(state)).flatMap(draft => draft.photoFileName ?? []);
 }
 
 /**

@@ -8,13 +8,17 @@ const SAVE_DELAY_MS = 400;
 /**
  * Keeps what a user or visitor types into `form` on disk under `name`, and restores it when the form
  * next opens. A stale draft would hide a newer value, so it waits for `restore()`. Unmounting
- * removes the draft unless `shouldKeepOnUnmount` is true. A copy of `lead` is stored with the draft,
- * so that a note can still be saved after its lead has left the device.
+ * removes the draft unless `shouldKeepOnUnmount` is true. `canBeStale` is false for a form whose
+ * default values come from no record. The members of `metadata` are stored with the draft.
  *
  * Returns the `draft` prop of `DraftBanner`: `{isRestored, restore}`, or null without a draft or
  * after a save.
  */
-export function useFormDraft(name, form, {shouldKeepOnUnmount = false, lead} = {}) {
+export function useFormDraft(
+  name,
+  form,
+  {shouldKeepOnUnmount = false, canBeStale = true, metadata} = {},
+) {
   const {setValue, subscribe} = form;
   const dispatch = useDispatch();
   const store = useStore();
@@ -23,11 +27,11 @@ export function useFormDraft(name, form, {shouldKeepOnUnmount = false, lead} = {
   const [draft] = useState(() =>
     selectDraft(store.getState(), name, form.formState.defaultValues, scope),
   );
-  const [isRestored, setIsRestored] = useState(!draft?.isStale);
+  const [isRestored, setIsRestored] = useState(!(canBeStale && draft?.isStale));
   const isStoredRef = useRef(draft !== null);
 
   const storeDraft = useEffectEvent(nextDraft => {
-    if (nextDraft) dispatch(saveDraft(name, {...nextDraft, lead}, scope));
+    if (nextDraft) dispatch(saveDraft(name, {...nextDraft, ...metadata}, scope));
     else if (isStoredRef.current) dispatch(saveDraft(name, null, scope));
     isStoredRef.current = nextDraft !== null;
   });

@@ -35,7 +35,7 @@ export function ActivitySheet({
       form.reset(defaultValues);
     },
   });
-  const draft = useFormDraft(draftName, form, {shouldKeepOnUnmount: true, lead});
+  const draft = useFormDraft(draftName, form, {shouldKeepOnUnmount: true, metadata: {lead}});
 
   return (
     <Sheet

@@ -57,7 +57,10 @@ export function CallOutcomeSheet({call, lead, deal}) {
     },
   });
   // An open sheet unmounts when another call starts, this one expires or its lead leaves the device.
-  const draft = useFormDraft(`call ${lead.id}`, form, {shouldKeepOnUnmount: isOpen, lead});
+  const draft = useFormDraft(`call ${lead.id}`, form, {
+    shouldKeepOnUnmount: isOpen,
+    metadata: {lead},
+  });
   const {control, getValues, setValue} = form;
   const [outcome, note] = useWatch({control, name: ['outcome', 'note']});
   const isDismissible = note === '' && !form.isSubmitting;

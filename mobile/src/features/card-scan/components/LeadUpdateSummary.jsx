@@ -12,9 +12,15 @@ export function LeadUpdateSummary({lead, fields}) {
     const previousText = lead[name] ? formatField(name, lead[name]) : null;
     return (
       <DetailRow key={name} label={RECORD_FIELDS[name].label}>
-        <Stack gap="none" align="flex-end" style={styles.values}>
-          <Text variant="bodyBold">{formatField(name, value)}</Text>
-          {previousText ? <Text variant="secondary">was {previousText}</Text> : null}
+        <Stack gap="none" style={styles.values}>
+          <Text variant="bodyBold" align="right">
+            {formatField(name, value)}
+          </Text>
+          {previousText ? (
+            <Text variant="secondary" align="right">
+              was {previousText}
+            </Text>
+          ) : null}
         </Stack>
       </DetailRow>
     );
@@ -33,4 +39,4 @@ export function LeadUpdateSummary({lead, fields}) {
   );
 }
 
-const styles = StyleSheet.create({values: {flexShrink: 1}});
+const styles = StyleSheet.create({values: {flexGrow: 1, flexShrink: 1}});

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button, Card, FormScreen, Grid, spacing, Text, useLayout} from '../../../design-system';
 import {ROUTES} from '../../../navigation/routeNames';
 import {DiscardPrompt} from '../../forms/DiscardPrompt';
+import {DraftBanner} from '../../forms/DraftBanner';
 import {SubmitError} from '../../forms/SubmitError';
 import {CardFormFields} from '../components/CardFormFields';
 import {CardPhoto} from '../components/CardPhoto';
@@ -15,7 +16,7 @@ import {useCardRecognition} from '../useCardRecognition';
 export function CardReviewScreen({navigation, route}) {
   const {fileName} = route.params;
   const {isLandscape} = useLayout();
-  const {form, photoUri, matches, saveAsNew, saveAsUpdate} = useCardForm(fileName, leadId =>
+  const {form, draft, photoUri, matches, saveAsNew, saveAsUpdate} = useCardForm(fileName, leadId =>
     navigation.replace(ROUTES.leadDetail, {leadId}),
   );
   const recognition = useCardRecognition(fileName, form);
@@ -28,7 +29,7 @@ export function CardReviewScreen({navigation, route}) {
       variant="text"
       size="medium"
       label="Retake"
-      onPress={() => navigation.replace(ROUTES.cardScan)}
+      onPress={() => navigation.replace(ROUTES.cardScan, {isRetake: true})}
     />
   );
   const footer =
@@ -58,6 +59,7 @@ export function CardReviewScreen({navigation, route}) {
       actions={retakeButton}
       banner={<SubmitError form={form} />}
       footer={footer}>
+      <DraftBanner draft={draft} />
       <CardPhoto uri={photoUri} style={isLandscape ? styles.landscapePhoto : null} />
       <RecognitionStatus recognition={recognition} />
       <MatchBanner matches={matches} />

@@ -2,6 +2,7 @@ import {act, fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/
 import {buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {storeTestPhoto} from '../../../../test/storeTestPhoto';
+import {closeSession} from '../../auth/sessionLifecycle';
 import {CardReviewScreen} from './CardReviewScreen';
 
 const SCAN_RESULT = {
@@ -170,4 +171,15 @@ test('leaving after a save keeps the photo', async () => {
   await act(async () => screen.unmount());
 
   expect(app.adapters.files.listPaths()).toHaveLength(1);
+});
+
+test('the end of the session keeps the photo of a card with typed details', async () => {
+  const {store, adapters} = await renderReview();
+  await waitForRecognition();
+  fireEvent.changeText(screen.getByLabelText('Company'), 'Berry Milk');
+
+  await act(() => store.dispatch(closeSession()));
+  await act(async () => screen.unmount());
+
+  expect(adapters.files.listPaths()).toHaveLength(1);
 });
