@@ -2,7 +2,6 @@ import {IMPORT_FIELD_LABELS} from '@sunward/domain';
 import {useState} from 'react';
 import {
   Badge,
-  Card,
   Grid,
   OptionPickerSheet,
   Row,
@@ -15,6 +14,7 @@ import {ChevronDownIcon} from '../../../design-system/icons';
 import {formatCount} from '../../../utils/formatText';
 import {toOptions} from '../../forms/toOptions';
 import {FileSummary} from './FileSummary';
+import {GridCard} from './GridCard';
 
 const SKIPPED = 'skipped';
 const FIELD_OPTIONS = [
@@ -25,7 +25,7 @@ const FIELD_OPTIONS = [
 function ColumnCard({column, field, onPress}) {
   const fieldLabel = IMPORT_FIELD_LABELS[field] ?? 'Skipped';
   return (
-    <Card padding="compact" aria-label={`${column.header}, ${fieldLabel}`} onPress={onPress}>
+    <GridCard aria-label={`${column.header}, ${fieldLabel}`} onPress={onPress}>
       <Stack gap="xs">
         <Row wrap justify="space-between">
           <Text variant="bodyBold">{column.header}</Text>
@@ -39,7 +39,7 @@ function ColumnCard({column, field, onPress}) {
           {column.sampleValues.join(' · ')}
         </Text>
       </Stack>
-    </Card>
+    </GridCard>
   );
 }
 

@@ -55,6 +55,7 @@ export function ImportWizard({onBack, onStarted}) {
       title={title}
       subtitle={`Step ${IMPORT_STEPS.indexOf(step) + 1} of ${IMPORT_STEPS.length}`}
       width={step === 'file' ? 'narrow' : 'regular'}
+      footerWidth="narrow"
       onBack={onBack}
       banner={<ImportBanner error={upload.error} />}
       footer={

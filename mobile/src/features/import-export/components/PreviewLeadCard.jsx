@@ -1,8 +1,9 @@
 import {LEAD_STATUS_LABELS} from '@sunward/domain';
-import {Avatar, Card, Row, Stack, Text, useLayout} from '../../../design-system';
+import {Avatar, Row, Stack, Text, useLayout} from '../../../design-system';
 import {formatDate, formatDateTime} from '../../../utils/formatDate';
 import {formatSystemSize, joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
+import {GridCard} from './GridCard';
 import {RowHeading} from './RowHeading';
 
 export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
@@ -21,7 +22,7 @@ export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
   ].filter(Boolean);
 
   return (
-    <Card padding="compact">
+    <GridCard>
       <Row gap="md" align="flex-start">
         {isLargeText ? null : <Avatar name={name} size={40} />}
         <Stack gap="xxs" flex={1}>
@@ -33,6 +34,6 @@ export function PreviewLeadCard({row: {rowNumber, name, lead}}) {
           ))}
         </Stack>
       </Row>
-    </Card>
+    </GridCard>
   );
 }

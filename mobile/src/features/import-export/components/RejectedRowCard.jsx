@@ -1,11 +1,12 @@
-import {Card, Text} from '../../../design-system';
+import {Text} from '../../../design-system';
+import {GridCard} from './GridCard';
 import {RowHeading} from './RowHeading';
 
 export function RejectedRowCard({row: {rowNumber, name, message}, tone}) {
   return (
-    <Card padding="compact" gap="xs">
+    <GridCard gap="xs">
       <RowHeading name={name} rowNumber={rowNumber} tone={tone} />
       <Text variant="secondary">{message}</Text>
-    </Card>
+    </GridCard>
   );
 }

@@ -8,11 +8,13 @@ import {
   RowGroup,
   Screen,
   Section,
+  Text,
 } from '../../../design-system';
 import {CloudCheckIcon, GitMergeIcon} from '../../../design-system/icons';
 import {listConflictingFields} from '../../../sync/conflicts';
 import {resolveConflict} from '../../../sync/outboxRepairs';
 import {selectOutboxEntries} from '../../../sync/outboxSlice';
+import {formatCount} from '../../../utils/formatText';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {getEntrySubject} from '../getEntrySubject';
 import {RECORD_FIELDS} from '../recordFields';
@@ -28,7 +30,7 @@ function ConflictChooser({entry, onBack}) {
       fields.filter(field => field.isLocalPreselected).map(({name}) => [name, 'local']),
     ),
   );
-  const isComplete = fields.every(({name}) => name in sidesByName);
+  const undecidedCount = fields.filter(({name}) => !(name in sidesByName)).length;
 
   async function handleSave() {
     const keptFieldNames = Object.keys(sidesByName).filter(name => sidesByName[name] === 'local');
@@ -52,7 +54,16 @@ function ConflictChooser({entry, onBack}) {
       subtitle={getEntrySubject(entry)}
       width="narrow"
       onBack={onBack}
-      footer={<Button label="Keep these values" isDisabled={!isComplete} onPress={handleSave} />}>
+      footer={
+        <>
+          {undecidedCount > 0 ? (
+            <Text
+              variant="secondary"
+              align="center">{`${formatCount(undecidedCount, 'value')} left to choose`}</Text>
+          ) : null}
+          <Button label="Keep these values" isDisabled={undecidedCount > 0} onPress={handleSave} />
+        </>
+      }>
       <Banner
         tone="warning"
         icon={GitMergeIcon}
