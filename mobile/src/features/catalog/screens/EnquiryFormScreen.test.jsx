@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildUser} from '../../../../test/builders';
 import {buildPage, buildProduct} from '../../../../test/catalogBuilders';
 import {renderApp} from '../../../../test/renderApp';
@@ -24,6 +24,12 @@ function getDrafts(store, scope) {
   return selectStoredValue(store.getState(), scope, FORM_DRAFTS_NAME);
 }
 
+/** The save and the reset of the form follow the press asynchronously. */
+async function submitForm(buttonLabel) {
+  const button = screen.getByRole('button', {name: buttonLabel});
+  await act(async () => fireEvent.press(button));
+}
+
 function fillContactFields() {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Ann Park');
   fireEvent.changeText(screen.getByLabelText('Phone'), '0491 570 156');
@@ -34,7 +40,7 @@ test('queues a quote request with its product and the prefilled message', async 
   fillContactFields();
   fireEvent.changeText(screen.getByLabelText('Site postcode'), '0800');
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send quote request'}));
+  await submitForm('Send quote request');
 
   await waitFor(() => expect(selectRequests(store.getState())).toHaveLength(1));
   expect(selectRequests(store.getState())[0].fields).toEqual({
@@ -53,7 +59,7 @@ test('queues a quote request with its product and the prefilled message', async 
 test('shows every missing field of a quote request at once', async () => {
   await renderForm({kind: 'quote'});
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send quote request'}));
+  await submitForm('Send quote request');
 
   expect(await screen.findByText('Add your name')).toBeOnTheScreen();
   expect(screen.getByText('Add a phone or email')).toBeOnTheScreen();
@@ -65,7 +71,7 @@ test('keeps the typed text when the device cannot store the request', async () =
   fillContactFields();
   adapters.keyValueStorage.setWritesFailing(true);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+  await submitForm('Send enquiry');
 
   expect(await screen.findByText(/^Could not save on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ann Park');
@@ -78,8 +84,9 @@ test("removes a visitor's draft once the request is queued", async () => {
   fillContactFields();
   await waitFor(() => expect(getDrafts(store, 'device')).toHaveProperty('request enquiry'));
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+  await submitForm('Send enquiry');
 
+  await screen.findByText('Saved, not sent yet');
   await waitFor(() => expect(getDrafts(store, 'device')).toEqual({}));
 });
 
@@ -102,7 +109,7 @@ test('a US device that has never reached the server sends a local phone as typed
   );
   fillContactFields();
 
-  fireEvent.press(screen.getByRole('button', {name: 'Send enquiry'}));
+  await submitForm('Send enquiry');
 
   await waitFor(() => expect(selectRequests(store.getState())).toHaveLength(1));
   expect(selectRequests(store.getState())[0].fields.phone).toBe('0491 570 156');
