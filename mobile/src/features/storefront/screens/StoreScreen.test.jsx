@@ -50,6 +50,16 @@ test('a visitor can open Sign In', async () => {
   expect(navigationActions).toMatchObject([{payload: {name: 'SignIn'}}]);
 });
 
+test('a closed store leads to the catalog', async () => {
+  const {navigationActions} = await renderStore({
+    organization: buildOrganization({storeUrl: null}),
+  });
+
+  fireEvent.press(screen.getByRole('button', {name: 'Browse the catalog'}));
+
+  expect(navigationActions).toMatchObject([{payload: {name: 'Tabs', params: {screen: 'Catalog'}}}]);
+});
+
 test('a page that failed offline loads again when the network returns', async () => {
   const {adapters} = await renderStore({isOffline: true});
   fireEvent(getWebView(), 'error', new Error('No network'));
