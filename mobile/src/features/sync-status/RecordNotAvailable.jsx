@@ -4,7 +4,7 @@ import {FirstSyncGate} from './FirstSyncGate';
 import {SyncBanner} from './SyncBanner';
 
 /** The screen for a record that is not in the cache. */
-export function RecordNotAvailable({onBack, children}) {
+export function RecordNotAvailable({onBack}) {
   return (
     <Screen width="narrow" onBack={onBack} banner={<SyncBanner />}>
       <FirstSyncGate skeleton={<ListSkeleton rowCount={3} />}>
@@ -15,7 +15,6 @@ export function RecordNotAvailable({onBack, children}) {
           actionLabel={onBack ? 'Go back' : undefined}
           onAction={() => onBack()}
         />
-        {children}
       </FirstSyncGate>
     </Screen>
   );

@@ -5,9 +5,9 @@ import {
   Card,
   Field,
   FormTextField,
+  Grid,
   Row,
   Section,
-  Stack,
   Text,
   useLayout,
 } from '../../../design-system';
@@ -16,9 +16,7 @@ import {ItemOrderButtons} from './ItemOrderButtons';
 
 export function ProductSpecsField({form}) {
   const {control} = form;
-  const {isCompact, isLargeText} = useLayout();
-  const isStacked = isCompact || isLargeText;
-  const FieldGroup = isStacked ? Stack : Row;
+  const {isCompact} = useLayout();
   const {fields: rows, append, move, remove} = useFieldArray({control, name: 'specRows'});
 
   return (
@@ -35,13 +33,12 @@ export function ProductSpecsField({form}) {
               onRemove={() => remove(index)}
             />
           </Row>
-          <FieldGroup gap="sm" align={isStacked ? undefined : 'flex-start'}>
+          <Grid columnCount={isCompact ? 1 : 2} gap="sm">
             <FormTextField
               control={control}
               name={`specRows.${index}.name`}
               aria-label={`Spec ${index + 1} name`}
               placeholder="Name"
-              flex={isStacked ? undefined : 2}
               onNext={() => form.setFocus(`specRows.${index}.value`)}
             />
             <FormTextField
@@ -49,9 +46,8 @@ export function ProductSpecsField({form}) {
               name={`specRows.${index}.value`}
               aria-label={`Spec ${index + 1} value`}
               placeholder="Value"
-              flex={isStacked ? undefined : 3}
             />
-          </FieldGroup>
+          </Grid>
         </Card>
       ))}
       <Field hint="Such as Power, 440 W. The first two appear on the product’s card.">

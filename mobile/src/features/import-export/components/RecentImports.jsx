@@ -6,7 +6,7 @@ import {
   FileSpreadsheetIcon,
 } from '../../../design-system/icons';
 import {formatDateTime} from '../../../utils/formatDate';
-import {formatCount, joinDetails} from '../../../utils/formatText';
+import {formatCount} from '../../../utils/formatText';
 import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 
 function describeJob({status, createdCount, failedCount}) {
@@ -55,7 +55,7 @@ export function RecentImports({query, onOpen}) {
             icon={icon}
             tone={tone}
             title={job.fileName}
-            subtitle={joinDetails(result, formatDateTime(job.createdAt))}
+            subtitle={`${result}\n${formatDateTime(job.createdAt)}`}
             onPress={() => onOpen(job.id)}
           />
         );
