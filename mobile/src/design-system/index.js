@@ -1,10 +1,9 @@
 export {DesignSystemProvider} from './DesignSystemProvider';
 export {hideToast, showToast} from './toast/toast';
 
-export {tones} from './tokens/colors';
 export {radius} from './tokens/radius';
 export {sizes, spacing} from './tokens/spacing';
-export {fonts, typography} from './tokens/typography';
+export {fonts} from './tokens/typography';
 
 export {createThemedStyles} from './theme/createThemedStyles';
 export {useLayout} from './theme/useLayout';
@@ -15,7 +14,6 @@ export {Grid} from './layout/Grid';
 export {List} from './layout/List';
 export {Row} from './layout/Row';
 export {Screen} from './layout/Screen';
-export {ScreenHeader} from './layout/ScreenHeader';
 export {SplitView} from './layout/SplitView';
 export {Stack} from './layout/Stack';
 export {TabBar} from './layout/TabBar';
@@ -31,7 +29,6 @@ export {Chip} from './components/Chip';
 export {ChipRow} from './components/ChipRow';
 export {CountTabs} from './components/CountTabs';
 export {DetailRow} from './components/DetailRow';
-export {Divider} from './components/Divider';
 export {EmailText} from './components/EmailText';
 export {EmptyState} from './components/EmptyState';
 export {ErrorBoundary} from './components/ErrorBoundary';
@@ -71,7 +68,6 @@ export {FormDateField} from './fields/FormDateField';
 export {FormSelectField} from './fields/FormSelectField';
 export {FormSwitchRow} from './fields/FormSwitchRow';
 export {FormTextField} from './fields/FormTextField';
-export {PickerField} from './fields/PickerField';
 export {SearchField} from './fields/SearchField';
 export {SelectField} from './fields/SelectField';
 export {TextField} from './fields/TextField';
