@@ -13,7 +13,13 @@ import {
 } from '../../server/test/index.js';
 import {createProposal} from '../../server/test/solarFactories.js';
 import {openApp, useAppHarness} from '../support/harness.js';
-import {addProposalItem, openDeal, openDealRow, takeSitePhoto} from '../support/solarActions.js';
+import {
+  addProposalItem,
+  openDeal,
+  openDealRow,
+  reassignDeal,
+  takeSitePhoto,
+} from '../support/solarActions.js';
 
 useAppHarness();
 
@@ -60,6 +66,21 @@ test('a survey with photos made offline survives a restart and syncs', async () 
   const {siteSurveys, sitePhotos} = await pullRecords(rep);
   expect(siteSurveys).toMatchObject([{roofType: 'tile'}]);
   expect(sitePhotos.map(({label}) => label).sort()).toEqual(['meter', 'roof']);
+});
+
+test('a survey whose deal is reassigned during the edit is kept in Pending changes', async () => {
+  const {rep, manager} = await createTeam();
+  const deal = await createDeal({owner: rep, title: 'Reassigned roof'});
+  const app = await openApp({user: rep});
+  await openDealRow(app, deal, 'Site survey');
+  await app.fill('Notes', 'Asbestos eaves');
+  await reassignDeal(deal, {manager, owner: manager});
+  await app.waitForText('This deal was deleted or reassigned');
+
+  await app.press('Save survey');
+  await app.press(/^1 change needs attention/);
+
+  await expect(app.getByText('Asbestos eaves')).toBeVisible();
 });
 
 test('two people who start the same survey keep the answers of both', async () => {

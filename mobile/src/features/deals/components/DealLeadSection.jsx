@@ -1,7 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {getLeadName} from '@sunward/domain';
 import {useSelector} from 'react-redux';
-import {Avatar, Banner, IconButton, MenuRow, RowGroup, Section} from '../../../design-system';
+import {
+  Avatar,
+  Banner,
+  IconButton,
+  MenuRow,
+  RowGroup,
+  Section,
+  useLayout,
+} from '../../../design-system';
 import {PhoneIcon, UserIcon} from '../../../design-system/icons';
 import {ROUTES} from '../../../navigation/routeNames';
 import {joinDetails} from '../../../utils/formatText';
@@ -13,6 +21,7 @@ import {selectUserName} from '../../team/teamSelectors';
 
 function LinkedLead({deal, lead}) {
   const navigation = useNavigation();
+  const {isCompact, isLargeText} = useLayout();
   const {formatPhone} = useRegionalSettings();
   const {callPhone} = useContactActions();
   const leadOwnerName = useSelector(state => selectUserName(state, lead.ownerId));
@@ -22,7 +31,7 @@ function LinkedLead({deal, lead}) {
     <>
       <RowGroup>
         <MenuRow
-          leading={<Avatar name={name} />}
+          leading={isCompact || isLargeText ? null : <Avatar name={name} />}
           title={name}
           subtitle={joinDetails(lead.company, lead.phone ? formatPhone(lead.phone) : lead.email)}
           onPress={() => navigation.navigate(ROUTES.leadDetail, {leadId: lead.id})}

@@ -11,10 +11,14 @@ import {useDealTotals} from '../useDealTotals';
 import {PipelineFilterSheet} from './PipelineFilterSheet';
 import {PipelineToolbar} from './PipelineToolbar';
 
+// A longer total, as in two currencies, leaves a narrow header no room for the weighted one.
+const MAX_NARROW_TOTAL_LENGTH = 16;
+
 function usePipelineSummary({criteria, deals}, selection) {
   const {isTablet, isCompact, isLargeText} = useLayout();
   const {total, weightedTotal} = useDealTotals(deals);
   if (criteria.view !== 'open') return formatCount(deals.length, 'closed deal');
+  if ((isCompact || isLargeText) && total.length > MAX_NARROW_TOTAL_LENGTH) return `${total} open`;
 
   // On a phone both totals fit one line only beside two buttons, and selecting adds a third.
   const isOneLine = isTablet || !(selection.isAvailable || isCompact || isLargeText);

@@ -1,15 +1,8 @@
 import {ESTIMATE_DISCLAIMER, formatPayback, PROJECTION_YEAR_COUNT} from '@sunward/domain';
-import {
-  Card,
-  Grid,
-  HeroCard,
-  HeroFigure,
-  LineChart,
-  MetricTile,
-  Text,
-} from '../../../design-system';
+import {Card, HeroCard, HeroFigure, LineChart, MetricTile, Text} from '../../../design-system';
 import {formatSystemSize} from '../../../utils/formatText';
 import {useEstimateFormatters} from '../useEstimateFormatters';
+import {FigureGrid} from './FigureGrid';
 
 export function EstimateResult({estimate: {assumptions, projection}}) {
   const {formatEnergy, formatEstimatedMoney} = useEstimateFormatters();
@@ -26,7 +19,7 @@ export function EstimateResult({estimate: {assumptions, projection}}) {
           {`${formatSystemSize(assumptions.systemSizeKw)} in ${assumptions.regionName}`}
         </Text>
       </HeroCard>
-      <Grid>
+      <FigureGrid>
         <MetricTile label="Net price" value={formatEstimatedMoney(projection.netPrice)} />
         <MetricTile label="Simple payback" value={formatPayback(projection.paybackYears)} />
         <MetricTile
@@ -34,7 +27,7 @@ export function EstimateResult({estimate: {assumptions, projection}}) {
           value={formatEnergy(projection.annualGenerationKwh)}
         />
         <MetricTile label="Yearly usage" value={formatEnergy(assumptions.annualUsageKwh)} />
-      </Grid>
+      </FigureGrid>
       <Card title={`Savings over ${PROJECTION_YEAR_COUNT} years`}>
         <LineChart
           label="Cumulative savings less the net price"

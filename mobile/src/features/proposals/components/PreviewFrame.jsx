@@ -2,7 +2,13 @@ import {Screen, Skeleton, SkeletonGroup, Stack} from '../../../design-system';
 
 export function PreviewFrame({deal, ...screenProps}) {
   return (
-    <Screen title="Proposal PDF" subtitle={deal.title} isScrollable={false} {...screenProps} />
+    <Screen
+      title="Proposal PDF"
+      subtitle={deal.title}
+      isScrollable={false}
+      footerWidth="narrow"
+      {...screenProps}
+    />
   );
 }
 

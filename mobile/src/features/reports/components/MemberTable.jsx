@@ -33,6 +33,8 @@ const COLUMNS = [
   },
 ];
 const NAME_FLEX = 5;
+// The longest amount that fits its column on a phone.
+const MAX_PHONE_AMOUNT_LENGTH = 11;
 
 /** `figures` are columns with their formatted `value`. */
 function MemberColumns({name, figures}) {
@@ -90,7 +92,10 @@ export function MemberTable({members, currency}) {
   const {isTablet, isCompact, isLargeText} = useLayout();
   const {formatMoney} = useRegionalSettings();
   const formatAmount = amount => formatMoney(amount, currency);
-  const hasColumns = !isCompact && !isLargeText;
+  const hasLongAmount = members.some(
+    ({wonValue}) => formatAmount(wonValue).length > MAX_PHONE_AMOUNT_LENGTH,
+  );
+  const hasColumns = !isLargeText && (isTablet || !(isCompact || hasLongAmount));
   const columns = COLUMNS.filter(column => isTablet || !hasColumns || column.isOnPhone);
   const MemberRow = hasColumns ? MemberColumns : MemberLines;
 

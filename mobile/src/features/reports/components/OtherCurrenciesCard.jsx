@@ -1,6 +1,7 @@
 import {Card, DetailRow, Text} from '../../../design-system';
-import {joinDetails} from '../../../utils/formatText';
 import {useRegionalSettings} from '../../organization/useRegionalSettings';
+
+const AMOUNT_LABELS = {openValue: 'Open', wonValue: 'Won', lostValue: 'Lost'};
 
 export function OtherCurrenciesCard({report}) {
   const {formatMoney} = useRegionalSettings();
@@ -8,17 +9,15 @@ export function OtherCurrenciesCard({report}) {
   return (
     <Card title="Other currencies" gap="xs">
       <Text variant="secondary">{`The amounts above include only deals in ${report.currency}.`}</Text>
-      {report.otherCurrencies.map(({currency, openValue, wonValue, lostValue}) => (
-        <DetailRow
-          key={currency}
-          label={currency}
-          value={joinDetails(
-            `${formatMoney(openValue, currency)} open`,
-            `${formatMoney(wonValue, currency)} won`,
-            `${formatMoney(lostValue, currency)} lost`,
-          )}
-        />
-      ))}
+      {report.otherCurrencies.flatMap(({currency, ...amounts}) =>
+        Object.entries(AMOUNT_LABELS).map(([name, label]) => (
+          <DetailRow
+            key={`${currency} ${name}`}
+            label={`${label} in ${currency}`}
+            value={formatMoney(amounts[name], currency)}
+          />
+        )),
+      )}
     </Card>
   );
 }

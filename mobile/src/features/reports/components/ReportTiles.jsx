@@ -8,13 +8,16 @@ import {ChangeIndicator} from './ChangeIndicator';
 
 // The longest amount that fits half of a phone's width at the size of a figure.
 const MAX_FIGURE_LENGTH = 8;
+// The same for a compact phone, at the size of a small figure.
+const MAX_COMPACT_FIGURE_LENGTH = 11;
 
 export function ReportTiles({report}) {
-  const {isTablet} = useLayout();
+  const {isCompact, isTablet} = useLayout();
   const {formatMoney} = useRegionalSettings();
   const {leadCount, convertedCount, wonCount, lostCount, previous} = report;
   const formatAmount = amount => formatMoney(amount, report.currency);
   const wonValue = formatAmount(report.wonValue);
+  const phoneColumnCount = isCompact && wonValue.length > MAX_COMPACT_FIGURE_LENGTH ? 1 : 2;
 
   function renderChange(figureName, formatDifference) {
     return (
@@ -29,7 +32,7 @@ export function ReportTiles({report}) {
   }
 
   return (
-    <Grid columnCount={isTablet ? 4 : 2}>
+    <Grid columnCount={isTablet ? 4 : phoneColumnCount}>
       <MetricTile
         label="Conversion rate"
         value={formatConversionRate(report.conversionRate)}

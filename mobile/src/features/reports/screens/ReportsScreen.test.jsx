@@ -97,7 +97,8 @@ test('lists amounts in another currency apart', async () => {
   const otherCurrencies = [{currency: 'JPY', openValue: 500, wonValue: 7000, lostValue: 0}];
   await renderReports({getValues: () => ({otherCurrencies})});
 
-  expect(await screen.findByText(/7,000 won/)).toBeOnTheScreen();
+  expect(await screen.findByText('Won in JPY')).toBeOnTheScreen();
+  expect(screen.getByText(/7,000$/)).toBeOnTheScreen();
 });
 
 test('loads the report on a retry after a server failure', async () => {
