@@ -89,6 +89,17 @@ export const scenarios = [
     await scanCard(app, 'Grace Okafor');
     await app.waitForText('You’re offline');
   }),
+  createScenario('draft', async app => {
+    await app.setOffline(true);
+    await scanCard(app, 'Grace Okafor');
+    await app.fill('First name', 'Grace');
+    await app.page.waitForFunction(
+      () => window.sunward.getStore().getState().storedValues.user.formDrafts,
+    );
+    await app.restart();
+    await openCardScan(app);
+    await app.waitForText('Your unsaved draft is back');
+  }),
   createScenario('queued-photo', async app => {
     await scanAndWait(app, 'Anika Desai');
     await app.setOffline(true);

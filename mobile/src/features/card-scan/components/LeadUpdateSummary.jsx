@@ -7,14 +7,16 @@ import {getCardUpdates} from '../cardFields';
 /** Lists what saving the validated card `fields` changes on `lead`. */
 export function LeadUpdateSummary({lead, fields}) {
   const formatField = useFieldFormatter();
+  // A zero-width space lets a long email wrap before its "@". This text cannot be copied.
+  const formatText = (name, value) => formatField(name, value).replace('@', '\u200B@');
 
   function renderUpdate([name, value]) {
-    const previousText = lead[name] ? formatField(name, lead[name]) : null;
+    const previousText = lead[name] ? formatText(name, lead[name]) : null;
     return (
       <DetailRow key={name} label={RECORD_FIELDS[name].label}>
         <Stack gap="none" style={styles.values}>
           <Text variant="bodyBold" align="right">
-            {formatField(name, value)}
+            {formatText(name, value)}
           </Text>
           {previousText ? (
             <Text variant="secondary" align="right">
