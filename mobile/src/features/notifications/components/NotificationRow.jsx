@@ -9,7 +9,6 @@ import {
   Stack,
   Text,
   Touchable,
-  useLayout,
 } from '../../../design-system';
 import {HandshakeIcon, InboxIcon, PhoneIcon, UserPlusIcon} from '../../../design-system/icons';
 import {formatTime} from '../../../utils/formatDate';
@@ -22,10 +21,8 @@ const APPEARANCE_BY_KIND = {
 
 function NotificationRowContent({notification, onOpen, onCall}) {
   const styles = useStyles();
-  const {isLargeText} = useLayout();
   const {kind, title, body, phone, read, at} = notification;
   const {icon, tone} = APPEARANCE_BY_KIND[kind];
-  const lineLimit = isLargeText ? undefined : 3;
   const time = formatTime(at);
 
   return (
@@ -40,10 +37,10 @@ function NotificationRowContent({notification, onOpen, onCall}) {
             {read ? null : <View style={styles.unreadMark} />}
           </View>
           <Stack gap="xxs" flex={1}>
-            <Text variant={read ? 'body' : 'bodyBold'} numberOfLines={lineLimit}>
+            <Text variant={read ? 'body' : 'bodyBold'} numberOfLines={3}>
               {title}
             </Text>
-            <Text variant="secondary" numberOfLines={lineLimit}>
+            <Text variant="secondary" numberOfLines={3}>
               {body}
             </Text>
             <Text variant="caption" color={read ? 'textSecondary' : 'primary'}>
