@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Row, Stack, useLayout} from '../../../design-system';
 import {ProductFacts} from './ProductFacts';
 import {ProductGallery} from './ProductGallery';
@@ -22,30 +23,29 @@ export function ProductContent({product, products}) {
       </>
     );
   }
-  if (isLandscape) {
-    return (
-      <Row gap="xl" align="flex-start">
-        <Stack flex={1}>
-          {gallery}
-          {media}
-        </Stack>
+  // The gallery has the same parents in both orientations, so a rotation keeps an enlarged image open.
+  return (
+    <Stack gap={isLandscape ? 'xl' : 'md'} style={isLandscape ? styles.columns : null}>
+      <Stack flex={isLandscape ? 1 : undefined}>
+        {gallery}
+        {isLandscape ? media : null}
+      </Stack>
+      {isLandscape ? (
         <Stack flex={1}>
           {facts}
           {similarProducts}
         </Stack>
-      </Row>
-    );
-  }
-  return (
-    <>
-      {gallery}
-      <Row gap="xl" align="flex-start">
-        <Stack flex={1}>{facts}</Stack>
-        <Stack flex={1}>
-          {media}
-          {similarProducts}
-        </Stack>
-      </Row>
-    </>
+      ) : (
+        <Row gap="xl" align="flex-start">
+          <Stack flex={1}>{facts}</Stack>
+          <Stack flex={1}>
+            {media}
+            {similarProducts}
+          </Stack>
+        </Row>
+      )}
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({columns: {flexDirection: 'row', alignItems: 'flex-start'}});

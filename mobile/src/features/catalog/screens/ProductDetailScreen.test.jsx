@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildPage, buildProduct, buildResource} from '../../../../test/catalogBuilders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
+import {setWindowSize} from '../../../../test/setWindowSize';
 import {ProductDetailScreen} from './ProductDetailScreen';
 
 function renderDetail(product, {products = [product], resources = []} = {}) {
@@ -38,6 +39,18 @@ test('repeats a name that the header of a phone truncates', async () => {
   await renderDetail(buildProduct({name}));
 
   expect(await screen.findAllByText(name)).toHaveLength(2);
+});
+
+test('an enlarged image stays open when a tablet rotates', async () => {
+  setWindowSize('tablet-portrait');
+  const {api} = await renderDetail(buildProduct({imagePaths: ['/media/halo.jpg']}));
+  api.routes['GET /media/halo.jpg'] = 'image';
+  fireEvent.press(await screen.findByRole('button', {name: /enlarge$/}));
+  await screen.findByRole('button', {name: 'Close photo'});
+
+  act(() => setWindowSize('tablet'));
+
+  expect(screen.getByRole('button', {name: 'Close photo'})).toBeOnTheScreen();
 });
 
 test('says when the product has left the catalog', async () => {
