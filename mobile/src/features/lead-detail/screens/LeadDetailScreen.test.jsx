@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {pageReceived} from '../../../sync/syncActions';
+import {saveDraft} from '../../forms/formDrafts';
 import {LeadDetailScreen} from './LeadDetailScreen';
 
 function renderLead(values) {
@@ -68,4 +69,14 @@ test('shows an unsaved note when the lead leaves the device', async () => {
   act(() => store.dispatch(pageReceived({changes: {}, removals, receivedAt: lead.updatedAt})));
 
   expect(await screen.findByText('Wants a battery')).toBeOnTheScreen();
+});
+
+test('shows a stored note that holds no copy of its missing lead', async () => {
+  const leadId = buildLead().id;
+  const {store} = await renderWithProviders(LeadDetailScreen, {params: {leadId}});
+  const draft = {values: {text: 'Wants a battery'}, baseValues: {text: ''}};
+
+  await act(() => store.dispatch(saveDraft(`new activity ${leadId}`, draft)));
+
+  expect(screen.getByText('Wants a battery')).toBeOnTheScreen();
 });
