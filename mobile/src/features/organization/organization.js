@@ -1,4 +1,3 @@
-import {ApiError} from '../../api/ApiError';
 import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
 import {isSameValue} from '../../utils/getChangedFields';
 
@@ -18,8 +17,6 @@ export function selectIsOrganizationLoaded(state) {
 export function refreshOrganization() {
   return async (dispatch, getState, {publicHttp}) => {
     const {data} = await publicHttp.get('/organization');
-    // A captive portal answers 200 with a page of its own.
-    if (typeof data !== 'object') throw new ApiError();
     if (!isSameValue(data, selectOrganization(getState()))) {
       await dispatch(updateStoredValue('device', 'organization', () => data));
     }
