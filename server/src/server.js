@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
-import {createServer} from 'node:http';
 import {createApp} from './app.js';
+import {createHttpServer} from './createHttpServer.js';
 import {openDatabase} from './database/connection.js';
 import {assertDatabaseIsMigrated} from './database/migrator.js';
 import {startScheduler} from './jobs/scheduler.js';
@@ -13,8 +13,6 @@ export {loadConfiguration} from './config/configuration.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
-// Longer than the 60 s of common proxies, so that the proxy is the side that closes a connection.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Stops accepting connections and waits for the requests in flight, up to the timeout. */
 async function drainConnections(httpServer, socketServer) {
@@ -47,7 +45,7 @@ export async function startServer(configuration) {
     cleanupSteps.push(app.locals.scanPool.close);
     app.locals.importRunner = createImportRunner();
     cleanupSteps.push(app.locals.importRunner.close);
-    const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
+    const httpServer = createHttpServer(app);
     const socketServer = await startSocketServer(httpServer, configuration);
     cleanupSteps.push(() => drainConnections(httpServer, socketServer));
     cleanupSteps.push(startScheduler(configuration).stop);
