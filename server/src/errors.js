@@ -49,3 +49,9 @@ export class RateLimitError extends ApiError {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+export class UnavailableError extends ApiError {
+  constructor() {
+    super(503, 'unavailable', 'The service is unavailable – try again');
+  }
+}

@@ -1,6 +1,6 @@
 import {FieldValidationError} from '@sunward/domain';
 import {ConnectionError} from 'sequelize';
-import {ApiError} from '../errors.js';
+import {ApiError, UnavailableError} from '../errors.js';
 import {logError} from '../logger.js';
 import {getRoutePattern} from './requestLog.js';
 
@@ -11,9 +11,7 @@ function describeInvalidInput(fieldErrors, message = Object.values(fieldErrors)[
 function describeError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof FieldValidationError) return describeInvalidInput(error.fieldErrors);
-  if (error instanceof ConnectionError) {
-    return {status: 503, code: 'unavailable', message: 'The service is unavailable – try again'};
-  }
+  if (error instanceof ConnectionError) return new UnavailableError();
   // Express and its body parser mark the errors that a request causes with a 4xx status.
   if (error.status === 413) {
     const message = 'The request is too large';

@@ -1,6 +1,7 @@
 import {createTextField, validateFields} from '@sunward/domain';
 import {object} from 'yup';
 import {MAX_CURSOR_LENGTH} from '../cursors.js';
+import {queueDownload} from './downloadQueue.js';
 import {serializeSyncPage} from './serializeSyncPage.js';
 import {
   buildScopeKey,
@@ -11,6 +12,12 @@ import {
 import {querySyncPage} from './syncPageQuery.js';
 
 const syncQuerySchema = object({cursor: createTextField(MAX_CURSOR_LENGTH)});
+
+/** A cursor with a position belongs to a first sync or to a backlog, whose pages are full. */
+function loadPage({user}, cursor) {
+  const queryPage = () => querySyncPage(user, cursor);
+  return cursor.position ? queueDownload(queryPage) : queryPage();
+}
 
 function formatPage(context, cursor, page, {shouldResetCache}) {
   const position = page.lastPosition ?? null;
@@ -25,7 +32,7 @@ function formatPage(context, cursor, page, {shouldResetCache}) {
 
 async function pullFirstPage(context, {shouldResetCache}) {
   const cursor = createInitialCursor(context);
-  return formatPage(context, cursor, await querySyncPage(context.user, cursor), {shouldResetCache});
+  return formatPage(context, cursor, await loadPage(context, cursor), {shouldResetCache});
 }
 
 /** Returns, as a Buffer of JSON, the next page of changes in the caller's scope since `query.cursor`. */
@@ -44,7 +51,7 @@ export async function pullChanges(context, query) {
     return formatPage(context, cursor, {changeVersion}, {shouldResetCache: false});
   }
 
-  const page = await querySyncPage(context.user, cursor);
+  const page = await loadPage(context, cursor);
   return cursor.baseVersion < page.purgedVersion
     ? pullFirstPage(context, {shouldResetCache: true})
     : formatPage(context, cursor, page, {shouldResetCache: false});
