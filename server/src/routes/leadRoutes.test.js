@@ -105,8 +105,9 @@ describe('GET /leads', () => {
     ['mary o', 1],
     ['ary', 1],
     ['阳能', 1],
+    ['gm', 1],
     ['ar', 0],
-    ['gm', 0],
+    ['il', 0],
   ])('matches two letters or fewer only at a word start: %j finds %i', async (search, count) => {
     const owner = await createUser();
     const fields = {firstName: 'Mary-Jo', lastName: "O'Hara", company: '北京太阳能'};

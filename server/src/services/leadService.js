@@ -1,18 +1,19 @@
 import {
   assertNoFieldErrors,
   buildLeadSearchText,
-  buildWordStartPattern,
   canDeleteLead,
   createEnumField,
   createIdField,
   createTextField,
   getLeadRuleErrors,
+  isWordStartTerm,
   LEAD_DEFAULTS,
   LEAD_STATUSES,
   leadPatchSchema,
   leadSchema,
   parseSearchTerms,
   validateFields,
+  WORD_SEPARATORS,
 } from '@sunward/domain';
 import {object} from 'yup';
 import {buildContainsPattern} from '../database/sqlFragments.js';
@@ -40,22 +41,21 @@ const leadQuerySchema = object({
   deleted: createEnumField(['true', 'false']),
 });
 
-function buildTermMatch(term) {
-  const wordStartPattern = buildWordStartPattern(term);
-  return wordStartPattern
-    ? {operator: '~', pattern: wordStartPattern}
-    : {operator: 'LIKE', pattern: buildContainsPattern(term)};
+/** Returns the LIKE patterns of which a lead's search text must match one for `term`. */
+function listTermPatterns(term) {
+  if (!isWordStartTerm(term)) return [buildContainsPattern(term)];
+  return [`${term}%`, ...WORD_SEPARATORS.map(separator => buildContainsPattern(separator + term))];
 }
 
 export function listLeads({user}, query) {
   const {limit, cursor, search = '', deleted, ...filters} = validateFields(leadQuerySchema, query);
-  const matches = parseSearchTerms(search).map(buildTermMatch);
+  const patternLists = parseSearchTerms(search).map(listTermPatterns);
   return listVisibleRecords(user, 'leads', {
     limit,
     cursor,
     filters: {...filters, deleted: deleted === 'true'},
-    conditions: matches.map(({operator}, index) => `search_text ${operator} $pattern${index}`),
-    bind: Object.fromEntries(matches.map(({pattern}, index) => [`pattern${index}`, pattern])),
+    conditions: patternLists.map((_patterns, index) => `search_text LIKE ANY($patterns${index})`),
+    bind: Object.fromEntries(patternLists.map((patterns, index) => [`patterns${index}`, patterns])),
   });
 }
 

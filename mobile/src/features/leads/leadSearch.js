@@ -1,5 +1,11 @@
-import {buildLeadSearchText, buildWordStartPattern, parseSearchTerms} from '@sunward/domain';
+import {
+  buildLeadSearchText,
+  isWordStartTerm,
+  parseSearchTerms,
+  WORD_SEPARATORS,
+} from '@sunward/domain';
 
+const ESCAPED_SEPARATORS = WORD_SEPARATORS.map(separator => `\\${separator}`).join('');
 // A batch takes a fraction of a frame.
 const PREPARATION_BATCH_SIZE = 1000;
 
@@ -16,9 +22,8 @@ export function getLeadSearchText(lead) {
 }
 
 function filterByTerm(leads, term) {
-  const wordStartPattern = buildWordStartPattern(term);
-  if (!wordStartPattern) return leads.filter(lead => getLeadSearchText(lead).includes(term));
-  const expression = new RegExp(wordStartPattern);
+  if (!isWordStartTerm(term)) return leads.filter(lead => getLeadSearchText(lead).includes(term));
+  const expression = new RegExp(`(^|[${ESCAPED_SEPARATORS}])${term}`);
   return leads.filter(lead => expression.test(getLeadSearchText(lead)));
 }
 
