@@ -6,8 +6,6 @@ const SHORT_TERM_PATTERN = /^[a-z]{1,2}$/;
 // Letters that Unicode decomposition leaves whole.
 const LETTER_REPLACEMENTS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i'};
 
-export const WORD_SEPARATORS = [' ', '(', '.', '@', '-'];
-
 /** Returns `text` in lower case, without accents and apostrophes. */
 export function normalizeSearchText(text) {
   if (!NEEDS_FOLDING_PATTERN.test(text)) return text.toLowerCase();
@@ -46,10 +44,10 @@ export function buildLeadSearchText({firstName, lastName, company, phone, email}
 }
 
 /**
- * Returns whether `term` matches a lead's search text only at its start or after one of
- * WORD_SEPARATORS. Inside words, one or two letters occur in most leads ("ma" in "gmail"), and a
- * trigram index cannot find them.
+ * Returns the source of a regular expression that a lead's search text must match besides containing
+ * `term`, or null. One or two letters must start a word: inside words they occur in most leads ("ma"
+ * in "gmail"), and a trigram index cannot find them.
  */
-export function isWordStartTerm(term) {
-  return SHORT_TERM_PATTERN.test(term);
+export function buildWordStartPattern(term) {
+  return SHORT_TERM_PATTERN.test(term) ? `(^|[ (&/.@_-])${term}` : null;
 }

@@ -1,19 +1,18 @@
 import {
   assertNoFieldErrors,
   buildLeadSearchText,
+  buildWordStartPattern,
   canDeleteLead,
   createEnumField,
   createIdField,
   createTextField,
   getLeadRuleErrors,
-  isWordStartTerm,
   LEAD_DEFAULTS,
   LEAD_STATUSES,
   leadPatchSchema,
   leadSchema,
   parseSearchTerms,
   validateFields,
-  WORD_SEPARATORS,
 } from '@sunward/domain';
 import {object} from 'yup';
 import {buildContainsPattern} from '../database/sqlFragments.js';
@@ -41,21 +40,23 @@ const leadQuerySchema = object({
   deleted: createEnumField(['true', 'false']),
 });
 
-/** Returns the LIKE patterns of which a lead's search text must match one for `term`. */
-function listTermPatterns(term) {
-  if (!isWordStartTerm(term)) return [buildContainsPattern(term)];
-  return [`${term}%`, ...WORD_SEPARATORS.map(separator => buildContainsPattern(separator + term))];
+/** The LIKE rejects most rows before the slower regular expression reads them. */
+function listTermMatches(term) {
+  return [
+    {operator: 'LIKE', pattern: buildContainsPattern(term)},
+    {operator: '~', pattern: buildWordStartPattern(term)},
+  ].filter(({pattern}) => pattern !== null);
 }
 
 export function listLeads({user}, query) {
   const {limit, cursor, search = '', deleted, ...filters} = validateFields(leadQuerySchema, query);
-  const patternLists = parseSearchTerms(search).map(listTermPatterns);
+  const matches = parseSearchTerms(search).flatMap(listTermMatches);
   return listVisibleRecords(user, 'leads', {
     limit,
     cursor,
     filters: {...filters, deleted: deleted === 'true'},
-    conditions: patternLists.map((_patterns, index) => `search_text LIKE ANY($patterns${index})`),
-    bind: Object.fromEntries(patternLists.map((patterns, index) => [`patterns${index}`, patterns])),
+    conditions: matches.map(({operator}, index) => `search_text ${operator} $pattern${index}`),
+    bind: Object.fromEntries(matches.map(({pattern}, index) => [`pattern${index}`, pattern])),
   });
 }
 

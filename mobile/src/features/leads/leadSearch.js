@@ -1,11 +1,5 @@
-import {
-  buildLeadSearchText,
-  isWordStartTerm,
-  parseSearchTerms,
-  WORD_SEPARATORS,
-} from '@sunward/domain';
+import {buildLeadSearchText, buildWordStartPattern, parseSearchTerms} from '@sunward/domain';
 
-const ESCAPED_SEPARATORS = WORD_SEPARATORS.map(separator => `\\${separator}`).join('');
 // A batch takes a fraction of a frame.
 const PREPARATION_BATCH_SIZE = 1000;
 
@@ -22,9 +16,11 @@ export function getLeadSearchText(lead) {
 }
 
 function filterByTerm(leads, term) {
-  if (!isWordStartTerm(term)) return leads.filter(lead => getLeadSearchText(lead).includes(term));
-  const expression = new RegExp(`(^|[${ESCAPED_SEPARATORS}])${term}`);
-  return leads.filter(lead => expression.test(getLeadSearchText(lead)));
+  const matches = leads.filter(lead => getLeadSearchText(lead).includes(term));
+  const wordStartPattern = buildWordStartPattern(term);
+  if (!wordStartPattern) return matches;
+  const expression = new RegExp(wordStartPattern);
+  return matches.filter(lead => expression.test(getLeadSearchText(lead)));
 }
 
 /** Returns the `leads` whose name, company, phone or email matches each term of `query`. */
