@@ -1,4 +1,6 @@
 import {fileURLToPath} from 'node:url';
+import {DEMO_USERS} from '../../../dev/demo/demoUsers.js';
+import {DEMO_PASSWORD} from '../../../dev/demo/logins.js';
 import {Product, Resource} from '../../../server/src/models/index.js';
 import {deleteLead} from '../../../server/src/services/leadService.js';
 import {findOrCreateTeamId} from '../../../server/src/services/userService.js';
@@ -33,6 +35,15 @@ async function openFirstProduct(app) {
   await app.waitForText('Price before tax');
 }
 
+/** Expects a device that started offline, so that it has no stored products. */
+async function openProductsWithRule(app, rule) {
+  await app.waitForText('No connection');
+  app.proxy.addRule({method: 'GET', path: '/products', ...rule});
+  await app.setOffline(false);
+  await app.startSession({email: DEMO_USERS.manager.email, password: DEMO_PASSWORD});
+  await openAdministration(app, 'Products');
+}
+
 const SCENARIO_STEPS = {
   administration: app => openMoreRow(app, 'Administration'),
   async people(app) {
@@ -57,6 +68,14 @@ const SCENARIO_STEPS = {
     app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/admin/users'});
     await openAdministration(app, 'People');
     await app.waitForText('Could not load your people');
+  },
+  async 'people-out-of-date'(app) {
+    await openAdministration(app, 'People');
+    await app.waitForText('Mia Chen');
+    app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/admin/users'});
+    await app.setOffline(true);
+    await app.setOffline(false);
+    await app.waitForText('This may be out of date');
   },
   async 'people-no-matches'(app) {
     await openAdministration(app, 'People');
@@ -156,6 +175,15 @@ const SCENARIO_STEPS = {
     await openAdministration(app, 'Resources');
     await app.waitForText(/^\d+ resources$/);
   },
+  async 'resources-administration-loading'(app) {
+    app.proxy.addRule({fault: 'holdRequest', method: 'GET', path: '/resources'});
+    await openAdministration(app, 'Resources');
+  },
+  async 'resources-administration-error'(app) {
+    app.proxy.addRule({fault: 'serverError', method: 'GET', path: '/resources'});
+    await openAdministration(app, 'Resources');
+    await app.waitForText('Could not load your resources');
+  },
   async 'resources-administration-empty'(app) {
     await Resource.destroy({where: {}});
     await openAdministration(app, 'Resources');
@@ -194,8 +222,19 @@ const SCENARIO_STEPS = {
   },
 };
 
-export const scenarios = Object.entries(SCENARIO_STEPS).map(([name, run]) => ({
-  name,
-  login: 'manager',
-  run,
-}));
+export const scenarios = [
+  ...Object.entries(SCENARIO_STEPS).map(([name, run]) => ({name, login: 'manager', run})),
+  {
+    name: 'products-administration-loading',
+    deviceOptions: {isOffline: true},
+    run: app => openProductsWithRule(app, {fault: 'holdRequest'}),
+  },
+  {
+    name: 'products-administration-error',
+    deviceOptions: {isOffline: true},
+    async run(app) {
+      await openProductsWithRule(app, {fault: 'serverError'});
+      await app.waitForText('Could not load your products');
+    },
+  },
+];

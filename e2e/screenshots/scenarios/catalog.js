@@ -27,6 +27,21 @@ async function restartWithRule(app, rule) {
   await app.restart();
 }
 
+async function openRemovedProduct(app) {
+  await app.waitForText('Halo 440');
+  await Product.destroy({where: {name: 'Halo 440'}});
+  await openProduct(app);
+  await app.waitForText('This product is no longer listed');
+}
+
+/** Product Detail shows a request's state only for a product that is not stored. */
+async function refetchRemovedProduct(app, rule) {
+  await openRemovedProduct(app);
+  app.proxy.addRule({path: '/products', ...rule});
+  await app.setActive(false);
+  await app.setActive(true);
+}
+
 async function openVideo(app, rule) {
   await openProduct(app);
   if (rule) app.proxy.addRule({path: /\.mp4$/, ...rule});
@@ -126,13 +141,19 @@ export const scenarios = [
       await app.getByRole('button', {name: 'Close photo'}).waitFor();
     },
   },
+  {name: 'product-removed', run: openRemovedProduct},
   {
-    name: 'product-removed',
+    name: 'product-loading',
     async run(app) {
-      await app.waitForText('Halo 440');
-      await Product.destroy({where: {name: 'Halo 440'}});
-      await openProduct(app);
-      await app.waitForText('This product is no longer listed');
+      await refetchRemovedProduct(app, {fault: 'holdRequest'});
+      await app.page.getByLabel('Loading the product').waitFor();
+    },
+  },
+  {
+    name: 'product-error',
+    async run(app) {
+      await refetchRemovedProduct(app, {fault: 'serverError'});
+      await app.waitForText('Could not load this product');
     },
   },
   {

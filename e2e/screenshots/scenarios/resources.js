@@ -1,3 +1,5 @@
+import {renderStoreResponse} from '../../../dev/demo/store/renderStoreResponse.js';
+import {DEMO_STORE_URL} from '../../../dev/demo/store/storeAddress.js';
 import {Resource} from '../../../server/src/models/index.js';
 import {updateOrganization} from '../../../server/src/services/organizationService.js';
 import {
@@ -8,6 +10,7 @@ import {
 } from '../../support/routeDemoStore.js';
 
 const LONG_TITLE = 'Halo 440 installation, commissioning and maintenance manual, third edition';
+const OTHER_SITE_URL = 'https://installations.northern-rivers-solar.example/';
 
 async function openResources(app, expectedText = 'Halo 440 datasheet') {
   await app.openTab('Resources');
@@ -23,6 +26,18 @@ async function openStore(app) {
   await routeDemoStore(app);
   await app.openTab('Store');
   await getWebPage(app).getByText('Installed in a day').waitFor();
+}
+
+/** Points the store's "How it works" link at `OTHER_SITE_URL`, answered inside the browser. */
+async function routeStoreWithOtherSite(app) {
+  const homePage = renderStoreResponse('/');
+  const body = homePage.body.replace('href="/installation"', `href="${OTHER_SITE_URL}"`);
+  await routeDemoStore(app);
+  await app.page.route(`${DEMO_STORE_URL}/`, route => route.fulfill({...homePage, body}));
+  await app.page.route(`${OTHER_SITE_URL}**`, route => {
+    const {pathname} = new URL(route.request().url());
+    return route.fulfill(renderStoreResponse(pathname === '/' ? '/installation' : pathname));
+  });
 }
 
 export const scenarios = [
@@ -125,6 +140,15 @@ export const scenarios = [
     },
   },
   {name: 'store', run: openStore},
+  {
+    name: 'store-other-site',
+    async run(app) {
+      await routeStoreWithOtherSite(app);
+      await app.openTab('Store');
+      await getWebPage(app).getByText('How it works').click();
+      await app.waitForText('Another site');
+    },
+  },
   {
     name: 'store-loading',
     async run(app) {

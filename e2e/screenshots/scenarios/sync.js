@@ -2,6 +2,7 @@ import {Lead} from '../../../server/src/models/index.js';
 import {reassignLeads} from '../../../server/src/services/reassignmentService.js';
 import {updateRecord} from '../../../server/src/services/sync/recordWrites.js';
 import {runTeamWrite} from '../../../server/src/services/sync/teamWrite.js';
+import {scanCard, waitForRecognition} from '../../support/cardScanActions.js';
 import {openLeadByName} from '../../support/leadActions.js';
 
 const LONG_COMPANY = 'Northern Rivers and Tablelands Macadamia Growers Cooperative';
@@ -52,6 +53,12 @@ async function openPendingChanges(app) {
   await app.press(/^Pending changes/);
 }
 
+async function openConflict(app) {
+  await createConflict(app);
+  await app.press('Review');
+  await app.waitForText('Their change');
+}
+
 export const scenarios = [
   {name: 'lead-pending-sync', login: 'rep', run: app => editLeadOffline(app)},
   {
@@ -81,6 +88,19 @@ export const scenarios = [
       await app.setOffline(false);
       await openPendingChanges(app);
       await app.waitForText('Save as new lead');
+    },
+  },
+  {
+    name: 'pending-changes-photo',
+    login: 'rep',
+    async run(app) {
+      app.proxy.addRule({fault: 'serverError', status: 413, method: 'POST', path: '/media'});
+      await scanCard(app, 'Anika Desai');
+      await waitForRecognition(app);
+      await app.press(/^(Save lead|Create new)$/);
+      await app.getByRole('button', {name: 'Retry'}).last().waitFor();
+      await openPendingChanges(app);
+      await app.getByRole('button', {name: 'Retry'}).waitFor();
     },
   },
   {
@@ -128,13 +148,19 @@ export const scenarios = [
       await app.waitForText('Choose values');
     },
   },
+  {name: 'conflict', login: 'rep', run: openConflict},
   {
-    name: 'conflict',
+    name: 'conflict-settled',
     login: 'rep',
     async run(app) {
-      await createConflict(app);
-      await app.press('Review');
-      await app.waitForText('Their change');
+      await openConflict(app);
+      // Saving a choice closes the screen, so the entry is removed through the store.
+      await app.page.evaluate(() => {
+        const store = window.sunward.getStore();
+        const removedIds = store.getState().outbox.entries.map(({id}) => id);
+        store.dispatch({type: 'outbox/outboxEdited', payload: {removedIds}});
+      });
+      await app.waitForText('Nothing left to choose');
     },
   },
 ];
