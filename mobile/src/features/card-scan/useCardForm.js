@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
 import {selectIsSignedIn} from '../../sync/sessionSlice';
 import {useUnsavedPhoto} from '../camera/useUnsavedPhoto';
+import {selectDrafts} from '../forms/formDrafts';
 import {useFormDraft} from '../forms/useFormDraft';
 import {useValidatedForm} from '../forms/useValidatedForm';
 import {createLeadFromCard, updateLeadFromCard} from './cardChanges';
@@ -17,6 +18,12 @@ export function useCardForm(fileName, onSaved) {
   const store = useStore();
   const [isCommitted, setIsCommitted] = useState(false);
   const baseLeadRef = useRef(null);
+  const draftName = `card ${fileName}`;
+  // A draft is the difference from the recognised values, so the form reopens with those as defaults.
+  const [defaultValues] = useState(() => ({
+    ...EMPTY_CARD_VALUES,
+    ...selectDrafts(store.getState())[draftName]?.baseValues,
+  }));
 
   async function saveCard(fields) {
     const baseLead = baseLeadRef.current;
@@ -38,15 +45,12 @@ export function useCardForm(fileName, onSaved) {
 
   const form = useValidatedForm({
     schema: cardSchema,
-    defaultValues: EMPTY_CARD_VALUES,
+    defaultValues,
     onSubmit: saveCard,
     onSaved,
   });
 
-  const draft = useFormDraft(`card ${fileName}`, form, {
-    canBeStale: false,
-    metadata: {photoFileName: fileName},
-  });
+  const draft = useFormDraft(draftName, form, {metadata: {photoFileName: fileName}});
   // A draft outlives the session, so its photo must too.
   const {uri: photoUri, setIsKept} = useUnsavedPhoto(
     fileName,

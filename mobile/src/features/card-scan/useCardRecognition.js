@@ -22,7 +22,9 @@ export function useCardRecognition(fileName, form) {
   // As defaults, recognised values do not count as edits, so a retake asks no question.
   const fillEmptyFields = useEffectEvent(() => {
     for (const [name, value] of Object.entries(recognizedValues)) {
-      if (value && form.getValues(name) === '') form.resetField(name, {defaultValue: value});
+      // An empty field that has a default value was cleared by the user.
+      const isUnfilled = form.getValues(name) === '' && form.formState.defaultValues[name] === '';
+      if (value && isUnfilled) form.resetField(name, {defaultValue: value});
     }
   });
   useEffect(() => {

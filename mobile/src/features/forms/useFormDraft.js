@@ -8,17 +8,13 @@ const SAVE_DELAY_MS = 400;
 /**
  * Keeps what a user or visitor types into `form` on disk under `name`, and restores it when the form
  * next opens. A stale draft would hide a newer value, so it waits for `restore()`. Unmounting
- * removes the draft unless `shouldKeepOnUnmount` is true. `canBeStale` is false for a form whose
- * default values come from no record. The members of `metadata` are stored with the draft.
+ * removes the draft unless `shouldKeepOnUnmount` is true. The members of `metadata` are stored with
+ * the draft.
  *
  * Returns the `draft` prop of `DraftBanner`: `{isRestored, restore}`, or null without a draft or
  * after a save.
  */
-export function useFormDraft(
-  name,
-  form,
-  {shouldKeepOnUnmount = false, canBeStale = true, metadata} = {},
-) {
+export function useFormDraft(name, form, {shouldKeepOnUnmount = false, metadata} = {}) {
   const {setValue, subscribe} = form;
   const dispatch = useDispatch();
   const store = useStore();
@@ -27,7 +23,7 @@ export function useFormDraft(
   const [draft] = useState(() =>
     selectDraft(store.getState(), name, form.formState.defaultValues, scope),
   );
-  const [isRestored, setIsRestored] = useState(!(canBeStale && draft?.isStale));
+  const [isRestored, setIsRestored] = useState(!draft?.isStale);
   const isStoredRef = useRef(draft !== null);
 
   const storeDraft = useEffectEvent(nextDraft => {

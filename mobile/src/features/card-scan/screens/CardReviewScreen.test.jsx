@@ -3,6 +3,7 @@ import {buildLead} from '../../../../test/builders';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {storeTestPhoto} from '../../../../test/storeTestPhoto';
 import {closeSession} from '../../auth/sessionLifecycle';
+import {saveDraft, selectDraftPhotoNames} from '../../forms/formDrafts';
 import {CardReviewScreen} from './CardReviewScreen';
 
 const SCAN_RESULT = {
@@ -14,7 +15,9 @@ const SCAN_RESULT = {
   rawText: 'Whelan Dairy\nOwner and Farm Manager',
 };
 
-function renderReview({scanRoute = SCAN_RESULT, leads = []} = {}) {
+const CLEARED_COMPANY_DRAFT = {values: {company: ''}, baseValues: {company: 'Whelan Dairy'}};
+
+function renderReview({scanRoute = SCAN_RESULT, leads = [], draft} = {}) {
   const params = {};
   return renderWithProviders(CardReviewScreen, {
     params,
@@ -22,6 +25,11 @@ function renderReview({scanRoute = SCAN_RESULT, leads = []} = {}) {
     routes: {'POST /scan': scanRoute},
     async beforeLaunch(adapters) {
       params.fileName = await storeTestPhoto(adapters);
+    },
+    async beforeRender({store}) {
+      if (!draft) return;
+      const {fileName} = params;
+      await store.dispatch(saveDraft(`card ${fileName}`, {...draft, photoFileName: fileName}));
     },
   });
 }
@@ -182,4 +190,21 @@ test('the end of the session keeps the photo of a card with typed details', asyn
   await act(async () => screen.unmount());
 
   expect(adapters.files.listPaths()).toHaveLength(1);
+});
+
+test('a field that the user cleared stays empty in a restored card', async () => {
+  await renderReview({draft: CLEARED_COMPANY_DRAFT});
+
+  await waitForRecognition();
+
+  expect(screen.getByLabelText('Company')).toHaveDisplayValue('');
+});
+
+test('leaving a restored card removes a draft that only cleared a field', async () => {
+  const {store} = await renderReview({draft: CLEARED_COMPANY_DRAFT});
+  await waitForRecognition();
+
+  await act(async () => screen.unmount());
+
+  await waitFor(() => expect(selectDraftPhotoNames(store.getState())).toEqual([]));
 });
