@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {Card, DetailRow, EmailText, MenuRow, RowGroup, Text} from '../../../design-system';
+import {Card, DetailRow, MenuRow, RowGroup, Text} from '../../../design-system';
 import {NavigationIcon} from '../../../design-system/icons';
 import {selectIsManager} from '../../../sync/sessionSlice';
 import {formatSystemSize} from '../../../utils/formatText';
@@ -20,11 +20,7 @@ export function LeadFields({lead}) {
     <>
       <RowGroup>
         {lead.phone ? <DetailRow label="Phone" value={formatPhone(lead.phone)} /> : null}
-        {lead.email ? (
-          <DetailRow label="Email">
-            <EmailText email={lead.email} selectable />
-          </DetailRow>
-        ) : null}
+        {lead.email ? <DetailRow label="Email" value={lead.email} /> : null}
         {systemSize ? <DetailRow label="System size" value={systemSize} /> : null}
         {lead.postcode && !lead.address ? (
           <DetailRow label="Postcode" value={lead.postcode} />
