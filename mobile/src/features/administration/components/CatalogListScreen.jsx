@@ -13,6 +13,7 @@ import {formatCount} from '../../../utils/formatText';
 import {ConnectionBanner} from '../../sync-status/ConnectionBanner';
 import {QueryPlaceholder} from '../../sync-status/QueryPlaceholder';
 import {useQueryRefresh} from '../../sync-status/useQueryRefresh';
+import {CatalogListSkeleton} from './CatalogListSkeleton';
 import {NoMatches} from './NoMatches';
 
 /** The searchable list of the items of `query`. `noun` is "product" or "resource". */
@@ -33,9 +34,18 @@ export function CatalogListScreen({
   const [searchText, setSearchText] = useState('');
   const items = query.data ?? [];
   const hasItems = items.length > 0;
+  const columnCount = isTablet ? 2 : 1;
 
   function renderEmptyState() {
-    if (!query.data) return <QueryPlaceholder subject={`your ${noun}s`} query={query} />;
+    if (!query.data) {
+      return (
+        <QueryPlaceholder
+          subject={`your ${noun}s`}
+          query={query}
+          skeleton={<CatalogListSkeleton columnCount={columnCount} />}
+        />
+      );
+    }
     if (hasItems) return <NoMatches onClear={() => setSearchText('')} />;
     return (
       <EmptyState
@@ -70,7 +80,7 @@ export function CatalogListScreen({
       }>
       <List
         data={filterItems(items, searchText)}
-        columnCount={isTablet ? 2 : 1}
+        columnCount={columnCount}
         renderItem={renderItem}
         emptyState={renderEmptyState()}
         {...refreshProps}

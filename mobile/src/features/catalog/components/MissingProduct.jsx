@@ -1,22 +1,14 @@
-import {EmptyState, Skeleton, SkeletonGroup} from '../../../design-system';
+import {EmptyState} from '../../../design-system';
 import {SearchXIcon} from '../../../design-system/icons';
 import {QueryFailure} from '../../sync-status/QueryFailure';
 import {AskQuestionButton} from './AskQuestionButton';
+import {ProductSkeleton} from './ProductSkeleton';
 
 /** Stands in for a product that `productQuery`, the result of `useProducts`, does not hold. */
 export function MissingProduct({productQuery}) {
   const {data: products, error, isFetching} = productQuery;
 
-  if (isFetching || (!products && !error)) {
-    return (
-      <SkeletonGroup label="Loading the product">
-        <Skeleton height={260} radius="hero" />
-        <Skeleton />
-        <Skeleton width="70%" />
-        <Skeleton height={180} radius="card" />
-      </SkeletonGroup>
-    );
-  }
+  if (isFetching || (!products && !error)) return <ProductSkeleton />;
   if (error) return <QueryFailure subject="this product" query={productQuery} />;
   return (
     <EmptyState

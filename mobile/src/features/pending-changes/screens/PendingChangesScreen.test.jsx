@@ -4,6 +4,7 @@ import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {updateDeal} from '../../deals/dealChanges';
 import {syncNow} from '../../../sync/syncThunks';
 import {updateLead} from '../../leads/leadChanges';
+import {addSitePhoto} from '../../survey/surveyChanges';
 import {PendingChangesScreen} from './PendingChangesScreen';
 
 async function renderRefusedEdit(status, error) {
@@ -53,4 +54,18 @@ test("shows an amount in its deal's currency", async () => {
   });
 
   expect(await screen.findByText(/123,456$/)).toBeOnTheScreen();
+});
+
+test('shows the picture of a queued photo', async () => {
+  const lead = buildLead();
+  const deal = buildDeal({lead});
+  const photo = {dealId: deal.id, leadId: lead.id, label: 'roof', fileName: 'roof.jpg'};
+
+  await renderWithProviders(PendingChangesScreen, {
+    records: {leads: [lead], deals: [deal]},
+    isOffline: true,
+    beforeRender: ({store}) => store.dispatch(addSitePhoto(photo)),
+  });
+
+  expect(await screen.findByRole('button', {name: 'Site photo, enlarge'})).toBeOnTheScreen();
 });
