@@ -29,7 +29,6 @@ export {Chip} from './components/Chip';
 export {ChipRow} from './components/ChipRow';
 export {CountTabs} from './components/CountTabs';
 export {DetailRow} from './components/DetailRow';
-export {EmailText} from './components/EmailText';
 export {EmptyState} from './components/EmptyState';
 export {ErrorBoundary} from './components/ErrorBoundary';
 export {ErrorState} from './components/ErrorState';
