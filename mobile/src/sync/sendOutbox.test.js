@@ -3,8 +3,11 @@ import {createLead} from '../features/leads/leadChanges';
 import {selectOutboxEntries} from './outboxSlice';
 import {syncNow} from './syncThunks';
 
-test("a 200 with a proxy's page leaves the entry in the outbox", async () => {
-  const {store} = await startTestRuntime({routes: {'POST /leads': '<html>Back soon</html>'}});
+test.each([
+  ['page', '<html>Back soon</html>'],
+  ['JSON', {status: 'maintenance'}],
+])("a 200 with a proxy's %s leaves the entry in the outbox", async (_description, body) => {
+  const {store} = await startTestRuntime({routes: {'POST /leads': body}});
 
   await store.dispatch(createLead({firstName: 'Sam', phone: '+61491570157'}));
   await store.dispatch(syncNow());

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
-import {serializeError} from '../../api/ApiError';
+import {ApiError, serializeError} from '../../api/ApiError';
 import {selectIsConnected} from '../../sync/connectionSlice';
 import {selectCurrentUser} from '../../sync/sessionSlice';
 import {selectStoredValue, updateStoredValue} from '../../sync/storedValues';
@@ -47,6 +47,8 @@ export function removeRequest(requestId) {
 
 async function postEnquiry(http, {id, fields}) {
   const {data} = await http.post('/enquiries', fields, {headers: {'Idempotency-Key': id}});
+  // Only a reference shows that our server, not a proxy, gave this answer.
+  if (!data?.reference) throw new ApiError();
   return data.reference;
 }
 

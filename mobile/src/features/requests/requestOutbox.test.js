@@ -36,7 +36,8 @@ test('stores the reference of an accepted request', async () => {
 test.each([
   ['a 429', RATE_LIMITED],
   ['a 503', {status: 503}],
-  ['a 200 without a reference', {body: '<html>Sign in to this network</html>'}],
+  ["a captive portal's page", {body: '<html>Sign in to this network</html>'}],
+  ['a 200 without a reference', {body: {status: 'maintenance'}}],
 ])('keeps a request queued after %s', async (_description, response) => {
   const {submitForm} = await startOutbox(() => response);
 
