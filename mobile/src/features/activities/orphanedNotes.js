@@ -32,12 +32,18 @@ export function discardOrphanedNote({draftName}) {
   return saveDraft(draftName, null);
 }
 
-/** Logs `note` on a new copy of its lead. The draft is removed last, so a failure loses no text. */
-export function saveOrphanedNote(note) {
-  return async dispatch => {
-    const leadId = await dispatch(saveAsNewLead({lead: note.lead}));
-    await dispatch(logActivity({type: 'lead', id: leadId, leadId}, note));
-    await dispatch(discardOrphanedNote(note));
+/**
+ * Logs every unsaved note of `lead` on one new copy of that lead. A draft is removed
+ * after its note is logged, so a failure loses no text.
+ */
+export function saveOrphanedNotes(lead) {
+  return async (dispatch, getState) => {
+    const notes = selectOrphanedNotes(getState()).filter(note => note.lead.id === lead.id);
+    const leadId = await dispatch(saveAsNewLead({lead}));
+    for (const note of notes) {
+      await dispatch(logActivity({type: 'lead', id: leadId, leadId}, note));
+      await dispatch(discardOrphanedNote(note));
+    }
     return leadId;
   };
 }

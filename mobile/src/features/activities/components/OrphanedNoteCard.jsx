@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import {Banner, Button, Card, Row, Text} from '../../../design-system';
 import {useSaveAction} from '../../forms/useSaveAction';
 import {DiscardButton} from '../../pending-changes/components/DiscardButton';
-import {discardOrphanedNote, saveOrphanedNote} from '../orphanedNotes';
+import {discardOrphanedNote, saveOrphanedNotes} from '../orphanedNotes';
 
 /** Offers to keep a `note` of `selectOrphanedNotes`. `onSaved` receives the new lead's id. */
 export function OrphanedNoteCard({note, onSaved}) {
@@ -15,7 +15,7 @@ export function OrphanedNoteCard({note, onSaved}) {
 
   async function handleSave() {
     setIsSaving(true);
-    const saved = await saveAction(saveOrphanedNote(note), `${name} saved as a new lead`);
+    const saved = await saveAction(saveOrphanedNotes(note.lead), `${name} saved as a new lead`);
     setIsSaving(false);
     if (saved) onSaved(saved.result);
   }
