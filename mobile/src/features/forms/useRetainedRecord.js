@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {selectRecord} from '../../sync/recordSelectors';
+import {selectHasSynced, selectRecord} from '../../sync/recordSelectors';
 
 /**
  * Returns `{record, isRemoved}` for the record `id` of `type`. After a sync removes it, `record`
@@ -8,9 +8,11 @@ import {selectRecord} from '../../sync/recordSelectors';
  */
 export function useRetainedRecord(type, id) {
   const currentRecord = useSelector(state => selectRecord(state, type, id));
+  // The cache lacks the record during a reset too.
+  const hasSynced = useSelector(selectHasSynced);
   const [lastRecord, setLastRecord] = useState(currentRecord);
   if (currentRecord && currentRecord !== lastRecord) setLastRecord(currentRecord);
 
   const retainedRecord = lastRecord?.id === id ? lastRecord : undefined;
-  return {record: currentRecord ?? retainedRecord, isRemoved: !currentRecord};
+  return {record: currentRecord ?? retainedRecord, isRemoved: hasSynced && !currentRecord};
 }
