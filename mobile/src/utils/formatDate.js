@@ -8,9 +8,9 @@ import {
 
 const NEARBY_DAY_NAMES = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
-/** Returns "8:30 am". */
+/** Returns "8:30 am", with a no-break space so that "am" never wraps alone. */
 export function formatTime(time) {
-  return format(parseISO(time), 'h:mm aaa');
+  return format(parseISO(time), 'h:mm\u00A0aaa');
 }
 
 /** Returns "15 Mar", with the year if it is not that of `now`. A date-only `time` is local. */

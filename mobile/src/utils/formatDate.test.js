@@ -4,11 +4,11 @@ const NOW = new Date(2027, 0, 12, 10, 0);
 const toTime = (...parts) => new Date(...parts).toISOString();
 
 test('names today', () => {
-  expect(formatDateTime(toTime(2027, 0, 12, 8, 30), NOW)).toBe('Today 8:30 am');
+  expect(formatDateTime(toTime(2027, 0, 12, 8, 30), NOW)).toBe('Today 8:30\u00A0am');
 });
 
 test('names the weekday and date of a later day', () => {
-  expect(formatDateTime(toTime(2027, 0, 18, 15, 5), NOW)).toBe('Mon 18 Jan 3:05 pm');
+  expect(formatDateTime(toTime(2027, 0, 18, 15, 5), NOW)).toBe('Mon 18 Jan 3:05\u00A0pm');
 });
 
 test('adds the year to a date in another year', () => {
