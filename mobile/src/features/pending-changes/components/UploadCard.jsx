@@ -41,4 +41,4 @@ export function UploadCard({upload}) {
   );
 }
 
-const styles = StyleSheet.create({photo: {width: '100%', maxWidth: 360, aspectRatio: 2}});
+const styles = StyleSheet.create({photo: {width: '100%', aspectRatio: 2}});
