@@ -4,12 +4,15 @@ import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {CircleAlertIcon, CircleCheckIcon, TriangleAlertIcon} from '../icons';
 import {createThemedStyles} from '../theme/createThemedStyles';
+import {useLayout} from '../theme/useLayout';
+import {sizes} from '../tokens/spacing';
 import {hideToast} from './toast';
 
 const ICON_BY_TONE = {success: CircleCheckIcon, warning: TriangleAlertIcon, error: CircleAlertIcon};
 
 export function Snackbar({message, tone, actionLabel, onAction, marginBottom}) {
   const styles = useStyles();
+  const width = useLayout().width - 2 * sizes.gutter;
   const icon = ICON_BY_TONE[tone];
 
   function handleAction() {
@@ -18,7 +21,7 @@ export function Snackbar({message, tone, actionLabel, onAction, marginBottom}) {
   }
 
   return (
-    <View role="status" style={[styles.snackbar, {marginBottom}]}>
+    <View role="status" style={[styles.snackbar, {width, marginBottom}]}>
       {icon ? (
         <Icon icon={icon} color={tone === 'success' ? 'onInverseSurface' : 'inverseWarning'} />
       ) : null}
@@ -36,12 +39,11 @@ export function Snackbar({message, tone, actionLabel, onAction, marginBottom}) {
   );
 }
 
-const useStyles = createThemedStyles(({colors, radius, shadows, sizes, spacing}) => ({
+const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    width: '92%',
     maxWidth: 480,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
