@@ -33,7 +33,7 @@ export function SheetContent({isOpen, title, subtitle, footer, isDismissible, on
           <Row>
             <Stack gap="xxs" flex={1}>
               {title ? (
-                <Text variant="titleSmall" role="heading" maxFontSizeMultiplier={1.6}>
+                <Text variant="titleSmall" role="heading" maxFontSizeMultiplier={1.5}>
                   {title}
                 </Text>
               ) : null}

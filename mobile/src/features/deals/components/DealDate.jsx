@@ -1,6 +1,6 @@
 import {isCloseDatePast} from '@sunward/domain';
 import {StyleSheet} from 'react-native';
-import {Icon, Row, Text} from '../../../design-system';
+import {InlineIcon, Row, Text} from '../../../design-system';
 import {CalendarIcon} from '../../../design-system/icons';
 import {formatDate} from '../../../utils/formatDate';
 
@@ -13,7 +13,7 @@ export function DealDate({deal, now}) {
 
   return (
     <Row gap="xs" style={styles.row}>
-      <Icon icon={CalendarIcon} size={14} color={color} />
+      <InlineIcon icon={CalendarIcon} size={14} color={color} />
       <Text variant="secondary" color={color}>
         {isPast ? `Was due ${dateText}` : dateText}
       </Text>

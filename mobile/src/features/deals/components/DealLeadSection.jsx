@@ -26,6 +26,7 @@ function LinkedLead({deal, lead}) {
   const {callPhone} = useContactActions();
   const leadOwnerName = useSelector(state => selectUserName(state, lead.ownerId));
   const name = getLeadName(lead);
+  const contact = lead.phone ? formatPhone(lead.phone).replaceAll(' ', '\u00A0') : lead.email;
 
   return (
     <>
@@ -33,7 +34,7 @@ function LinkedLead({deal, lead}) {
         <MenuRow
           leading={isCompact || isLargeText ? null : <Avatar name={name} />}
           title={name}
-          subtitle={joinDetails(lead.company, lead.phone ? formatPhone(lead.phone) : lead.email)}
+          subtitle={joinDetails(lead.company, contact)}
           onPress={() => navigation.navigate(ROUTES.leadDetail, {leadId: lead.id})}
           action={
             lead.phone ? (

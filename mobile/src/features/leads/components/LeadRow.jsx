@@ -1,6 +1,15 @@
 import {getLeadName, isFollowUpOverdue} from '@sunward/domain';
 import {memo} from 'react';
-import {Avatar, Card, Row, SelectionMark, Stack, SwipeAction, Text} from '../../../design-system';
+import {
+  Avatar,
+  Card,
+  Row,
+  SelectionMark,
+  Stack,
+  SwipeAction,
+  Text,
+  useLayout,
+} from '../../../design-system';
 import {PhoneIcon} from '../../../design-system/icons';
 import {formatAge, formatShortDateTime} from '../../../utils/formatDate';
 import {formatSystemSize, joinDetails} from '../../../utils/formatText';
@@ -28,6 +37,7 @@ function LeadTiming({lead, now}) {
 
 /** One lead of a list. Swiping it to the right calls the lead. */
 export const LeadRow = memo(function LeadRowContent({lead, now, isSelected, ...rowProps}) {
+  const {isLargeText} = useLayout();
   const {formatPhone} = useRegionalSettings();
   const {callPhone} = useContactActions();
   const name = getLeadName(lead);
@@ -43,7 +53,7 @@ export const LeadRow = memo(function LeadRowContent({lead, now, isSelected, ...r
       <Card isSelected={isSelected} {...getSelectableCardProps(lead.id, rowProps)}>
         <Row gap="md" align="flex-start">
           {isSelecting ? <SelectionMark isSelected={rowProps.isChecked} /> : null}
-          <Avatar name={name} />
+          {isLargeText ? null : <Avatar name={name} />}
           <Stack gap="xs" flex={1}>
             <Stack gap="none">
               <Text variant="bodyBold" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import {Icon, Row, Text, useLayout} from '../../../design-system';
+import {InlineIcon, Row, Text, useLayout} from '../../../design-system';
 import {MinusIcon, TrendingDownIcon, TrendingUpIcon} from '../../../design-system/icons';
 
 const APPEARANCE_BY_SIGN = {
@@ -16,7 +16,7 @@ export function ChangeIndicator({value, previousValue, formatDifference}) {
 
   return (
     <Row gap="xs">
-      {isCompact ? null : <Icon icon={icon} size={14} color={color} />}
+      {isCompact ? null : <InlineIcon icon={icon} size={14} color={color} />}
       <Text variant="badge" color={color} flex={1}>
         {prefix ? `${prefix} ${formatDifference(Math.abs(difference))}` : 'No change'}
       </Text>
