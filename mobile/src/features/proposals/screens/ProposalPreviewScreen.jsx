@@ -91,7 +91,9 @@ function ProposalPreview({deal, navigation}) {
         {...frameProps}
         icon={FileTextIcon}
         title="No items yet"
-        message="Go back and add an item."
+        message="The PDF appears once the proposal has an item."
+        actionLabel="Go back"
+        onAction={navigation.goBack}
       />
     );
   }
