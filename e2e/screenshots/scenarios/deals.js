@@ -56,6 +56,15 @@ export const scenarios = [
     await app.openTab('Deals');
     await app.waitForText(/ \+ NZD/);
   }),
+  {
+    ...createScenario('pipeline-empty-stage', 'newRep', async (app, {users}) => {
+      await createDeal({lead: await createLead({owner: users.newRep})});
+      await app.openTab('Deals');
+      await app.getByRole('tab', {name: 'Site survey, 0'}).click();
+      await app.waitForText('No deals in Site survey');
+    }),
+    devices: ['phone', 'small'],
+  },
   createScenario('pipeline-filter', 'manager', async app => {
     await app.openTab('Deals');
     await app.press('Filter deals');

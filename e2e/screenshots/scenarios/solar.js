@@ -34,8 +34,27 @@ async function openPdf(app, deal) {
 
 /** Gives the blank deal a proposal with `values`, which the device pulls as it restarts. */
 async function addProposal(app, user, values) {
-  await createProposal({user, deal: await Deal.findOne({where: BLANK_DEAL}), ...values});
+  const deal = await Deal.findOne({where: BLANK_DEAL});
+  const proposal = await createProposal({user, deal, ...values});
   await app.restart();
+  return proposal;
+}
+
+/** Saves the blank deal's proposal offline while `otherUser` saves another, then reconnects. */
+async function createProposalConflict(app, otherUser) {
+  await openDealRow(app, BLANK_DEAL, 'Proposal');
+  await app.setOffline(true);
+  await addProposalItem(app, {description: 'Halo 440', quantity: '18', unitPrice: '185'});
+  await addProposalItem(app, {description: 'Installation', quantity: '1', unitPrice: '2400'});
+  await app.press('Save proposal');
+  const deal = await Deal.findOne({where: BLANK_DEAL});
+  await createProposal({
+    user: otherUser,
+    deal,
+    lines: [{description: 'Eclipse 415', quantity: 19, unitPrice: 21000}],
+    expiresOn: undefined,
+  });
+  await app.setOffline(false);
 }
 
 const removeRegions = () => SolarSettings.update({regions: []}, {where: {}});
@@ -174,19 +193,7 @@ export const scenarios = [
     await app.waitForText('Discard');
   }),
   createScenario('proposal-conflict', 'rep', async (app, {users}) => {
-    await openDealRow(app, BLANK_DEAL, 'Proposal');
-    await app.setOffline(true);
-    await addProposalItem(app, {description: 'Halo 440', quantity: '18', unitPrice: '185'});
-    await addProposalItem(app, {description: 'Installation', quantity: '1', unitPrice: '2400'});
-    await app.press('Save proposal');
-    const deal = await Deal.findOne({where: BLANK_DEAL});
-    await createProposal({
-      user: users.manager,
-      deal,
-      lines: [{description: 'Eclipse 415', quantity: 19, unitPrice: 21000}],
-      expiresOn: undefined,
-    });
-    await app.setOffline(false);
+    await createProposalConflict(app, users.manager);
     await app.press('Review');
     await scrollTo(app, 'Their change');
   }),
@@ -222,6 +229,20 @@ export const scenarios = [
     await app.press('Save proposal');
     await app.press('Preview and share');
     await app.waitForText('The PDF needs a connection');
+  }),
+  createScenario('proposal-pdf-conflict', 'rep', async (app, {users}) => {
+    await createProposalConflict(app, users.manager);
+    await app.press('Preview and share');
+    await app.waitForText('A change needs your attention');
+  }),
+  createScenario('proposal-pdf-empty', 'rep', async (app, {users}) => {
+    const {id, updatedAt} = await addProposal(app, users.rep);
+    await openPdf(app, BLANK_DEAL);
+    await app.waitForText(/^Page 1 of/);
+    await createProposal({user: users.manager, deal: {id}, lines: [], updatedAt});
+    await app.setActive(false);
+    await app.setActive(true);
+    await app.waitForText('The PDF appears once the proposal has an item.');
   }),
   createScenario('settings', 'manager', async app => {
     await openSettings(app);
