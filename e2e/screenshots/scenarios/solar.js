@@ -98,7 +98,7 @@ export const scenarios = [
     await app.press(/^Add a savings estimate/);
     await app.fill('Bill amount', '185000');
     await app.fill('System size', '950');
-    await scrollTo(app, 'Estimated first-year saving');
+    await app.getByText('Simple payback').scrollIntoViewIfNeeded();
   }),
   createScenario('survey-reassigned', 'rep', async (app, {users}) => {
     await openDealRow(app, LONG_DEAL, 'Site survey');
