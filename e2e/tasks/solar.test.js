@@ -170,7 +170,7 @@ test('a draft does not hide a discount that was changed while the app was closed
   await expect(app.getByRole('textbox', {name: /^Discount/})).toHaveValue('200');
 });
 
-test('sharing a proposal is recorded on the timeline', async () => {
+async function shareNewProposal() {
   const {rep, deal} = await createOwnDeal();
   await createProposal({user: rep, deal});
   const app = await openApp({user: rep});
@@ -179,6 +179,11 @@ test('sharing a proposal is recorded on the timeline', async () => {
   await app.press('Preview and share');
   await app.press('Share PDF');
   await app.waitForText('Added to the timeline');
+  return {app, rep, deal};
+}
+
+test('sharing a proposal is recorded on the timeline', async () => {
+  const {app, rep, deal} = await shareNewProposal();
   await app.waitForSync();
 
   expect((await pullRecords(rep)).activities).toMatchObject([
@@ -187,14 +192,7 @@ test('sharing a proposal is recorded on the timeline', async () => {
 });
 
 test('a shared proposal is named after its deal', async () => {
-  const {rep, deal} = await createOwnDeal();
-  await createProposal({user: rep, deal});
-  const app = await openApp({user: rep});
-  await openDealRow(app, deal, 'Proposal');
-
-  await app.press('Preview and share');
-  await app.press('Share PDF');
-  await app.waitForText('Added to the timeline');
+  const {app, deal} = await shareNewProposal();
 
   expect(await app.withAdapters(({share}) => share.sharedFiles[0].name)).toBe(
     `Proposal - ${deal.title}.pdf`,

@@ -66,7 +66,6 @@ export function PersonDetail({userId, onBack}) {
           )}
           <Stack gap="xs" flex={1}>
             <Text variant="heading">{person.name}</Text>
-
             <PersonBadges person={person} />
           </Stack>
         </Row>
